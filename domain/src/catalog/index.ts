@@ -1,0 +1,2 @@
+export * from './createCatalog.ts';
+export * from './types.ts';

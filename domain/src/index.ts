@@ -1,0 +1,5 @@
+export * from './catalog/index.ts';
+export * from './collection/index.ts';
+export * from './events/index.ts';
+export * from './stats/index.ts';
+export * from './text/index.ts';

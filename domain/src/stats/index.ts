@@ -1,0 +1,2 @@
+export * from './combatStats.ts';
+export * from './cpMultiplier.ts';
