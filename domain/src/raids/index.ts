@@ -1,0 +1,3 @@
+export * from './catchCp.ts';
+export * from './raidBoss.ts';
+export * from './raidTier.ts';

@@ -1,0 +1,53 @@
+import type { CreatureType, SpeciesReference } from '../catalog/types.ts';
+import type { RaidTier } from './raidTier.ts';
+
+/** The number of counters that a player without an entitlement receives. */
+export const FREE_COUNTER_COUNT = 6;
+
+export const MAX_BATTLE_ROLES = ['attacker', 'tank'] as const;
+export type MaxBattleRole = (typeof MAX_BATTLE_ROLES)[number];
+
+export interface RankedCounter extends SpeciesReference {
+  shadow: boolean;
+  fast: string;
+  charged: string;
+  /** Raids: effective damage per second. Max Battles: Max Attack damage, or a tank's hits survived. */
+  score: number;
+  /** Present only for Hidden Power, whose type differs between copies. */
+  hiddenPowerType?: CreatureType;
+  /** Present only in Max Battles. */
+  maxBattle?: { role: MaxBattleRole; gigantamax: boolean; moveType: CreatureType };
+}
+
+export interface CounterEntry extends RankedCounter {
+  /** True when an editor approved the exact list that contains this entry. */
+  verified: boolean;
+}
+
+/** The part of a boss that determines its counters. */
+export interface BossDefinition extends SpeciesReference {
+  tier: RaidTier;
+  shadow: boolean;
+  /** Fast and charged move ids. A kind that is absent falls back to the species' moves. */
+  moves: string[];
+}
+
+export interface RaidBoss extends BossDefinition {
+  id: string;
+  shiny: boolean;
+  activeFrom: string;
+  activeTo: string;
+  counters: CounterEntry[];
+  /** The length of the full list, which exceeds `counters.length` when entries are locked. */
+  counterCount: number;
+  isSample: boolean;
+  updatedAt: string;
+}
+
+/** `activeFrom` is inclusive and `activeTo` is exclusive. */
+export function isBossActive(
+  boss: Pick<RaidBoss, 'activeFrom' | 'activeTo'>,
+  nowMs: number,
+): boolean {
+  return Date.parse(boss.activeFrom) <= nowMs && nowMs < Date.parse(boss.activeTo);
+}
