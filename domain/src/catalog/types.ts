@@ -75,7 +75,7 @@ export interface Species extends BaseStats {
   name: LocalizedText;
   /** The name with the form, such as "Alolan Meowth". Absent where it equals `name`. */
   displayName?: LocalizedText;
-  /** The form alone, such as "Alola". Absent for the form `normal`. */
+  /** The form alone, such as "Alola". Absent for a default form that the game does not name. */
   formName?: LocalizedText;
   types: CreatureType[];
   fastMoves: string[];
