@@ -1,1 +1,2 @@
 export * from './leagueRank.ts';
+export * from './leagueStandings.ts';

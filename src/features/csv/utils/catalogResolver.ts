@@ -1,8 +1,10 @@
 import {
+  getLocalizedText,
   hasCpMismatch,
   LANGUAGES,
   normalizeSearchText,
   type Catalog,
+  type Language,
   type Move,
   type Species,
   type StatValues,
@@ -23,51 +25,43 @@ export interface CatalogResolver {
   /** Returns at least one form. The dex number wins over the name, which may be translated. */
   listForms(description: SpeciesDescription): readonly Species[];
   /** Returns the form that `formText` names; the CP decides among several candidates. */
-  selectForm(forms: readonly Species[], formText: string, stats: StatValues): Species;
-  findMove(name: string): Move | undefined;
+  findForm(forms: readonly Species[], formText: string, stats: StatValues): Species | undefined;
+  /** `species` decides among moves that share a name, such as the types of Weather Ball. */
+  findMove(name: string, species: Species): Move | undefined;
 }
 
-/** Keys are normalized spellings in the exports; values are the start of a catalog form id. */
+/** Keys are normalized spellings in the exports; values are parts of catalog form ids. */
 const FORM_ALIASES = new Map([
   ['alolan', 'alola'],
   ['galarian', 'galar'],
   ['hisuian', 'hisui'],
   ['paldean', 'paldea'],
-  ['armored', 'a'],
 ]);
 
 // "+" distinguishes moves such as Aeroblast+, and `normalizeSearchText` would drop it.
 const normalizeName = (name: string) => normalizeSearchText(name.replace(/\+/g, 'plus'));
 
-function haveEqualStats(first: Species, second: Species): boolean {
-  return (
-    first.baseAtk === second.baseAtk &&
-    first.baseDef === second.baseDef &&
-    first.baseSta === second.baseSta
-  );
-}
-
 /** Indexes `entries` one language at a time, so that an English file normalizes only English. */
 function createNameLookup<Entry extends Move | Species>(entries: readonly Entry[]) {
-  const getIndex = memoize(language => {
-    const index = new Map<string, Entry>();
+  const getIndex = memoize((language: Language) => {
+    const index = new Map<string, Entry[]>();
     for (const entry of entries) {
-      const name = normalizeName((entry.name as Record<string, string>)[language] ?? entry.id);
-      index.set(name, index.get(name) ?? entry);
+      const name = normalizeName(getLocalizedText(entry.name, language));
+      index.set(name, [...(index.get(name) ?? []), entry]);
     }
     return index;
   });
-  return memoize(name => {
+  return memoize((name: string) => {
     const key = normalizeName(name);
     const language = LANGUAGES.find(candidate => getIndex(candidate).has(key));
-    return language && getIndex(language).get(key);
+    return language ? getIndex(language).get(key)! : [];
   });
 }
 
 export function createCatalogResolver(catalog: Catalog): CatalogResolver {
   const normalize = memoize(normalizeName);
-  const findSpeciesByName = createNameLookup(catalog.species);
-  const findMoveByName = createNameLookup(catalog.moves);
+  const listSpeciesByName = createNameLookup(catalog.species);
+  const listMovesByName = createNameLookup(catalog.moves);
 
   function listNamedForms(forms: readonly Species[], formText: string): Species[] {
     const words = formText.split(/\s+/).map(normalize);
@@ -98,33 +92,35 @@ export function createCatalogResolver(catalog: Catalog): CatalogResolver {
     },
 
     listForms({ dex, name }) {
-      const forms = catalog.listFormsByDex(dex ?? findSpeciesByName(name)?.dex ?? 0);
+      const forms = catalog.listFormsByDex(dex ?? listSpeciesByName(name)[0]?.dex ?? 0);
       if (forms.length === 0) {
         throw new SkippedRowError({ code: 'unknown_species', value: name });
       }
       return forms;
     },
 
-    selectForm(forms, formText, stats) {
-      const baseForms = forms.filter(species => !species.mega);
+    findForm(forms, formText, stats) {
       const isDefault = formText === '' || normalize(formText) === 'normal';
-      const candidates = isDefault ? baseForms : listNamedForms(forms, formText);
-      if (candidates.length === 1) {
-        return candidates[0]!;
-      }
-      if (candidates.length > 1) {
-        return candidates.find(species => !hasCpMismatch(species, stats)) ?? candidates[0]!;
-      }
-      // A costume or colour that the catalog omits has the CP of a listed form.
-      const fittingForms = baseForms.filter(species => !hasCpMismatch(species, stats));
-      const [fittingForm] = fittingForms;
-      if (fittingForm && fittingForms.every(species => haveEqualStats(species, fittingForm))) {
-        return fittingForm;
-      }
-      throw new SkippedRowError({ code: 'unknown_form', value: formText });
+      const candidates = isDefault
+        ? forms.filter(species => !species.mega)
+        : listNamedForms(forms, formText);
+      return candidates.length > 1
+        ? (candidates.find(species => !hasCpMismatch(species, stats)) ?? candidates[0])
+        : candidates[0];
     },
 
-    // Both apps may append the type, as in "Hidden Power Ice".
-    findMove: name => findMoveByName(name) ?? findMoveByName(name.replace(/\s+\S+$/, '')),
+    findMove(name, species) {
+      const namedMoves = listMovesByName(name);
+      // A name may end with the move's type, as in "Hidden Power Ice".
+      const moves = namedMoves.length > 0 ? namedMoves : listMovesByName(name.replace(/ \S+$/, ''));
+      if (moves.length <= 1) {
+        return moves[0];
+      }
+      const ownMoveIds = [...species.fastMoves, ...species.chargedMoves, ...species.eliteMoves];
+      const ownMoves = moves.filter(move => ownMoveIds.includes(move.id));
+      return ownMoves.length === 1
+        ? ownMoves[0]
+        : moves.find(move => normalize(move.id) === normalize(name));
+    },
   };
 }

@@ -46,7 +46,9 @@ export function parseDate(text: string, dateOrder: DateOrder): string | null {
     return formatDate(dayFirst[3], getMonthNumber(dayFirst[2]), dayFirst[1]);
   }
   const monthFirst = MONTH_NAME_DAY_DATE.exec(text);
-  return monthFirst ? formatDate(monthFirst[3], getMonthNumber(monthFirst[1]), monthFirst[2]) : text;
+  return monthFirst
+    ? formatDate(monthFirst[3], getMonthNumber(monthFirst[1]), monthFirst[2])
+    : text;
 }
 
 /** Infers the order from dates with a day above 12, and throws where the file does not settle it. */

@@ -21,7 +21,7 @@ export class CsvRow {
 
   getRawText(column: string): string {
     const index = this.indexByColumn.get(column);
-    return index === undefined ? '' : this.cells[index] ?? '';
+    return index === undefined ? '' : (this.cells[index] ?? '');
   }
 
   /** Returns the trimmed cell, or an empty string for a marker of an unknown value. */

@@ -71,7 +71,15 @@ export function findHeader(text: string): CsvHeader {
       if (format) {
         const indexByColumn = indexColumns(format, names);
         const columnCount = names.length;
-        return { format, delimiter, newline, line: index + 1, columnCount, indexByColumn, bodyOffset };
+        return {
+          format,
+          delimiter,
+          newline,
+          line: index + 1,
+          columnCount,
+          indexByColumn,
+          bodyOffset,
+        };
       }
     }
   }

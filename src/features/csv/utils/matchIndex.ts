@@ -47,7 +47,14 @@ export const SAME_CP_RULE: MatchRule = {
 export const SAME_IVS_AND_DATE_RULE: MatchRule = {
   getKey: values =>
     getKnownIvs(values) && values.caughtDate
-      ? [values.speciesId, values.form, values.ivAtk, values.ivDef, values.ivSta, values.caughtDate].join()
+      ? [
+          values.speciesId,
+          values.form,
+          values.ivAtk,
+          values.ivDef,
+          values.ivSta,
+          values.caughtDate,
+        ].join()
       : null,
   accepts: (candidate, row) => !hasStatusConflict(candidate, row),
 };

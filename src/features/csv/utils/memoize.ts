@@ -1,7 +1,7 @@
 /** Caches `compute` by its text argument. An export repeats a few names and dates many times. */
-export function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
-  const results = new Map<string, Result>();
-  return text => {
+export function memoize<Text extends string, Result>(compute: (text: Text) => Result) {
+  const results = new Map<Text, Result>();
+  return (text: Text): Result => {
     if (!results.has(text)) {
       results.set(text, compute(text));
     }

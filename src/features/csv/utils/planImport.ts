@@ -57,7 +57,7 @@ export async function planImport(
   let hasBuddy = savedCreatures.some(creature => creature.isBuddy);
 
   function planRow(row: ImportedCreature, saved: Creature | undefined): void {
-    const isBuddy = hasBuddy ? saved?.isBuddy ?? false : row.values.isBuddy;
+    const isBuddy = hasBuddy ? (saved?.isBuddy ?? false) : row.values.isBuddy;
     if (!saved) {
       plan.added.push({ ...buildNewCreature(row, options), isBuddy });
       hasBuddy ||= isBuddy;

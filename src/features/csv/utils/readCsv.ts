@@ -30,24 +30,12 @@ function createRowContext(
   dateOrder: DateOrder,
   ignoredValues: IgnoredValue[],
 ): RowContext {
-  const resolver = createCatalogResolver(catalog);
-  const convertDate = memoize(text => parseDate(text, dateOrder));
+  const convertDate = memoize((text: string) => parseDate(text, dateOrder));
   return {
-    resolver,
+    resolver: createCatalogResolver(catalog),
     readDate: row => convertDate(row.getText(dateColumn)),
-    readMoves(row, columns, kind) {
-      const moveIds: string[] = [];
-      for (const column of columns) {
-        const value = row.getText(column);
-        const move = value ? resolver.findMove(value) : undefined;
-        if (move?.kind === kind && !moveIds.includes(move.id)) {
-          moveIds.push(move.id);
-        } else if (value) {
-          ignoredValues.push({ line: row.line, column, value });
-        }
-      }
-      return moveIds;
-    },
+    reportIgnoredValue: (row, column) =>
+      ignoredValues.push({ line: row.line, column, value: row.getText(column) }),
   };
 }
 

@@ -1,8 +1,7 @@
 import { CREATURE_STATUSES, type CreatureStatus } from '../../../../../domain/src/index.ts';
 import { SkippedRowError } from '../csvErrors';
 import type { CsvRow } from '../csvRow';
-import type { CsvFormat } from './csvFormat';
-import { createScannedCreature } from './scannedCreature';
+import { createScannedCreature, type ScannerFormat } from './scannedCreature';
 
 const SHADOW_CODE = 2;
 const PURIFIED_CODE = 3;
@@ -29,7 +28,7 @@ function readLevel(row: CsvRow): number | null {
   return hasOneLevel ? row.getNumber('Level') : null;
 }
 
-export const CALCY_IV_FORMAT: CsvFormat = {
+export const CALCY_IV_FORMAT: ScannerFormat = {
   name: 'calcy_iv',
   requiredColumns: ['Nr', 'Name', 'Level', 'CP', 'HP', 'ØATT IV', 'ØDEF IV', 'ØHP IV', 'Unique?'],
   optionalColumns: [
@@ -45,7 +44,9 @@ export const CALCY_IV_FORMAT: CsvFormat = {
     'Dynamax',
     'Catch Date',
   ],
+  moveColumns: { fast: ['Fast move'], charged: ['Special move', 'Special move 2'] },
   columnByField: {
+    form: 'Name',
     nickname: 'Nickname',
     cp: 'CP',
     hp: 'HP',
@@ -75,8 +76,6 @@ export const CALCY_IV_FORMAT: CsvFormat = {
       ivAtk: hasExactIvs ? row.getNumber('ØATT IV') : null,
       ivDef: hasExactIvs ? row.getNumber('ØDEF IV') : null,
       ivSta: hasExactIvs ? row.getNumber('ØHP IV') : null,
-      fast: context.readMoves(row, ['Fast move'], 'fast')[0],
-      charged: context.readMoves(row, ['Special move', 'Special move 2'], 'charged'),
       status: readStatus(row),
       caughtDate: context.readDate(row),
     });

@@ -1,4 +1,8 @@
-import type { Creature, CreatureValues } from '../../../../../domain/src/index.ts';
+import {
+  validateCreature,
+  type Creature,
+  type CreatureValues,
+} from '../../../../../domain/src/index.ts';
 import type { CatalogResolver } from '../catalogResolver';
 import type { CsvRow } from '../csvRow';
 
@@ -20,8 +24,7 @@ export interface ImportedCreature {
 
 export interface RowContext {
   resolver: CatalogResolver;
-  /** Returns the move ids in `columns`, and reports each name that the catalog lacks. */
-  readMoves(row: CsvRow, columns: string[], kind: 'fast' | 'charged'): string[];
+  reportIgnoredValue(row: CsvRow, column: string): void;
   readDate(row: CsvRow): string | null;
 }
 
@@ -30,6 +33,14 @@ export interface CsvFormat {
   requiredColumns: readonly string[];
   optionalColumns: readonly string[];
   /** The column to name when a field fails validation. */
-  columnByField: Partial<Record<keyof CreatureValues, string>> & { caughtDate: string };
+  columnByField: Partial<Record<keyof CreatureValues, string>> &
+    Record<'form' | 'caughtDate', string>;
   readRow(row: CsvRow, context: RowContext): ImportedCreature;
+}
+
+export function assertValidRow(row: CsvRow, format: CsvFormat, values: CreatureValues): void {
+  const [field] = Object.keys(validateCreature(values)) as (keyof CreatureValues)[];
+  if (field) {
+    throw row.createValueError(format.columnByField[field] ?? field);
+  }
 }

@@ -8,8 +8,7 @@ import {
   type MegaKind,
 } from '../../../../../domain/src/index.ts';
 import type { CsvRow } from '../csvRow';
-import type { CsvFormat, RecordMetadata } from './csvFormat';
-import { assertValidRow } from './scannedCreature';
+import { assertValidRow, type CsvFormat, type RecordMetadata } from './csvFormat';
 
 type Cell = string | number | null | undefined;
 

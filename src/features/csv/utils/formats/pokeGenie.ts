@@ -1,7 +1,6 @@
 import type { CreatureStatus } from '../../../../../domain/src/index.ts';
 import type { CsvRow } from '../csvRow';
-import type { CsvFormat } from './csvFormat';
-import { createScannedCreature } from './scannedCreature';
+import { createScannedCreature, type ScannerFormat } from './scannedCreature';
 
 const STATUS_BY_SHADOW_CODE: CreatureStatus[][] = [[], ['shadow'], ['purified']];
 
@@ -13,7 +12,7 @@ function readStatus(row: CsvRow): CreatureStatus[] {
   return row.getFlag('Lucky') ? [...shadowStatus, 'lucky'] : [...shadowStatus];
 }
 
-export const POKE_GENIE_FORMAT: CsvFormat = {
+export const POKE_GENIE_FORMAT: ScannerFormat = {
   name: 'poke_genie',
   requiredColumns: [
     'Name',
@@ -36,7 +35,9 @@ export const POKE_GENIE_FORMAT: CsvFormat = {
     'Lucky',
     'Shadow/Purified',
   ],
+  moveColumns: { fast: ['Quick Move'], charged: ['Charge Move', 'Charge Move 2'] },
   columnByField: {
+    form: 'Form',
     cp: 'CP',
     hp: 'HP',
     level: 'Level Min',
@@ -62,8 +63,6 @@ export const POKE_GENIE_FORMAT: CsvFormat = {
       ivAtk: row.getNumber('Atk IV'),
       ivDef: row.getNumber('Def IV'),
       ivSta: row.getNumber('Sta IV'),
-      fast: context.readMoves(row, ['Quick Move'], 'fast')[0],
-      charged: context.readMoves(row, ['Charge Move', 'Charge Move 2'], 'charged'),
       status: readStatus(row),
       caughtDate: context.readDate(row),
     });
