@@ -17,10 +17,13 @@ export function getSpeciesSearchText(species: Species): string {
   let text = searchTexts.get(species);
   if (text === undefined) {
     const names = new Set([
+      // The ID spells out the gender sign of Nidoran, which few keyboards have.
+      species.id,
       ...Object.values(species.name),
       ...Object.values(species.displayName ?? {}),
     ]);
-    text = SEPARATOR + [...names].map(normalizeSearchText).join(SEPARATOR) + SEPARATOR;
+    const normalizedNames = new Set([...names].map(normalizeSearchText));
+    text = SEPARATOR + [...normalizedNames].join(SEPARATOR) + SEPARATOR;
     searchTexts.set(species, text);
   }
   return text;
