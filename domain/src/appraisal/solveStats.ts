@@ -1,6 +1,7 @@
 import type { Species } from '../catalog/types.ts';
 import { calculateCp, calculateHp, PERFECT_IVS, type Ivs } from '../stats/combatStats.ts';
-import { MAX_POWER_UP_LEVEL, MIN_LEVEL } from '../stats/cpMultiplier.ts';
+import { MAX_EFFECTIVE_LEVEL } from '../stats/cpMultiplier.ts';
+import { listLevels, MAX_BUDDY_LEVEL } from '../stats/findLevels.ts';
 import { getAgreedReading, getCommonValue } from './readings.ts';
 import type { AppraisalEvidence } from './types.ts';
 
@@ -24,20 +25,19 @@ export interface SolvedStats {
 
 type StatEvidence = Pick<AppraisalEvidence, 'ivs' | 'cpReadings' | 'hpReadings'>;
 
-const BUDDY_LEVEL_BONUS = 1;
 const ZERO_IVS: Ivs = { ivAtk: 0, ivDef: 0, ivSta: 0 };
 /** A CP that no formula can check needs more agreeing readings. */
 const UNCHECKED_CP_READING_COUNT = 3;
 
 function listCandidates(forms: readonly Species[], ivs: Ivs): StatCandidate[] {
   return forms.flatMap(species => {
-    const maxLevel =
-      MAX_POWER_UP_LEVEL + BUDDY_LEVEL_BONUS + (species.mega?.superMaxLevelBonus ?? 0);
-    return Array.from({ length: (maxLevel - MIN_LEVEL) * 2 + 1 }, (_, index) => {
-      const level = MIN_LEVEL + index / 2;
-      const cp = calculateCp(species, ivs, level);
-      return { species, level, cp, hp: calculateHp(species, ivs, level) };
-    });
+    const maxLevel = MAX_BUDDY_LEVEL + (species.mega?.superMaxLevelBonus ?? 0);
+    return listLevels(Math.min(maxLevel, MAX_EFFECTIVE_LEVEL)).map(level => ({
+      species,
+      level,
+      cp: calculateCp(species, ivs, level),
+      hp: calculateHp(species, ivs, level),
+    }));
   });
 }
 
