@@ -9,8 +9,7 @@ import type { TextRecognizer } from '../../src/services/textRecognizer';
 import { sharpImageProcessor } from './sharpImageProcessor';
 
 export type FileOutcome =
-  | { appraisal: Appraisal; failureCode: null }
-  | { appraisal: null; failureCode: ScanFailureCode };
+  { appraisal: Appraisal; failureCode: null } | { appraisal: null; failureCode: ScanFailureCode };
 
 /** Runs the app's pipeline under Node on `filePaths` as one batch, one image at a time. */
 export async function scanFiles(

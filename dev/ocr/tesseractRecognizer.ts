@@ -13,7 +13,12 @@ export interface TesseractRecognizer extends TextRecognizer {
 const LANGUAGES: Record<TextScript, TesseractLanguage> = { latin: 'eng', japanese: 'jpn' };
 
 function mapElement({ text, bbox }: { text: string; bbox: Bbox }) {
-  const frame = { left: bbox.x0, top: bbox.y0, width: bbox.x1 - bbox.x0, height: bbox.y1 - bbox.y0 };
+  const frame = {
+    left: bbox.x0,
+    top: bbox.y0,
+    width: bbox.x1 - bbox.x0,
+    height: bbox.y1 - bbox.y0,
+  };
   return { text: text.trim(), frame };
 }
 

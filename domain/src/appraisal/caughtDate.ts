@@ -12,12 +12,16 @@ export interface PrintedDate {
 const GAME_RELEASE_DATE = '2016-07-05';
 const MONTH_FIRST_REGIONS = ['US', 'AS', 'GU', 'MP', 'UM', 'VI'];
 /** Regions that use both orders or print the year first, which says nothing about other dates. */
-const INCONCLUSIVE_REGIONS =
-  'BZ CA CN FM HU IR JP KE KP KR LT MH MN PA PH PR PW SE TW ZA'.split(' ');
+const INCONCLUSIVE_REGIONS = 'BZ CA CN FM HU IR JP KE KP KR LT MH MN PA PH PR PW SE TW ZA'.split(
+  ' ',
+);
 
 /** Parses the date at the start of `text`, which has no white space. */
 export function parsePrintedDate(text: string): PrintedDate | null {
-  const yearFirst = /^(\d{4})[/.-](\d{1,2})[/.-](\d{1,2})(?!\d)/.exec(text);
+  // OCR reads a slash as 7 or 1. In the zero-padded format, its position still identifies it.
+  const yearFirst =
+    /^(\d{4})[/.-](\d{1,2})[/.-](\d{1,2})(?!\d)/.exec(text) ??
+    /^(20\d{2})[/71](\d{2})[/71](\d{2})(?!\d)/.exec(text);
   if (yearFirst) {
     const [year, first, second] = yearFirst.slice(1).map(Number);
     return { year: year!, first: first!, second: second!, isYearFirst: true };

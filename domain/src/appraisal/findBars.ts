@@ -29,6 +29,7 @@ const MIN_LENGTH = 24;
 /** Relative to the bar length. Measured: spacing 0.27 to 0.29, thickness 0.055 to 0.07. */
 const MIN_SPACING = 0.22;
 const MAX_SPACING = 0.34;
+const MIN_THICKNESS = 0.035;
 const MAX_THICKNESS = 0.11;
 const ALIGNMENT_TOLERANCE = 0.04;
 
@@ -40,7 +41,7 @@ function classifyPixel({ data, offsets }: PixelImage, index: number): number {
     return CARD;
   }
   // Orange, red, the gray track and their anti-aliased blends are all light and not bluish.
-  return red > 190 && red > green - 12 && red > data[index + offsets.blue]! - 20 ? BAR : OTHER;
+  return red > 160 && red > green - 12 && red > data[index + offsets.blue]! - 20 ? BAR : OTHER;
 }
 
 /** Returns the runs of bar color in row `y` that have the white card at both ends. */
@@ -95,7 +96,10 @@ function findBarCandidates(image: PixelImage, step: number): Bar[] {
     }
   }
   return stacks
-    .filter(({ left, right, top, bottom }) => bottom - top <= (right - left) * MAX_THICKNESS)
+    .filter(({ left, right, top, bottom }) => {
+      const thickness = (bottom - top + step) / (right - left);
+      return thickness >= MIN_THICKNESS && thickness <= MAX_THICKNESS;
+    })
     .map(({ left, right, top, bottom }) => ({ left, right, y: Math.round((top + bottom) / 2) }));
 }
 

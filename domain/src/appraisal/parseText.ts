@@ -44,8 +44,7 @@ export function parseMaxHp(text: string): number | null {
   for (const line of text.split('\n').map(compactText)) {
     // The unit proves that no digit of the maximum is covered.
     const match =
-      /(?:^|\D)([\do]{1,3})\/(\d{2,3})(?:hp|ps)/.exec(line) ??
-      /ps(\d{1,3})\/(\d{2,3})$/.exec(line);
+      /(?:^|\D)([\do]{1,3})\/(\d{2,3})(?:hp|ps)/.exec(line) ?? /ps(\d{1,3})\/(\d{2,3})$/.exec(line);
     if (match && Number(match[1]!.replace(/o/g, '0')) <= Number(match[2])) {
       return Number(match[2]);
     }

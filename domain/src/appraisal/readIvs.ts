@@ -8,7 +8,10 @@ const MAX_RESIDUAL = 0.3;
 const MIN_ORANGE_CHROMA = 80;
 const MIN_RED_CHROMA = 40;
 /** The remainder covers the white gaps between segments and anti-aliased ends. */
-const MIN_FILL_COVERAGE = 0.8;
+const MIN_COVERAGE = 0.8;
+const EDGE_PIXEL_COUNT = 4;
+/** The track's channels are about 226. A darker gray is a fill that has lost its color. */
+const MIN_TRACK_BRIGHTNESS = 205;
 
 /** The game draws a bar in red only at the maximum IV. */
 function isRedBar(image: PixelImage, bar: Bar): boolean {
@@ -21,18 +24,24 @@ function readBar(image: PixelImage, bar: Bar, left: number, right: number): numb
   const minChroma = isRed ? MIN_RED_CHROMA : MIN_ORANGE_CHROMA;
   let fillLength = 0;
   let fillPixelCount = 0;
+  let trackPixelCount = 0;
   for (let x = left; x < right; x++) {
     const [red, , blue] = getPixel(image, x, bar.y);
     if (red - blue > minChroma) {
       fillLength = x + 1 - left;
       fillPixelCount++;
+      trackPixelCount = 0;
+    } else if (blue > MIN_TRACK_BRIGHTNESS) {
+      trackPixelCount++;
     }
   }
   const position = (MAX_IV * fillLength) / (right - left);
   const iv = Math.round(position);
   const isSettled =
-    Math.abs(position - iv) <= MAX_RESIDUAL &&
-    fillPixelCount >= fillLength * MIN_FILL_COVERAGE - 1 &&
+    // JPEG blurs the faint red at the rounded end, and red already proves that the bar is full.
+    (isRed || Math.abs(position - iv) <= MAX_RESIDUAL) &&
+    fillPixelCount >= fillLength * MIN_COVERAGE - EDGE_PIXEL_COUNT &&
+    trackPixelCount >= (right - left - fillLength) * MIN_COVERAGE - EDGE_PIXEL_COUNT &&
     isRed === (iv === MAX_IV);
   return isSettled ? iv : null;
 }

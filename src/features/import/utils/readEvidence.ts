@@ -77,7 +77,9 @@ async function readTitle({ reader, layout, catalog }: EvidenceSource): Promise<S
   const speciesIds: string[] = [];
   for (const script of SCRIPTS) {
     const text = await reader.readText(layout.regions.title, LABEL_SCALES[0]!, script);
-    speciesIds.push(...text.split('\n').flatMap(line => matchSpeciesName(line, catalog).speciesIds));
+    speciesIds.push(
+      ...text.split('\n').flatMap(line => matchSpeciesName(line, catalog).speciesIds),
+    );
     if (speciesIds.length > 0) {
       break;
     }

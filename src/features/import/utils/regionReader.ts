@@ -34,7 +34,8 @@ function joinLines({ blocks }: RecognizedText): string {
       if (!first || !second) {
         return 0;
       }
-      const isSameRow = Math.abs(first.top - second.top) < Math.min(first.height, second.height) / 2;
+      const isSameRow =
+        Math.abs(first.top - second.top) < Math.min(first.height, second.height) / 2;
       return isSameRow ? first.left - second.left : first.top - second.top;
     })
     .map(line => line.text)
