@@ -1,0 +1,114 @@
+import type { Catalog } from '../../catalog/createCatalog.ts';
+import type { Species } from '../../catalog/types.ts';
+import type { Creature } from '../../collection/creature.ts';
+import { calculateHp, PERFECT_IVS, type Ivs } from '../../stats/combatStats.ts';
+import { getCpMultiplier } from '../../stats/cpMultiplier.ts';
+import { getLearnset, type BattleMove, type Learnset } from './learnset.ts';
+
+const SHADOW_ATTACK_MULTIPLIER = Math.fround(1.2);
+const SHADOW_DEFENSE_MULTIPLIER = Math.fround(0.8333333);
+const CATALOG_MEGA_LEVEL = 1;
+
+export interface CombatantTraits {
+  shadow: boolean;
+  gigantamax: boolean;
+  megaLevel: number;
+  /** The saved record, or null for an ideal copy from the catalog. */
+  creature: Creature | null;
+}
+
+/** One attacker with its effective stats. */
+export interface Combatant extends CombatantTraits {
+  species: Species;
+  attack: number;
+  defense: number;
+  hp: number;
+}
+
+export function createCombatant(
+  species: Species,
+  ivs: Ivs,
+  level: number,
+  { shadow, gigantamax, megaLevel, creature }: CombatantTraits,
+): Combatant {
+  const multiplier = getCpMultiplier(level);
+  return {
+    species,
+    shadow,
+    gigantamax,
+    megaLevel,
+    creature,
+    attack: (species.baseAtk + ivs.ivAtk) * multiplier * (shadow ? SHADOW_ATTACK_MULTIPLIER : 1),
+    defense: (species.baseDef + ivs.ivDef) * multiplier * (shadow ? SHADOW_DEFENSE_MULTIPLIER : 1),
+    hp: calculateHp(species, ivs, level),
+  };
+}
+
+export function createCatalogCombatant(
+  species: Species,
+  level: number,
+  variant: 'plain' | 'shadow' | 'gigantamax',
+): Combatant {
+  return createCombatant(species, PERFECT_IVS, level, {
+    shadow: variant === 'shadow',
+    gigantamax: variant === 'gigantamax',
+    megaLevel: CATALOG_MEGA_LEVEL,
+    creature: null,
+  });
+}
+
+/** Lists every released form, and its shadow where that is released. */
+export function listRaidCombatants(catalog: Catalog, level: number): Combatant[] {
+  const combatants: Combatant[] = [];
+  for (const species of catalog.species.filter(({ isReleased }) => isReleased)) {
+    combatants.push(createCatalogCombatant(species, level, 'plain'));
+    if (species.shadow?.isReleased && !species.mega) {
+      combatants.push(createCatalogCombatant(species, level, 'shadow'));
+    }
+  }
+  return combatants;
+}
+
+/** Lists every released Dynamax and Gigantamax form. */
+export function listMaxCombatants(catalog: Catalog, level: number): Combatant[] {
+  return catalog.species
+    .filter(species => species.isReleased && !species.mega)
+    .flatMap(species => [
+      ...(species.canDynamax ? [createCatalogCombatant(species, level, 'plain')] : []),
+      ...(species.canGigantamax ? [createCatalogCombatant(species, level, 'gigantamax')] : []),
+    ]);
+}
+
+/** Lists the moves that an ordinary TM teaches. A TM cannot select the type of Hidden Power. */
+export function listStandardMoves(moves: BattleMove[]): BattleMove[] {
+  return moves.filter(move => move.source === 'standard' && move.hiddenPowerType === null);
+}
+
+/** Lists the saved moves of `creature`. A move outside `learnset` counts as unknown. */
+export function listKnownMoves(learnset: Learnset, creature: Creature): Learnset {
+  return {
+    fast: learnset.fast.filter(move => move.id === creature.fast && move.hiddenPowerType === null),
+    charged: learnset.charged.filter(
+      move => move.source !== 'mega' && creature.charged.includes(move.id),
+    ),
+  };
+}
+
+/** Lists the moves to choose from: any for a catalog copy, else the saved or the standard ones. */
+export function listUsableMoves(catalog: Catalog, combatant: Combatant): Learnset {
+  const learnset = getLearnset(catalog, combatant.species);
+  const specialMoves = learnset.charged.filter(move => move.megaLevel === combatant.megaLevel);
+  if (!combatant.creature) {
+    const excludedSource = combatant.shadow ? 'purified' : 'shadow';
+    const charged = learnset.charged.filter(
+      move => move.source !== 'mega' && move.source !== excludedSource,
+    );
+    return { fast: learnset.fast, charged: charged.concat(specialMoves) };
+  }
+  const known = listKnownMoves(learnset, combatant.creature);
+  const charged = known.charged.length > 0 ? known.charged : listStandardMoves(learnset.charged);
+  return {
+    fast: known.fast.length > 0 ? known.fast : listStandardMoves(learnset.fast),
+    charged: charged.concat(specialMoves),
+  };
+}

@@ -1,0 +1,101 @@
+import type { CreatureType } from '../../catalog/types.ts';
+import type { Combatant } from './combatant.ts';
+import type { BattleMove } from './learnset.ts';
+import { calculateDamage, listTypeMultipliers, type Opponent } from './opponent.ts';
+
+export const TEAM_SIZE = 6;
+export const RESPAWN_SECONDS = 1;
+export const RELOBBY_SECONDS = 10;
+export const ENERGY_PER_HP = 0.5;
+
+const MAX_ENERGY = 100;
+const BOSS_FAST_DELAY_SECONDS = 1.75;
+const BOSS_CHARGED_DELAY_SECONDS = 0.5;
+const BOSS_CHARGED_PROBABILITY = 0.3;
+/** The boss's energy gain from the damage of a typical lobby. */
+const BOSS_ENERGY_PER_SECOND = 25;
+
+/** The damage of one boss moveset, before the division by the defender's defense. */
+export interface IncomingDamage {
+  perSecond: number;
+  perChargedHit: number;
+}
+
+/** Means over the opponent's movesets. */
+export interface Performance {
+  dps: number;
+  survivalSeconds: number;
+  /** Damage per second including the time lost to fainting and rejoining (eDPS). */
+  effectiveDps: number;
+}
+
+/** Returns one entry for each moveset of `opponent`. */
+export function listIncomingDamage(
+  opponent: Opponent,
+  defenderTypes: CreatureType[],
+): IncomingDamage[] {
+  const multipliers = listTypeMultipliers(defenderTypes, opponent.weather);
+  const getHitDamage = (move: BattleMove) =>
+    0.5 * move.power * opponent.attack * multipliers[move.typeIndex]!;
+
+  return opponent.moves.fast.flatMap(fast =>
+    opponent.moves.charged.map(charged => {
+      const fastSeconds = fast.seconds + BOSS_FAST_DELAY_SECONDS;
+      const chargedSeconds = charged.seconds + BOSS_CHARGED_DELAY_SECONDS;
+      const missingEnergy = Math.max(0, charged.energy - BOSS_ENERGY_PER_SECOND * chargedSeconds);
+      const fastCount =
+        missingEnergy / (fast.energy + BOSS_ENERGY_PER_SECOND * fastSeconds) +
+        (1 / BOSS_CHARGED_PROBABILITY - 1);
+      const perChargedHit = getHitDamage(charged);
+      const cycleDamage = fastCount * getHitDamage(fast) + perChargedHit;
+      return { perSecond: cycleDamage / (fastCount * fastSeconds + chargedSeconds), perChargedHit };
+    }),
+  );
+}
+
+/** Returns the energy per second that `charged` spends. A full bar wastes half a fast move. */
+export function getEnergyDrain(fast: BattleMove, charged: BattleMove): number {
+  const overflow = charged.energy === MAX_ENERGY ? 0.5 * fast.energy : 0;
+  return (charged.energy + overflow) / charged.seconds;
+}
+
+function getMoveDps(opponent: Opponent, combatant: Combatant, move: BattleMove): number {
+  const power = move.power * opponent.multipliers[move.typeIndex]!;
+  return calculateDamage(power, combatant.attack, opponent.defense) / move.seconds;
+}
+
+/** Applies the comprehensive DPS formula to a team of six copies of `combatant`. */
+export function calculatePerformance(
+  opponent: Opponent,
+  incomingDamage: IncomingDamage[],
+  combatant: Combatant,
+  fast: BattleMove,
+  charged: BattleMove,
+): Performance {
+  const { hp, defense } = combatant;
+  const fastDps = getMoveDps(opponent, combatant, fast);
+  const chargedDpsGain = Math.max(0, getMoveDps(opponent, combatant, charged) - fastDps);
+  const fastEnergyGain = fast.energy / fast.seconds;
+  const energyTurnover = fastEnergyGain + getEnergyDrain(fast, charged);
+  const weight = 1 / incomingDamage.length;
+
+  const mean: Performance = { dps: 0, survivalSeconds: 0, effectiveDps: 0 };
+  incomingDamage.forEach(({ perSecond, perChargedHit }) => {
+    const survivalSeconds = (hp * defense) / perSecond;
+    const unspentEnergy = 0.5 * (charged.energy + fast.energy + perChargedHit / defense);
+    const energyGain = fastEnergyGain + (ENERGY_PER_HP * hp - unspentEnergy) / survivalSeconds;
+    const chargedTimeShare = Math.min(1, Math.max(0, energyGain / energyTurnover));
+    const dps = fastDps + chargedDpsGain * chargedTimeShare;
+
+    const attackSeconds = opponent.hp / dps;
+    const faintCount = Math.ceil(attackSeconds / survivalSeconds) - 1;
+    const relobbyCount = Math.floor(faintCount / TEAM_SIZE);
+    const idleSeconds =
+      (faintCount - relobbyCount) * RESPAWN_SECONDS + relobbyCount * RELOBBY_SECONDS;
+
+    mean.dps += weight * dps;
+    mean.survivalSeconds += weight * survivalSeconds;
+    mean.effectiveDps += (weight * opponent.hp) / (attackSeconds + idleSeconds);
+  });
+  return mean;
+}

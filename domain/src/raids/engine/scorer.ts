@@ -1,0 +1,39 @@
+import type { Combatant } from './combatant.ts';
+import type { BattleMove } from './learnset.ts';
+
+/** A combatant with its best usable moveset. */
+export interface Rating<Subject extends Combatant = Combatant> {
+  combatant: Subject;
+  fast: BattleMove;
+  charged: BattleMove;
+  score: number;
+}
+
+/** A battle model. Every ranking in this directory is `selectBest` with one of these. */
+export interface Scorer {
+  /** Returns the rating of `combatant`, or null when no moveset scores above `minScore`. */
+  rate<Subject extends Combatant>(combatant: Subject, minScore: number): Rating<Subject> | null;
+}
+
+/**
+ * Returns the `count` best ratings in descending order; ties keep the order of `combatants`.
+ * The lowest kept score is passed to the scorer, so it can reject most combatants by a bound.
+ */
+export function selectBest<Subject extends Combatant>(
+  scorer: Scorer,
+  combatants: readonly Subject[],
+  count: number,
+): Rating<Subject>[] {
+  const ratings: Rating<Subject>[] = [];
+  let minScore = 0;
+  combatants.forEach(combatant => {
+    const rating = scorer.rate(combatant, minScore);
+    if (rating) {
+      const index = ratings.findIndex(({ score }) => score < rating.score);
+      ratings.splice(index === -1 ? ratings.length : index, 0, rating);
+      ratings.splice(count);
+      minScore = ratings[count - 1]?.score ?? 0;
+    }
+  });
+  return ratings;
+}
