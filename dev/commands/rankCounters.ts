@@ -9,7 +9,13 @@ function printCounters(commandArguments: string[]): void {
     throw new RangeError(`TIER must be one of ${RAID_TIERS.join(', ')}, received "${tier}"`);
   }
   const catalog = getBundledCatalog();
-  for (const counter of rankCounters(catalog, { speciesId, form, tier, shadow: false, moves: [] })) {
+  for (const counter of rankCounters(catalog, {
+    speciesId,
+    form,
+    tier,
+    shadow: false,
+    moves: [],
+  })) {
     const { shadow, fast, charged, score, hiddenPowerType, maxBattle } = counter;
     const dex = catalog.findSpecies(counter)?.dex;
     const row = { dex, form: counter.form, shadow, fast, charged, score };

@@ -1,6 +1,7 @@
 import type { Catalog } from '../catalog/createCatalog.ts';
 import type { Species } from '../catalog/types.ts';
 import { calculateCpRange, type CpRange } from '../stats/combatStats.ts';
+import { findBaseSpecies } from './baseSpecies.ts';
 import type { BossDefinition } from './raidBoss.ts';
 import { isMaxBattle } from './raidTier.ts';
 
@@ -22,8 +23,7 @@ export function getCatchEncounter(
   catalog: Catalog,
   boss: Omit<BossDefinition, 'moves'>,
 ): CatchEncounter | undefined {
-  const form = catalog.findSpecies(boss)?.mega?.baseForm ?? boss.form;
-  const species = catalog.findSpecies({ speciesId: boss.speciesId, form });
+  const species = findBaseSpecies(catalog, boss);
   if (!species) {
     return undefined;
   }

@@ -1,7 +1,12 @@
 import type { Catalog } from '../catalog/createCatalog.ts';
 import { listMaxCombatants, listRaidCombatants } from './engine/combatant.ts';
 import { createMaxScorer, getMaxMoveType } from './engine/maxScorers.ts';
-import { createBossOpponent, type BattleConditions, type Opponent } from './engine/opponent.ts';
+import {
+  createBossOpponent,
+  listBossMoves,
+  type BattleConditions,
+  type Opponent,
+} from './engine/opponent.ts';
 import { createRaidScorer } from './engine/raidScorer.ts';
 import { selectBest, type Rating } from './engine/scorer.ts';
 import type { BossDefinition, MaxBattleRole, RankedCounter } from './raidBoss.ts';
@@ -47,9 +52,18 @@ function rankMaxCounters(
   return attackers
     .flatMap((attacker, index) => {
       const tank = tanks[index];
-      return [toRankedCounter(attacker, 'attacker'), ...(tank ? [toRankedCounter(tank, 'tank')] : [])];
+      return [
+        toRankedCounter(attacker, 'attacker'),
+        ...(tank ? [toRankedCounter(tank, 'tank')] : []),
+      ];
     })
     .slice(0, count);
+}
+
+/** False when `catalog` lacks the species of `boss` or either kind of move for it. */
+export function canRankCounters(catalog: Catalog, boss: BossDefinition): boolean {
+  const moves = catalog.findSpecies(boss) && listBossMoves(catalog, boss);
+  return moves !== undefined && moves.fast.length > 0 && moves.charged.length > 0;
 }
 
 /**

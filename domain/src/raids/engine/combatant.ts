@@ -9,28 +9,30 @@ const SHADOW_ATTACK_MULTIPLIER = Math.fround(1.2);
 const SHADOW_DEFENSE_MULTIPLIER = Math.fround(0.8333333);
 const CATALOG_MEGA_LEVEL = 1;
 
-export interface CombatantTraits {
+interface CombatantTraits<Saved extends Creature | null> {
   shadow: boolean;
   gigantamax: boolean;
   megaLevel: number;
   /** The saved record, or null for an ideal copy from the catalog. */
-  creature: Creature | null;
+  creature: Saved;
 }
 
 /** One attacker with its effective stats. */
-export interface Combatant extends CombatantTraits {
+export interface Combatant<
+  Saved extends Creature | null = Creature | null,
+> extends CombatantTraits<Saved> {
   species: Species;
   attack: number;
   defense: number;
   hp: number;
 }
 
-export function createCombatant(
+export function createCombatant<Saved extends Creature | null>(
   species: Species,
   ivs: Ivs,
   level: number,
-  { shadow, gigantamax, megaLevel, creature }: CombatantTraits,
-): Combatant {
+  { shadow, gigantamax, megaLevel, creature }: CombatantTraits<Saved>,
+): Combatant<Saved> {
   const multiplier = getCpMultiplier(level);
   return {
     species,

@@ -1,5 +1,6 @@
-import type { Catalog } from '../../catalog/createCatalog.ts';
+import { getSpeciesReference, type Catalog } from '../../catalog/createCatalog.ts';
 import { CREATURE_TYPES, type CreatureType, type Move, type Species } from '../../catalog/types.ts';
+import { findBaseSpecies } from '../baseSpecies.ts';
 
 const STAB_MULTIPLIER = Math.fround(1.2);
 /** The index after the 18 types, for a Hidden Power whose type is unknown. */
@@ -97,7 +98,7 @@ function createLearnset(catalog: Catalog, species: Species): Learnset {
   addMove(species.mega?.specialMove, 'mega');
   // A purified creature keeps Return while it is Mega Evolved.
   const baseSpecies = species.mega
-    ? catalog.findSpecies({ speciesId: species.id, form: species.mega.baseForm })
+    ? findBaseSpecies(catalog, getSpeciesReference(species))
     : species;
   if (baseSpecies?.shadow?.isReleased) {
     addMove(baseSpecies.shadow.shadowMove, 'shadow');

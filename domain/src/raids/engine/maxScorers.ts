@@ -49,17 +49,22 @@ export function createMaxScorer(catalog: Catalog, opponent: Opponent, role: MaxB
     first.seconds - second.seconds || getPowerRate(second) - getPowerRate(first);
 
   return {
+    getUpperBound: () => Infinity,
     rate(combatant, minScore) {
       const moves = listUsableMoves(catalog, combatant);
       const getDamage = (fast: BattleMove) =>
         role === 'attacker' ? calculateMaxAttackDamage(opponent, combatant, fast) : 0;
       const [fast] = moves.fast
         .filter(move => move.hiddenPowerType === null)
-        .sort((first, second) => getDamage(second) - getDamage(first) || compareMeterRate(first, second));
+        .sort(
+          (first, second) =>
+            getDamage(second) - getDamage(first) || compareMeterRate(first, second),
+        );
       if (!fast) {
         return null;
       }
-      const score = role === 'attacker' ? getDamage(fast) : calculateHitsSurvived(opponent, combatant);
+      const score =
+        role === 'attacker' ? getDamage(fast) : calculateHitsSurvived(opponent, combatant);
       if (score <= minScore) {
         return null;
       }

@@ -106,7 +106,7 @@ export function createBossOpponent(
   const rules = RAID_TIER_RULES[boss.tier];
   const shadowMultiplier = boss.shadow ? SHADOW_CP_MULTIPLIERS[boss.tier] : undefined;
   const cpMultiplier = Math.fround(shadowMultiplier ?? rules.cpMultiplier);
-  const weather = rules.isMaxBattle ? null : conditions.weather ?? null;
+  const weather = rules.isMaxBattle ? null : (conditions.weather ?? null);
   const moves = listBossMoves(catalog, boss);
   return {
     attack: (species.baseAtk + MAX_IV) * cpMultiplier * rules.attackMultiplier,

@@ -59,7 +59,7 @@ export function getEnergyDrain(fast: BattleMove, charged: BattleMove): number {
   return (charged.energy + overflow) / charged.seconds;
 }
 
-function getMoveDps(opponent: Opponent, combatant: Combatant, move: BattleMove): number {
+export function getMoveDps(opponent: Opponent, combatant: Combatant, move: BattleMove): number {
   const power = move.power * opponent.multipliers[move.typeIndex]!;
   return calculateDamage(power, combatant.attack, opponent.defense) / move.seconds;
 }

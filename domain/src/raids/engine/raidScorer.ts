@@ -79,26 +79,35 @@ export function createRaidScorer(catalog: Catalog, opponents: Opponent[]): Score
       damageByTyping.get(typing) ??
       opponents.map(opponent => listIncomingDamage(opponent, species.types));
     damageByTyping.set(typing, damage);
-    return opponents.map((opponent, index) => createMatchup(catalog, opponent, species, damage[index]!));
+    return opponents.map((opponent, index) =>
+      createMatchup(catalog, opponent, species, damage[index]!),
+    );
   });
 
-  function rate<Subject extends Combatant>(combatant: Subject, minScore: number) {
+  function getUpperBound(combatant: Combatant): number {
     const matchups = getProfile(combatant.species);
     let boundSum = 0;
     for (let index = 0; index < matchups.length; index++) {
       const { dpsPerAttack, dpsPerAttackRatio } = matchups[index]!;
       boundSum += combatant.attack * (dpsPerAttack + dpsPerAttackRatio / combatant.defense);
     }
-    if (boundSum / matchups.length + MAX_ROUNDING_DPS <= minScore) {
+    return boundSum / matchups.length + MAX_ROUNDING_DPS;
+  }
+
+  function rate<Subject extends Combatant>(combatant: Subject, minScore: number) {
+    if (getUpperBound(combatant) <= minScore) {
       return null;
     }
+    const matchups = getProfile(combatant.species);
     const moves = listUsableMoves(catalog, combatant);
     let best: Rating<Subject> | null = null;
     for (const fast of moves.fast) {
       for (const charged of moves.charged) {
         const scoreSum = matchups.reduce(
           (sum, { incomingDamage }, index) =>
-            sum + calculatePerformance(opponents[index]!, incomingDamage, combatant, fast, charged).effectiveDps,
+            sum +
+            calculatePerformance(opponents[index]!, incomingDamage, combatant, fast, charged)
+              .effectiveDps,
           0,
         );
         const score = scoreSum / matchups.length;
@@ -109,5 +118,5 @@ export function createRaidScorer(catalog: Catalog, opponents: Opponent[]): Score
     }
     return best;
   }
-  return { rate };
+  return { getUpperBound, rate };
 }
