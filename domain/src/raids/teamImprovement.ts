@@ -47,7 +47,7 @@ function findPowerUp(
   if (!rating) {
     return null;
   }
-  const cost = calculatePowerUpCost(fromLevel, targetLevel, creature);
+  const cost = calculatePowerUpCost(creature, fromLevel, targetLevel);
   return {
     change: { kind: 'power_up', fromLevel, toLevel: targetLevel, cost },
     score: rating.score,

@@ -94,12 +94,7 @@ export function listOwnedMegaCombatants(
 
 /** Crowned Zacian and the like enter Max Battles without carrying a Dynamax tag. */
 export function hasInnateMaxMove(species: Species): boolean {
-  return (
-    species.maxMoveType !== undefined &&
-    species.canDynamax &&
-    species.rarity !== 'standard' &&
-    !species.canGigantamax
-  );
+  return species.maxMoveType !== undefined && species.canDynamax && !species.canGigantamax;
 }
 
 export function listOwnedMaxCombatants(

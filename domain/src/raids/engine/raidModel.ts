@@ -56,7 +56,8 @@ export function listIncomingDamage(
 /** Returns the energy per second that `charged` spends. A full bar wastes half a fast move. */
 export function getEnergyDrain(fast: BattleMove, charged: BattleMove): number {
   const overflow = charged.energy === MAX_ENERGY ? 0.5 * fast.energy : 0;
-  return (charged.energy + overflow) / charged.seconds;
+  // Struggle costs no energy, and the DPS formula divides by this value.
+  return Math.max(1, charged.energy + overflow) / charged.seconds;
 }
 
 export function getMoveDps(opponent: Opponent, combatant: Combatant, move: BattleMove): number {
@@ -88,7 +89,7 @@ export function calculatePerformance(
     const dps = fastDps + chargedDpsGain * chargedTimeShare;
 
     const attackSeconds = opponent.hp / dps;
-    const faintCount = Math.ceil(attackSeconds / survivalSeconds) - 1;
+    const faintCount = Math.max(0, Math.ceil(attackSeconds / survivalSeconds) - 1);
     const relobbyCount = Math.floor(faintCount / TEAM_SIZE);
     const idleSeconds =
       (faintCount - relobbyCount) * RESPAWN_SECONDS + relobbyCount * RELOBBY_SECONDS;

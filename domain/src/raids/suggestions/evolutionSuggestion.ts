@@ -1,4 +1,5 @@
 import { getSpeciesReference, type Catalog } from '../../catalog/createCatalog.ts';
+import { listEvolutions } from '../../catalog/evolutions.ts';
 import type { Species, SpeciesReference } from '../../catalog/types.ts';
 import type { Creature } from '../../collection/creature.ts';
 import { getStatusMoveId } from '../../collection/creatureMoves.ts';
@@ -16,9 +17,7 @@ export interface EvolutionSuggestion {
 }
 
 function listDescendants(catalog: Catalog, species: Species): Species[] {
-  return species.evolutions
-    .flatMap(evolution => catalog.findSpecies(evolution) ?? [])
-    .flatMap(evolved => [evolved, ...listDescendants(catalog, evolved)]);
+  return listEvolutions(catalog, species).map(evolution => evolution.species);
 }
 
 /** An event can feature any stage, and the catalog may not list a move that is new to the line. */
