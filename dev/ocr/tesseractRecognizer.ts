@@ -47,8 +47,8 @@ export function createTesseractRecognizer(
       errorHandler: () => {},
       ...getOptions(language),
     });
-    // Without a resolution, tesseract prints a warning for each image.
-    await worker.setParameters({ user_defined_dpi: '300' });
+    // `debug_file` silences tesseract's warnings about crops that hold no text.
+    await worker.setParameters({ user_defined_dpi: '300', debug_file: '/dev/null' });
     return worker;
   }
 

@@ -31,6 +31,7 @@ const MIN_SPACING = 0.22;
 const MAX_SPACING = 0.34;
 const MIN_THICKNESS = 0.035;
 const MAX_THICKNESS = 0.11;
+const MAX_ROW_GAP = 0.055;
 const ALIGNMENT_TOLERANCE = 0.04;
 
 function classifyPixel({ data, offsets }: PixelImage, index: number): number {
@@ -40,8 +41,8 @@ function classifyPixel({ data, offsets }: PixelImage, index: number): number {
   if (green > 240 && red > 235) {
     return CARD;
   }
-  // Orange, red, the gray track and their anti-aliased blends are all light and not bluish.
-  return red > 160 && red > green - 12 && red > data[index + offsets.blue]! - 20 ? BAR : OTHER;
+  // Orange, red, the gray track and their anti-aliased blends all have a bright red channel.
+  return red > 160 ? BAR : OTHER;
 }
 
 /** Returns the runs of bar color in row `y` that have the white card at both ends. */
@@ -85,7 +86,9 @@ function findBarCandidates(image: PixelImage, step: number): Bar[] {
   const stacks: RunStack[] = [];
   for (let y = Math.floor(image.height * SEARCH_TOP_RATIO); y < image.height; y += step) {
     for (const run of findRuns(image, y, step)) {
-      const stack = stacks.find(above => y - above.bottom <= 2 * step && isAligned(above, run));
+      // JPEG ringing turns some rows of the gray track white, so a stack can skip rows.
+      const maxRowGap = Math.max(step, (run.right - run.left) * MAX_ROW_GAP);
+      const stack = stacks.find(above => y - above.bottom <= maxRowGap && isAligned(above, run));
       if (stack) {
         stack.left = Math.min(stack.left, run.left);
         stack.right = Math.max(stack.right, run.right);
@@ -110,29 +113,18 @@ function findNextBar(bar: Bar, candidates: Bar[]): Bar | undefined {
   });
 }
 
-/** Replaces the sampled position of `bar` with its exact center row and ends. */
-function refineBar(image: PixelImage, bar: Bar, step: number): Bar {
-  const isBarPixel = (x: number, y: number) =>
-    classifyPixel(image, (y * image.width + x) * BYTES_PER_PIXEL) === BAR;
-  const centerX = Math.round((bar.left + bar.right) / 2);
-  let top = bar.y;
-  let bottom = bar.y;
-  while (top > 0 && isBarPixel(centerX, top - 1)) {
-    top--;
-  }
-  while (bottom < image.height - 1 && isBarPixel(centerX, bottom + 1)) {
-    bottom++;
-  }
-  const y = Math.round((top + bottom) / 2);
-  let left = bar.left + step;
-  let right = bar.right - step;
-  while (left > 0 && isBarPixel(left - 1, y)) {
+/** Extends the sampled ends of `bar` to its exact ends. */
+function refineBar(image: PixelImage, bar: Bar): Bar {
+  const isBarPixel = (x: number) =>
+    classifyPixel(image, (bar.y * image.width + x) * BYTES_PER_PIXEL) === BAR;
+  let { left, right } = bar;
+  while (left > 0 && isBarPixel(left - 1)) {
     left--;
   }
-  while (right < image.width && isBarPixel(right, y)) {
+  while (right < image.width && isBarPixel(right)) {
     right++;
   }
-  return { left, right, y };
+  return { left, right, y: bar.y };
 }
 
 /** Searches the lower part of `image` for three aligned, evenly spaced bars on a white card. */
@@ -143,11 +135,7 @@ export function findBars(image: PixelImage): BarGroup | null {
     const defense = findNextBar(attack, candidates);
     const stamina = defense && findNextBar(defense, candidates);
     if (defense && stamina) {
-      return [
-        refineBar(image, attack, step),
-        refineBar(image, defense, step),
-        refineBar(image, stamina, step),
-      ];
+      return [refineBar(image, attack), refineBar(image, defense), refineBar(image, stamina)];
     }
   }
   return null;

@@ -18,6 +18,13 @@ const SENTENCE_PATTERNS = [
 ];
 /** Limits the date search to the words before the location, which can contain numbers too. */
 const DATE_PREFIX = /^\D{0,10}/;
+const HP_PATTERNS = [
+  // The unit proves that no digit of the maximum is covered.
+  /(?:^|\D)([\do]{1,3})[/|](\d{2,3})(?:hp|ps)/,
+  // OCR also reads the slash as a digit or letter. At full health the repeated number locates it.
+  /^(\d{2,3}).(\1)(?:hp|ps)/,
+  /ps(\d{1,3})[/|](\d{2,3})$/,
+];
 const LUCKY_KEYWORDS = ['lucky', 'suerte', 'sortudo', 'キラ'].map(normalizeSearchText);
 
 function compactText(text: string): string {
@@ -42,9 +49,7 @@ export function parseCaughtSentence(text: string): CaughtSentence | null {
 /** Returns the maximum from a line such as "19 / 190 HP", "87 / 87 PS" or "PS 87/87". */
 export function parseMaxHp(text: string): number | null {
   for (const line of text.split('\n').map(compactText)) {
-    // The unit proves that no digit of the maximum is covered.
-    const match =
-      /(?:^|\D)([\do]{1,3})\/(\d{2,3})(?:hp|ps)/.exec(line) ?? /ps(\d{1,3})\/(\d{2,3})$/.exec(line);
+    const match = HP_PATTERNS.map(pattern => pattern.exec(line)).find(Boolean);
     if (match && Number(match[1]!.replace(/o/g, '0')) <= Number(match[2])) {
       return Number(match[2]);
     }
