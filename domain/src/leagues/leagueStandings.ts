@@ -76,7 +76,10 @@ export function listLeagueStandings(
   if (!species || !ivs) {
     return [];
   }
-  return [{ species, candyCost: 0 }, ...listEvolutions(catalog, species)].map(stage => ({
+  const evolutions = listEvolutions(catalog, species).sort(
+    (first, second) => first.candyCost - second.candyCost || first.species.dex - second.species.dex,
+  );
+  return [{ species, candyCost: 0 }, ...evolutions].map(stage => ({
     species: stage.species,
     standings: LEAGUES.map(league => getStanding(creature, ivs, stage, league)),
   }));

@@ -14,6 +14,13 @@ const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})(?:$|[\s,])/;
 const DAY_MONTH_NAME_DATE = /^(\d{1,2})[-\s]([a-z]{3})[a-z]*\.?[-\s,]+(\d{4}|\d{2})(?:$|[\s,])/i;
 const MONTH_NAME_DAY_DATE = /^([a-z]{3})[a-z]*\.?\s(\d{1,2}),?\s(\d{4})(?:$|[\s,])/i;
 
+// A spreadsheet cell without a date format shows the days since 1899-12-30.
+const SERIAL_DATE = /^\d{5}(?=$|[.,]\d+$)/;
+
+function formatSerialDate(dayCount: number): string {
+  return new Date(Date.UTC(1899, 11, 30 + dayCount)).toISOString().slice(0, 10);
+}
+
 function formatDate(year = '', month = '', day = ''): string {
   return `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
@@ -40,6 +47,10 @@ export function parseDate(text: string, dateOrder: DateOrder): string | null {
   const yearFirst = YEAR_FIRST_DATE.exec(text);
   if (yearFirst) {
     return formatDate(yearFirst[1], yearFirst[2], yearFirst[3]);
+  }
+  const serial = SERIAL_DATE.exec(text);
+  if (serial) {
+    return formatSerialDate(Number(serial[0]));
   }
   const dayFirst = DAY_MONTH_NAME_DATE.exec(text);
   if (dayFirst) {

@@ -1,7 +1,7 @@
 import { SkippedRowError } from './csvErrors';
 
 const UNKNOWN_MARKERS = new Set(['', '-', '?']);
-const DECIMAL_NUMBER = /^-?\d+([.,]\d+)?$/;
+const DECIMAL_NUMBER = /^-?\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 // No value in these formats has three decimals, so such a group is a thousands group.
 const GROUPED_NUMBER = /^\d{1,2}[.,'’\s]\d{3}([.,]0+)?$/;
 const FLAG_VALUES = new Map([
@@ -10,6 +10,13 @@ const FLAG_VALUES = new Map([
   ['0', false],
   ['false', false],
 ]);
+
+function parseNumber(text: string): number | undefined {
+  if (text.length > 4 && GROUPED_NUMBER.test(text)) {
+    return Number(text.replace(/\D/, '').replace(',', '.'));
+  }
+  return DECIMAL_NUMBER.test(text) ? Number(text.replace(',', '.')) : undefined;
+}
 
 /** One data row. A getter throws `SkippedRowError` when its cell holds an invalid value. */
 export class CsvRow {
@@ -35,13 +42,12 @@ export class CsvRow {
     if (text === '') {
       return null;
     }
-    if (text.length > 4 && GROUPED_NUMBER.test(text)) {
-      return Number(text.replace(/\D/, '').replace(',', '.'));
-    }
-    if (!DECIMAL_NUMBER.test(text)) {
+    // NFKC converts the full-width digits of a Japanese keyboard.
+    const value = parseNumber(text) ?? parseNumber(text.normalize('NFKC'));
+    if (value === undefined) {
       throw this.createValueError(column);
     }
-    return Number(text.replace(',', '.'));
+    return value;
   }
 
   getFlag(column: string): boolean {

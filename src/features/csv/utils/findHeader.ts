@@ -12,8 +12,7 @@ const MAX_HEADER_LINE = 30;
 const MAX_HEADER_OFFSET = 32_000;
 /** The formats share up to five column names, such as `CP`, so fewer matches identify none. */
 const MIN_MATCHING_COLUMN_COUNT = 6;
-// eslint-disable-next-line no-control-regex -- Decoding UTF-16 or a binary file as UTF-8 leaves these.
-const DECODING_ERROR = /[\u0000\ufffd]/;
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 export interface CsvHeader {
   format: CsvFormat;
@@ -59,6 +58,10 @@ function indexColumns(format: CsvFormat, names: string[]): Map<string, number> {
 /** Finds the header below any title rows. Case, spaces and punctuation in its names are ignored. */
 export function findHeader(text: string): CsvHeader {
   const start = text.slice(0, MAX_HEADER_OFFSET);
+  // UTF-16 or a binary file, decoded as UTF-8, contains NUL characters.
+  if (start.includes('\0')) {
+    throw new CsvError({ code: 'invalid_encoding' });
+  }
   // With CRLF, the CR stays at the end of the last cell and is trimmed with it.
   const newline = start.includes('\n') ? '\n' : '\r';
   let bodyOffset = 0;
@@ -69,6 +72,9 @@ export function findHeader(text: string): CsvHeader {
       const names = cells.map(normalizeSearchText);
       const format = findFormat(names);
       if (format) {
+        if (lineText.includes(REPLACEMENT_CHARACTER)) {
+          throw new CsvError({ code: 'invalid_encoding' });
+        }
         const indexByColumn = indexColumns(format, names);
         const columnCount = names.length;
         return {
@@ -83,8 +89,5 @@ export function findHeader(text: string): CsvHeader {
       }
     }
   }
-  if (start.trim() === '') {
-    throw new CsvError({ code: 'empty_file' });
-  }
-  throw new CsvError({ code: DECODING_ERROR.test(start) ? 'invalid_encoding' : 'unknown_format' });
+  throw new CsvError({ code: start.trim() === '' ? 'empty_file' : 'unknown_format' });
 }

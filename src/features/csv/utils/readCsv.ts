@@ -2,7 +2,7 @@ import type { Catalog } from '../../../../domain/src/index.ts';
 import { attachMegaScans } from './attachMegaScans';
 import { createCatalogResolver } from './catalogResolver';
 import { detectDateOrder, parseDate, type DateOrder } from './csvDates';
-import { SkippedRowError, type IgnoredValue, type SkippedRow } from './csvErrors';
+import { CsvError, SkippedRowError, type IgnoredValue, type SkippedRow } from './csvErrors';
 import { assertCsvSize, assertRowCount } from './csvLimits';
 import { findHeader } from './findHeader';
 import type { CsvFormatName, ImportedCreature, RowContext } from './formats/csvFormat';
@@ -53,6 +53,9 @@ export async function readCsv(
 
   const { format } = header;
   const { rows, skipped } = await parseRows(body, header, scaleProgress(options, 0, 0.3));
+  if (rows.length === 0 && skipped.length === 0) {
+    throw new CsvError({ code: 'empty_file' });
+  }
   const dateColumn = format.columnByField.caughtDate;
   const dateOrder =
     options.dateOrder ??

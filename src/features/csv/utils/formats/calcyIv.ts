@@ -5,6 +5,7 @@ import { createScannedCreature, type ScannerFormat } from './scannedCreature';
 
 const SHADOW_CODE = 2;
 const PURIFIED_CODE = 3;
+const LEVEL_NUMBER = /\d+([.,][05]0*(?!\d))?(e[+-]?\d+)?/gi;
 const STATUS_SUFFIX = /\s+(shadow|purified)\b/i;
 
 function readStatus(row: CsvRow): CreatureStatus[] {
@@ -24,8 +25,8 @@ function readStatus(row: CsvRow): CreatureStatus[] {
 
 /** `Level` is one candidate when `possibleLevels` lists several. */
 function readLevel(row: CsvRow): number | null {
-  const hasOneLevel = /^(\d+([.,][05]0?)?)?$/.test(row.getText('possibleLevels'));
-  return hasOneLevel ? row.getNumber('Level') : null;
+  const levels = row.getText('possibleLevels').match(LEVEL_NUMBER) ?? [];
+  return levels.length > 1 ? null : row.getNumber('Level');
 }
 
 export const CALCY_IV_FORMAT: ScannerFormat = {
