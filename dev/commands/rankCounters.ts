@@ -9,18 +9,14 @@ function printCounters(commandArguments: string[]): void {
     throw new RangeError(`TIER must be one of ${RAID_TIERS.join(', ')}, received "${tier}"`);
   }
   const catalog = getBundledCatalog();
-  for (const counter of rankCounters(catalog, {
-    speciesId,
-    form,
-    tier,
-    shadow: false,
-    moves: [],
-  })) {
+  const boss = { speciesId, form, tier, shadow: false, moves: [] };
+  const lines = rankCounters(catalog, boss).map(counter => {
     const { shadow, fast, charged, score, hiddenPowerType, maxBattle } = counter;
     const dex = catalog.findSpecies(counter)?.dex;
     const row = { dex, form: counter.form, shadow, fast, charged, score };
-    console.log(JSON.stringify({ ...row, hiddenPowerType, ...maxBattle }));
-  }
+    return JSON.stringify({ ...row, hiddenPowerType, ...maxBattle });
+  });
+  console.log(lines.join('\n'));
 }
 
 try {

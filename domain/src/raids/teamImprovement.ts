@@ -1,6 +1,9 @@
 import type { Catalog } from '../catalog/createCatalog.ts';
+import type { Species } from '../catalog/types.ts';
 import type { Creature } from '../collection/creature.ts';
 import { calculatePowerUpCost, type PowerUpCost } from '../stats/powerUpCost.ts';
+import { createCatalogCombatant } from './engine/combatant.ts';
+import { memoize } from './engine/memoize.ts';
 import {
   createOwnedCombatant,
   estimateLevel,
@@ -77,6 +80,17 @@ function findMoveChange(
   );
 }
 
+/** The check is false where not even a perfect copy at `targetLevel` could exceed `minScore`. */
+function createPotentialCheck({ scorer, targetLevel }: ImprovementSearch, minScore: number) {
+  const createCheck = (variant: 'plain' | 'shadow') =>
+    memoize((species: Species) =>
+      scorer.canExceed(createCatalogCombatant(species, targetLevel, variant), minScore),
+    );
+  const checkPlain = createCheck('plain');
+  const checkShadow = createCheck('shadow');
+  return ({ species, shadow }: OwnedCombatant) => (shadow ? checkShadow : checkPlain)(species);
+}
+
 /** Returns the one TM or power-up to `targetLevel` that raises the team's total score most. */
 export function findTeamImprovement(search: ImprovementSearch): TeamImprovement | null {
   const { scorer, team, reserves } = search;
@@ -90,19 +104,30 @@ export function findTeamImprovement(search: ImprovementSearch): TeamImprovement 
       best = { ...candidate.change, creatureId, gainShare: bestGain / totalScore };
     }
   }
-  function tryChanges(combatant: OwnedCombatant, replacedScore: number): void {
-    const { id } = combatant.creature;
-    keepCandidate(findPowerUp(search, combatant, replacedScore + bestGain), id, replacedScore);
-    if (scorer.getUpperBound(combatant) > replacedScore + bestGain) {
-      for (const moveKind of ['fast', 'charged'] as const) {
-        const candidate = findMoveChange(search, combatant, moveKind, replacedScore + bestGain);
-        keepCandidate(candidate, id, replacedScore);
-      }
+  function tryPowerUp(combatant: OwnedCombatant, replacedScore: number): void {
+    const candidate = findPowerUp(search, combatant, replacedScore + bestGain);
+    keepCandidate(candidate, combatant.creature.id, replacedScore);
+  }
+  function tryMoveChanges(combatant: OwnedCombatant, replacedScore: number): void {
+    for (const moveKind of ['fast', 'charged'] as const) {
+      const candidate = findMoveChange(search, combatant, moveKind, replacedScore + bestGain);
+      keepCandidate(candidate, combatant.creature.id, replacedScore);
     }
   }
 
-  team.forEach(({ combatant, score }) => tryChanges(combatant, score));
+  for (const { combatant, score } of team) {
+    tryPowerUp(combatant, score);
+    tryMoveChanges(combatant, score);
+  }
   const lowestScore = team[team.length - 1]?.score ?? Infinity;
-  reserves.forEach(combatant => tryChanges(combatant, lowestScore));
+  const hasPotential = createPotentialCheck(search, lowestScore + bestGain);
+  reserves.forEach(combatant => {
+    if (hasPotential(combatant)) {
+      tryPowerUp(combatant, lowestScore);
+    }
+    if (scorer.canExceed(combatant, lowestScore + bestGain)) {
+      tryMoveChanges(combatant, lowestScore);
+    }
+  });
   return best;
 }

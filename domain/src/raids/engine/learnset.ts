@@ -1,6 +1,7 @@
 import { getSpeciesReference, type Catalog } from '../../catalog/createCatalog.ts';
 import { CREATURE_TYPES, type CreatureType, type Move, type Species } from '../../catalog/types.ts';
 import { findBaseSpecies } from '../baseSpecies.ts';
+import { memoize } from './memoize.ts';
 
 const STAB_MULTIPLIER = Math.fround(1.2);
 /** The index after the 18 types, for a Hidden Power whose type is unknown. */
@@ -37,10 +38,10 @@ export interface Learnset {
   charged: BattleMove[];
 }
 
-const learnsetsByCatalog = new WeakMap<Catalog, Map<Species, Learnset>>();
+const indexesByCatalog = new WeakMap<Catalog, (species: Species) => Learnset>();
 
-/** Returns `move` as `species` uses it. Hidden Power has an unknown type and no STAB. */
-export function createBattleMove(species: Species, move: Move, source: MoveSource): BattleMove {
+/** Hidden Power has an unknown type and no STAB. */
+export function createBattleMove(move: Move, hasStab: boolean, source: MoveSource): BattleMove {
   // Raids run in half-second turns, and the game rescales the power after a large rounding.
   const durationMs = Math.max(1, Math.round(move.durationMs / TURN_MS)) * TURN_MS;
   const durationChange = (durationMs - move.durationMs) / durationMs;
@@ -51,7 +52,7 @@ export function createBattleMove(species: Species, move: Move, source: MoveSourc
     id: move.id,
     type: move.type,
     typeIndex: isTypeKnown ? CREATURE_TYPES.indexOf(move.type) : UNKNOWN_TYPE_INDEX,
-    power: move.power * compensation * (isTypeKnown ? getStab(species, move.type) : 1),
+    power: move.power * compensation * (isTypeKnown && hasStab ? STAB_MULTIPLIER : 1),
     energy: move.energy,
     seconds: durationMs / 1000,
     source,
@@ -64,60 +65,74 @@ export function getStab(species: Species, type: CreatureType): number {
   return species.types.includes(type) ? STAB_MULTIPLIER : 1;
 }
 
-function listVariants(species: Species, move: BattleMove): BattleMove[] {
-  if (move.source === 'mega') {
-    return SPECIAL_MOVE_MULTIPLIERS.map((multiplier, index) => ({
-      ...move,
-      power: move.power * multiplier,
-      megaLevel: index + 1,
-    }));
-  }
-  if (move.id === HIDDEN_POWER_ID) {
-    const typedVariants = HIDDEN_POWER_TYPES.map(type => ({
-      ...move,
-      typeIndex: CREATURE_TYPES.indexOf(type),
-      power: move.power * getStab(species, type),
-      hiddenPowerType: type,
-    }));
-    return [move, ...typedVariants];
-  }
-  return [move];
+function listMegaLevelVariants(move: BattleMove): BattleMove[] {
+  return SPECIAL_MOVE_MULTIPLIERS.map((multiplier, index) => ({
+    ...move,
+    power: move.power * multiplier,
+    megaLevel: index + 1,
+  }));
 }
 
-function createLearnset(catalog: Catalog, species: Species): Learnset {
-  const learnset: Learnset = { fast: [], charged: [] };
-  function addMove(moveId: string | null | undefined, source: MoveSource): void {
-    const move = moveId ? catalog.findMove(moveId) : undefined;
-    if (move) {
-      learnset[move.kind].push(...listVariants(species, createBattleMove(species, move, source)));
+function listHiddenPowerVariants(species: Species, move: BattleMove): BattleMove[] {
+  return HIDDEN_POWER_TYPES.map(type => ({
+    ...move,
+    type,
+    typeIndex: CREATURE_TYPES.indexOf(type),
+    power: move.power * getStab(species, type),
+    hiddenPowerType: type,
+  }));
+}
+
+function createLearnsetIndex(catalog: Catalog): (species: Species) => Learnset {
+  // Most species share their standard moves, so each exists once with STAB and once without.
+  const getPlainMove = memoize((move: Move) => createBattleMove(move, false, 'standard'));
+  const getStabMove = memoize((move: Move) => createBattleMove(move, true, 'standard'));
+
+  function addMove(learnset: Learnset, species: Species, moveId: string, source: MoveSource): void {
+    const move = catalog.findMove(moveId);
+    if (!move) {
+      return;
+    }
+    const hasStab = species.types.includes(move.type);
+    const battleMove =
+      source === 'standard'
+        ? (hasStab ? getStabMove : getPlainMove)(move)
+        : createBattleMove(move, hasStab, source);
+    if (source === 'mega') {
+      learnset.charged.push(...listMegaLevelVariants(battleMove));
+    } else if (moveId === HIDDEN_POWER_ID) {
+      learnset.fast.push(battleMove, ...listHiddenPowerVariants(species, battleMove));
+    } else {
+      learnset[move.kind].push(battleMove);
     }
   }
-  species.fastMoves.forEach(moveId => addMove(moveId, 'standard'));
-  species.chargedMoves.forEach(moveId => addMove(moveId, 'standard'));
-  species.eliteMoves.forEach(moveId => addMove(moveId, 'elite'));
-  addMove(species.mega?.specialMove, 'mega');
-  // A purified creature keeps Return while it is Mega Evolved.
-  const baseSpecies = species.mega
-    ? findBaseSpecies(catalog, getSpeciesReference(species))
-    : species;
-  if (baseSpecies?.shadow?.isReleased) {
-    addMove(baseSpecies.shadow.shadowMove, 'shadow');
-    addMove(baseSpecies.shadow.purifiedMove, 'purified');
-  }
-  return learnset;
+
+  return memoize((species: Species) => {
+    const learnset: Learnset = { fast: [], charged: [] };
+    const addMoves = (moveIds: string[], source: MoveSource) =>
+      moveIds.forEach(moveId => addMove(learnset, species, moveId, source));
+    addMoves(species.fastMoves, 'standard');
+    addMoves(species.chargedMoves, 'standard');
+    addMoves(species.eliteMoves, 'elite');
+    if (species.mega?.specialMove) {
+      addMoves([species.mega.specialMove], 'mega');
+    }
+    // A purified creature keeps Return while it is Mega Evolved.
+    const base = species.mega ? findBaseSpecies(catalog, getSpeciesReference(species)) : species;
+    if (base?.shadow?.isReleased) {
+      addMoves([base.shadow.shadowMove], 'shadow');
+      addMoves([base.shadow.purifiedMove], 'purified');
+    }
+    return learnset;
+  });
 }
 
 /** Returns every move that any copy of `species` can have. The result is memoized per catalog. */
 export function getLearnset(catalog: Catalog, species: Species): Learnset {
-  let learnsets = learnsetsByCatalog.get(catalog);
-  if (!learnsets) {
-    learnsets = new Map();
-    learnsetsByCatalog.set(catalog, learnsets);
+  let index = indexesByCatalog.get(catalog);
+  if (!index) {
+    index = createLearnsetIndex(catalog);
+    indexesByCatalog.set(catalog, index);
   }
-  let learnset = learnsets.get(species);
-  if (!learnset) {
-    learnset = createLearnset(catalog, species);
-    learnsets.set(species, learnset);
-  }
-  return learnset;
+  return index(species);
 }

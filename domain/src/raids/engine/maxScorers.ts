@@ -3,7 +3,7 @@ import { CREATURE_TYPES, type CreatureType } from '../../catalog/types.ts';
 import type { MaxBattleRole } from '../raidBoss.ts';
 import { listUsableMoves, type Combatant } from './combatant.ts';
 import { getStab, type BattleMove } from './learnset.ts';
-import { calculateDamage, listTypeMultipliers, type Opponent } from './opponent.ts';
+import { calculateDamage, getIncomingPower, type Opponent } from './opponent.ts';
 import type { Scorer } from './scorer.ts';
 
 // Both powers are those of move level 3. The collection does not record Max Move levels.
@@ -31,11 +31,15 @@ export function calculateMaxAttackDamage(
 
 /** Returns the HP of `combatant` divided by the mean damage of the opponent's charged moves. */
 export function calculateHitsSurvived(opponent: Opponent, combatant: Combatant): number {
-  const multipliers = listTypeMultipliers(combatant.species.types, null);
   const { charged } = opponent.moves;
   const damageSum = charged.reduce(
-    (sum, { power, typeIndex }) =>
-      sum + calculateDamage(power * multipliers[typeIndex]!, opponent.attack, combatant.defense),
+    (sum, move) =>
+      sum +
+      calculateDamage(
+        getIncomingPower(opponent, move, combatant.species.types),
+        opponent.attack,
+        combatant.defense,
+      ),
     0,
   );
   return (combatant.hp * charged.length) / damageSum;
@@ -49,7 +53,7 @@ export function createMaxScorer(catalog: Catalog, opponent: Opponent, role: MaxB
     first.seconds - second.seconds || getPowerRate(second) - getPowerRate(first);
 
   return {
-    getUpperBound: () => Infinity,
+    canExceed: () => true,
     rate(combatant, minScore) {
       const moves = listUsableMoves(catalog, combatant);
       const getDamage = (fast: BattleMove) =>

@@ -11,9 +11,15 @@ import {
 import { MAX_IV } from '../../stats/combatStats.ts';
 import type { BossDefinition } from '../raidBoss.ts';
 import { isMaxBattle, RAID_TIER_RULES, type RaidTier } from '../raidTier.ts';
-import { createBattleMove, type BattleMove, type Learnset } from './learnset.ts';
+import {
+  createBattleMove,
+  UNKNOWN_TYPE_INDEX,
+  type BattleMove,
+  type Learnset,
+} from './learnset.ts';
 
 const WEATHER_MULTIPLIER = Math.fround(1.2);
+const UNKNOWN_TYPE_MULTIPLIER = 1;
 const SHADOW_CP_MULTIPLIERS: Partial<Record<RaidTier, number>> = { '3': 0.76, '5': 0.82 };
 
 export interface BattleConditions {
@@ -34,18 +40,25 @@ export interface Opponent {
   multipliers: number[];
 }
 
-/** Returns the multiplier of each attack type against `defenderTypes`, by `typeIndex`. */
-export function listTypeMultipliers(
+/** Returns effectiveness times weather boost. */
+function getTypeMultiplier(
+  type: CreatureType,
   defenderTypes: CreatureType[],
   weather: Weather | null,
-): number[] {
-  const multipliers = CREATURE_TYPES.map(
-    type =>
-      getEffectiveness(type, defenderTypes) *
-      (weather && WEATHER_BOOSTED_TYPES[weather].includes(type) ? WEATHER_MULTIPLIER : 1),
-  );
-  const unknownTypeMultiplier = 1;
-  return [...multipliers, unknownTypeMultiplier];
+): number {
+  const isBoosted = weather !== null && WEATHER_BOOSTED_TYPES[weather].includes(type);
+  return getEffectiveness(type, defenderTypes) * (isBoosted ? WEATHER_MULTIPLIER : 1);
+}
+
+/** Returns the power of the opponent's `move` against `defenderTypes`, with all multipliers. */
+export function getIncomingPower(
+  opponent: Opponent,
+  move: BattleMove,
+  defenderTypes: CreatureType[],
+): number {
+  return move.typeIndex === UNKNOWN_TYPE_INDEX
+    ? move.power
+    : move.power * getTypeMultiplier(move.type, defenderTypes, opponent.weather);
 }
 
 export function calculateDamage(power: number, attack: number, defense: number): number {
@@ -93,7 +106,9 @@ function selectMoves(species: Species, moves: Move[], moveId?: string | null): B
         : `Boss "${species.id}" needs at least one fast and one charged move`,
     );
   }
-  return selectedMoves.map(move => createBattleMove(species, move, 'standard'));
+  return selectedMoves.map(move =>
+    createBattleMove(move, species.types.includes(move.type), 'standard'),
+  );
 }
 
 /** Throws a RangeError when `catalog` lacks the boss or the boss lacks a selected move. */
@@ -117,6 +132,9 @@ export function createBossOpponent(
       charged: selectMoves(species, moves.charged, conditions.bossCharged),
     },
     weather,
-    multipliers: listTypeMultipliers(species.types, weather),
+    multipliers: [
+      ...CREATURE_TYPES.map(type => getTypeMultiplier(type, species.types, weather)),
+      UNKNOWN_TYPE_MULTIPLIER,
+    ],
   };
 }

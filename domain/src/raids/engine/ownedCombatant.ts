@@ -101,9 +101,14 @@ export function listOwnedMaxCombatants(
   catalog: Catalog,
   creatures: readonly Creature[],
 ): OwnedCombatant[] {
-  return listOwnedCombatants(catalog, creatures).filter(
-    ({ creature: { status }, species }) =>
-      status.includes('dynamax') || status.includes('gigantamax') || hasInnateMaxMove(species),
+  const innateIds = new Set(catalog.species.filter(hasInnateMaxMove).map(({ id }) => id));
+  const hasMaxTag = ({ status }: Creature) =>
+    status.includes('dynamax') || status.includes('gigantamax');
+  const candidates = creatures.filter(
+    creature => hasMaxTag(creature) || innateIds.has(creature.speciesId),
+  );
+  return listOwnedCombatants(catalog, candidates).filter(
+    ({ creature, species }) => hasMaxTag(creature) || hasInnateMaxMove(species),
   );
 }
 

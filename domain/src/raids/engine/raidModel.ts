@@ -1,7 +1,7 @@
 import type { CreatureType } from '../../catalog/types.ts';
 import type { Combatant } from './combatant.ts';
 import type { BattleMove } from './learnset.ts';
-import { calculateDamage, listTypeMultipliers, type Opponent } from './opponent.ts';
+import { calculateDamage, getIncomingPower, type Opponent } from './opponent.ts';
 
 export const TEAM_SIZE = 6;
 export const RESPAWN_SECONDS = 1;
@@ -34,23 +34,24 @@ export function listIncomingDamage(
   opponent: Opponent,
   defenderTypes: CreatureType[],
 ): IncomingDamage[] {
-  const multipliers = listTypeMultipliers(defenderTypes, opponent.weather);
   const getHitDamage = (move: BattleMove) =>
-    0.5 * move.power * opponent.attack * multipliers[move.typeIndex]!;
+    0.5 * opponent.attack * getIncomingPower(opponent, move, defenderTypes);
+  const chargedHits = opponent.moves.charged.map(getHitDamage);
 
-  return opponent.moves.fast.flatMap(fast =>
-    opponent.moves.charged.map(charged => {
+  return opponent.moves.fast.flatMap(fast => {
+    const fastHit = getHitDamage(fast);
+    return opponent.moves.charged.map((charged, index) => {
       const fastSeconds = fast.seconds + BOSS_FAST_DELAY_SECONDS;
       const chargedSeconds = charged.seconds + BOSS_CHARGED_DELAY_SECONDS;
       const missingEnergy = Math.max(0, charged.energy - BOSS_ENERGY_PER_SECOND * chargedSeconds);
       const fastCount =
         missingEnergy / (fast.energy + BOSS_ENERGY_PER_SECOND * fastSeconds) +
         (1 / BOSS_CHARGED_PROBABILITY - 1);
-      const perChargedHit = getHitDamage(charged);
-      const cycleDamage = fastCount * getHitDamage(fast) + perChargedHit;
+      const perChargedHit = chargedHits[index]!;
+      const cycleDamage = fastCount * fastHit + perChargedHit;
       return { perSecond: cycleDamage / (fastCount * fastSeconds + chargedSeconds), perChargedHit };
-    }),
-  );
+    });
+  });
 }
 
 /** Returns the energy per second that `charged` spends. A full bar wastes half a fast move. */
@@ -65,7 +66,31 @@ export function getMoveDps(opponent: Opponent, combatant: Combatant, move: Battl
   return calculateDamage(power, combatant.attack, opponent.defense) / move.seconds;
 }
 
-/** Applies the comprehensive DPS formula to a team of six copies of `combatant`. */
+/** Returns the energy per second from damage taken, less what is left over at the faint. */
+export function getDamageEnergyGain(
+  { hp, defense }: Combatant,
+  { perSecond, perChargedHit }: IncomingDamage,
+  movesetEnergy: number,
+): number {
+  const unspentEnergy = 0.5 * (movesetEnergy + perChargedHit / defense);
+  return ((ENERGY_PER_HP * hp - unspentEnergy) * perSecond) / (hp * defense);
+}
+
+export function getSurvivalSeconds({ hp, defense }: Combatant, damage: IncomingDamage): number {
+  return (hp * defense) / damage.perSecond;
+}
+
+/** Returns the DPS of six copies including idle time. It never decreases as `dps` increases. */
+export function getEffectiveDps(opponentHp: number, dps: number, survivalSeconds: number): number {
+  const attackSeconds = opponentHp / dps;
+  const faintCount = Math.max(0, Math.ceil(attackSeconds / survivalSeconds) - 1);
+  const relobbyCount = Math.floor(faintCount / TEAM_SIZE);
+  const idleSeconds =
+    (faintCount - relobbyCount) * RESPAWN_SECONDS + relobbyCount * RELOBBY_SECONDS;
+  return opponentHp / (attackSeconds + idleSeconds);
+}
+
+/** Applies the comprehensive DPS formula to each entry of `incomingDamage`. */
 export function calculatePerformance(
   opponent: Opponent,
   incomingDamage: IncomingDamage[],
@@ -73,7 +98,6 @@ export function calculatePerformance(
   fast: BattleMove,
   charged: BattleMove,
 ): Performance {
-  const { hp, defense } = combatant;
   const fastDps = getMoveDps(opponent, combatant, fast);
   const chargedDpsGain = Math.max(0, getMoveDps(opponent, combatant, charged) - fastDps);
   const fastEnergyGain = fast.energy / fast.seconds;
@@ -81,22 +105,15 @@ export function calculatePerformance(
   const weight = 1 / incomingDamage.length;
 
   const mean: Performance = { dps: 0, survivalSeconds: 0, effectiveDps: 0 };
-  incomingDamage.forEach(({ perSecond, perChargedHit }) => {
-    const survivalSeconds = (hp * defense) / perSecond;
-    const unspentEnergy = 0.5 * (charged.energy + fast.energy + perChargedHit / defense);
-    const energyGain = fastEnergyGain + (ENERGY_PER_HP * hp - unspentEnergy) / survivalSeconds;
+  for (const damage of incomingDamage) {
+    const energyGain =
+      fastEnergyGain + getDamageEnergyGain(combatant, damage, fast.energy + charged.energy);
     const chargedTimeShare = Math.min(1, Math.max(0, energyGain / energyTurnover));
     const dps = fastDps + chargedDpsGain * chargedTimeShare;
-
-    const attackSeconds = opponent.hp / dps;
-    const faintCount = Math.max(0, Math.ceil(attackSeconds / survivalSeconds) - 1);
-    const relobbyCount = Math.floor(faintCount / TEAM_SIZE);
-    const idleSeconds =
-      (faintCount - relobbyCount) * RESPAWN_SECONDS + relobbyCount * RELOBBY_SECONDS;
-
+    const survivalSeconds = getSurvivalSeconds(combatant, damage);
     mean.dps += weight * dps;
     mean.survivalSeconds += weight * survivalSeconds;
-    mean.effectiveDps += (weight * opponent.hp) / (attackSeconds + idleSeconds);
-  });
+    mean.effectiveDps += weight * getEffectiveDps(opponent.hp, dps, survivalSeconds);
+  }
   return mean;
 }

@@ -11,8 +11,8 @@ export interface Rating<Subject extends Combatant = Combatant> {
 
 /** A battle model. Every ranking in this directory is `selectBest` with one of these. */
 export interface Scorer {
-  /** Returns a score that `combatant` cannot exceed with any moves. */
-  getUpperBound(combatant: Combatant): number;
+  /** False only when no moves would give `combatant` a score above `minScore`. */
+  canExceed(combatant: Combatant, minScore: number): boolean;
   /** Returns the rating of `combatant`, or null when no moveset scores above `minScore`. */
   rate<Subject extends Combatant>(combatant: Subject, minScore: number): Rating<Subject> | null;
 }
