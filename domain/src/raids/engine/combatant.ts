@@ -96,7 +96,7 @@ export function listKnownMoves(learnset: Learnset, creature: Creature): Learnset
   };
 }
 
-/** Lists the moves to choose from: any for a catalog copy, else the saved or the standard ones. */
+/** Lists the moves to choose from: all for a catalog copy, else the saved or the standard ones. */
 export function listUsableMoves(catalog: Catalog, combatant: Combatant): Learnset {
   const learnset = getLearnset(catalog, combatant.species);
   const specialMoves = learnset.charged.filter(move => move.megaLevel === combatant.megaLevel);
