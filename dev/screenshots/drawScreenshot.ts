@@ -89,8 +89,8 @@ export function drawAppraisal(sample: SampleAppraisal): string {
   return drawScreen(`
     <rect width="1000" height="${SCREEN_HEIGHT}" fill="#27405e"/>
     <path d="M95 620 a405 390 0 0 1 810 0" fill="none" stroke="#fff" stroke-width="7"/>
-    <text x="500" y="186" fill="#fff" text-anchor="middle" font-size="84"><tspan
-      font-size="48">${text.cp}</tspan>${cp}</text>
+    ${drawText(text.cp, 496 - String(cp).length * 23.5, 186, 48, 'text-anchor="end" fill="#fff"')}
+    ${drawText(String(cp), 500, 186, 84, 'text-anchor="middle" fill="#fff"')}
     <rect x="28" y="722" width="944" height="600" rx="20" fill="#fff"/>
     <rect y="1230" width="1000" height="940" fill="#4f93b3"/>
     ${drawCreature(species.dex)}

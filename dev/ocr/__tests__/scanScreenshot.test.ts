@@ -67,6 +67,17 @@ describe('reading', () => {
     expect((await readAppraisal(writeTemporaryFile('padded.jpg', copy)))?.unreadFields).toEqual([]);
   });
 
+  it('does not take the visible digits of a partly covered CP for the whole number', async () => {
+    const create = { width: 42, height: 70, channels: 3, background: '#27405e' } as const;
+    const copy = await sharp(getSamplePath('hidden-hp.png'))
+      .composite([{ input: { create }, left: 332, top: 92 }])
+      .toBuffer();
+    const { evidence } = (await scanFile(
+      writeTemporaryFile('covered.png', copy),
+    )) as ScannedScreenshot;
+    expect(evidence.cpReadings).toEqual([407]);
+  });
+
   it('applies the EXIF orientation', async () => {
     const copy = await sharp(ENGLISH_PATH)
       .rotate(270)

@@ -72,7 +72,7 @@ function findBubbleRows(image: PixelImage, screen: Screen, staminaY: number) {
 function hasGreenText(image: PixelImage, screen: Screen, region: ImageRegion): boolean {
   const greenSamples = listRows(image, screen, region.top, region.top + region.height)
     .flatMap(y => sampleRow(image, screen, y, 0.38, 0.62))
-    .filter(([red, green, blue]) => green > 170 && green - red > 35 && green - blue > 25);
+    .filter(([red, green, blue]) => green > 170 && green - red > 15 && green - blue > 10);
   return greenSamples.length >= ROW_SAMPLE_COUNT / 3;
 }
 

@@ -9,11 +9,20 @@ interface Component {
   pixelIndexes: number[];
 }
 
+export interface CpDigits {
+  image: PixelImage;
+  /** The number of digits, or null when their positions show that artwork has hidden one. */
+  digitCount: number | null;
+}
+
 /** In screen widths. The "CP" prefix and the status bar's text are smaller than a digit. */
 const MIN_DIGIT_HEIGHT = 0.047;
 const MAX_DIGIT_HEIGHT = 0.08;
 const MAX_DIGIT_WIDTH = 0.11;
 const BASELINE_TOLERANCE = 0.006;
+/** A missing digit leaves a gap of 0.047, or moves the center of the number by half of that. */
+const MAX_DIGIT_GAP = 0.04;
+const CENTER_TOLERANCE = 0.016;
 const OUTPUT_PADDING = 24;
 
 function createMask({ data, width, height, offsets }: PixelImage, threshold: number): Uint8Array {
@@ -90,15 +99,27 @@ function renderComponents(components: Component[], sourceWidth: number): PixelIm
   return { data, width, height, offsets: RGBA_OFFSETS };
 }
 
+/** The game centers the number, without its prefix, on the screen. */
+function isCompleteNumber(digits: Component[], centerX: number, screenWidth: number): boolean {
+  const center = (digits[0]!.left + digits[digits.length - 1]!.right) / 2;
+  return (
+    Math.abs(center - centerX) <= CENTER_TOLERANCE * screenWidth &&
+    digits
+      .slice(1)
+      .every((digit, index) => digit.left - digits[index]!.right <= MAX_DIGIT_GAP * screenWidth)
+  );
+}
+
 /**
  * Redraws the white CP digits of `image` in black on white, without the artwork behind them.
- * A pixel counts as white when all its channels reach `threshold`. Returns null without digits.
+ * `image` is centered on the screen. A pixel counts as white when all its channels reach
+ * `threshold`. Returns null without digits.
  */
 export function isolateCpDigits(
   image: PixelImage,
   screenWidth: number,
   threshold: number,
-): PixelImage | null {
+): CpDigits | null {
   const components = findDigitComponents(image, screenWidth, threshold);
   let digits: Component[] = [];
   for (const { bottom } of components) {
@@ -109,5 +130,12 @@ export function isolateCpDigits(
       digits = line;
     }
   }
-  return digits.length === 0 ? null : renderComponents(digits, image.width);
+  if (digits.length === 0) {
+    return null;
+  }
+  digits.sort((first, second) => first.left - second.left);
+  return {
+    image: renderComponents(digits, image.width),
+    digitCount: isCompleteNumber(digits, image.width / 2, screenWidth) ? digits.length : null,
+  };
 }

@@ -59,7 +59,7 @@ export function parseMaxHp(text: string): number | null {
 
 /** Returns the number from a line such as "CP 2768" or "PC2768". */
 export function parseLabeledCp(text: string): number | null {
-  const match = /\b(?:cp|pc) ?([1-9]\d{1,4})(?!\d)/i.exec(text);
+  const match = /\b(?:c[pr]+|pc) ?([1-9]\d{1,4})(?!\d)/i.exec(text);
   return match ? Number(match[1]) : null;
 }
 

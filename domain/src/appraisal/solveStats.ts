@@ -97,15 +97,22 @@ export function solveStats(forms: readonly Species[], evidence: StatEvidence): S
     // Other IVs would explain both numbers, so the bars may have been captured in mid-animation.
     return { ...unsolved, ivs: null };
   }
-  const fitsCp = candidates.filter(candidate => candidate.cp === cp);
+  const fittingReadings = cpReadings.filter(reading =>
+    candidates.some(candidate => candidate.cp === reading),
+  );
+  const fittingCp = getAgreedReading(fittingReadings);
+  const fitsCp = candidates.filter(candidate => candidate.cp === fittingCp);
   const fitsHp = candidates.filter(candidate => candidate.hp === hp);
   if (fitsHp.length === 0) {
-    return fitsCp.length > 0 ? { ...unsolved, candidates: fitsCp, cp } : unsolved;
+    return { ...unsolved, candidates: fitsCp, cp: fittingCp };
   }
-  if (!contradictsCp(cp, fitsHp)) {
-    const derivedCp = getCommonValue(fitsHp.map(candidate => candidate.cp));
-    return { ...unsolved, candidates: fitsHp, cp: derivedCp, hp };
+  if (fitsCp.length > 0) {
+    // Each number fits a different level, so either one can be the misread.
+    return unsolved;
   }
-  // When each number fits a different level, either one can be the misread.
-  return fitsCp.length > 0 ? unsolved : { ...unsolved, hp };
+  if (contradictsCp(cp, fitsHp)) {
+    return { ...unsolved, hp };
+  }
+  const derivedCp = getCommonValue(fitsHp.map(candidate => candidate.cp));
+  return { ...unsolved, candidates: fitsHp, cp: derivedCp, hp };
 }

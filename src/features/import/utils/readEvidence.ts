@@ -5,7 +5,6 @@ import {
   matchSpeciesName,
   mergeSpeciesMatches,
   parseCaughtSentence,
-  parseCpDigits,
   parseLabeledCp,
   parseMaxHp,
   solveStats,
@@ -17,7 +16,7 @@ import {
   type SpeciesMatch,
 } from '../../../../domain/src/index.ts';
 import type { TextScript } from '../../../services/textRecognizer';
-import type { RegionReader } from './regionReader';
+import type { CpReading, RegionReader } from './regionReader';
 
 export interface EvidenceSource {
   reader: RegionReader;
@@ -37,7 +36,7 @@ const BUBBLE_SCALES = [900, 1250, 700, 1050];
 const HP_SCALES = [2000, 1400, 2700];
 const LABEL_SCALES = [1200, 1800];
 const CP_SCALE = 800;
-const CP_THRESHOLDS = [220, 238, 195, 248, 170];
+const CP_THRESHOLDS = [220, 238, 195, 248, 170, 230, 208];
 const SCRIPTS: TextScript[] = ['latin', 'japanese'];
 
 /** Returns null when no caught sentence is legible. The recognized text never leaves here. */
@@ -98,6 +97,12 @@ async function readLucky({ reader, layout }: EvidenceSource, scripts: TextScript
   return false;
 }
 
+/** Reads the unprocessed crop, in which a hidden digit cannot be detected. */
+async function readLabeledCp({ reader, layout }: EvidenceSource): Promise<CpReading | null> {
+  const cp = parseLabeledCp(await reader.readText(layout.regions.cp, CP_SCALE, 'latin'));
+  return cp === null ? null : { cp, isComplete: false };
+}
+
 function isVerified(evidence: AppraisalEvidence, catalog: Catalog): boolean {
   const speciesId = identifySpecies(evidence, catalog);
   return speciesId !== null && solveStats(catalog.listForms(speciesId), evidence).isVerified;
@@ -128,12 +133,19 @@ export async function readEvidence(
   }
 
   const cpAttempts = [
-    ...CP_THRESHOLDS.map(threshold => () => reader.readCpDigits(threshold).then(parseCpDigits)),
-    () => reader.readText(layout.regions.cp, CP_SCALE, 'latin').then(parseLabeledCp),
+    ...CP_THRESHOLDS.map(threshold => () => reader.readCpDigits(threshold)),
+    () => readLabeledCp(source),
   ];
+  const incompleteCps = new Set<number>();
   for (const readCp of cpAttempts) {
-    const cp = await readCp();
-    evidence.cpReadings.push(...(cp === null ? [] : [cp]));
+    const reading = await readCp();
+    // A partly hidden number repeats in every rendering, so its repeats confirm nothing.
+    if (reading && (reading.isComplete || !incompleteCps.has(reading.cp))) {
+      evidence.cpReadings.push(reading.cp);
+    }
+    if (reading && !reading.isComplete) {
+      incompleteCps.add(reading.cp);
+    }
     if (isVerified(evidence, catalog)) {
       break;
     }

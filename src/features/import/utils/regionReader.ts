@@ -1,6 +1,7 @@
 import {
   clampRegion,
   isolateCpDigits,
+  parseCpDigits,
   scaleSize,
   type AppraisalLayout,
   type ImageRegion,
@@ -14,12 +15,18 @@ export interface ScanServices {
   textRecognizer: TextRecognizer;
 }
 
+export interface CpReading {
+  cp: number;
+  /** False when a digit may be missing. */
+  isComplete: boolean;
+}
+
 /** Runs OCR on parts of one screenshot. */
 export interface RegionReader {
   /** Reads `region`, scaled as if the game's screen were `screenWidth` pixels wide. */
   readText(region: ImageRegion, screenWidth: number, script: TextScript): Promise<string>;
   /** Reads the CP digits that are at least as bright as `threshold`. */
-  readCpDigits(threshold: number): Promise<string>;
+  readCpDigits(threshold: number): Promise<CpReading | null>;
 }
 
 const CP_SCREEN_WIDTH = 900;
@@ -75,7 +82,12 @@ export function createRegionReader(
       const { crop, size } = getCrop(layout.regions.cp, CP_SCREEN_WIDTH);
       cpPixels ??= await image.readPixels(crop, size);
       const digits = isolateCpDigits(cpPixels, CP_SCREEN_WIDTH, threshold);
-      return digits ? recognizeAndDelete(await imageProcessor.savePixels(digits), 'latin') : '';
+      if (!digits) {
+        return null;
+      }
+      const uri = await imageProcessor.savePixels(digits.image);
+      const cp = parseCpDigits(await recognizeAndDelete(uri, 'latin'));
+      return cp === null ? null : { cp, isComplete: String(cp).length === digits.digitCount };
     },
   };
 }
