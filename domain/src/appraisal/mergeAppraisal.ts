@@ -20,18 +20,18 @@ const INITIAL_MEGA_LEVEL = 1;
 /** Returns what `appraisal` proves about the creature without its Mega or Best Buddy boost. */
 function getUnboostedValues(
   saved: CreatureValues,
-  { cp, hp, level, megaKind, hasBuddyBoost }: Appraisal,
+  { cp, hp, level, megaKind, canBeMega, hasBuddyBoost }: Appraisal,
   forms: readonly Species[],
 ): BaseValues {
   const isBuddyBoosted =
     hasBuddyBoost ||
     (saved.isBuddy && saved.level !== null && level === saved.level + BEST_BUDDY_LEVEL_BONUS);
-  if (!megaKind && !isBuddyBoosted) {
+  if (!canBeMega && !isBuddyBoosted) {
     return { cp, hp, level };
   }
   // Super Max adds levels too, and the screen does not show whether it applies.
   const canSuperMax = forms.some(({ mega }) => mega?.kind === megaKind && mega.superMaxLevelBonus);
-  if (level === null || canSuperMax) {
+  if (level === null || canSuperMax || (canBeMega && !megaKind)) {
     return UNKNOWN_VALUES;
   }
   return { ...UNKNOWN_VALUES, level: isBuddyBoosted ? level - BEST_BUDDY_LEVEL_BONUS : level };
@@ -44,7 +44,7 @@ function mergeBaseValues(saved: CreatureValues, appraisal: Appraisal, scanned: B
     BASE_FIELDS.every(
       field => saved[field] === null || scanned[field] === null || saved[field] === scanned[field],
     );
-  if (appraisal.megaKind) {
+  if (appraisal.canBeMega) {
     const hasSavedValues = BASE_FIELDS.some(field => saved[field] !== null);
     return hasSavedValues && !isCurrent ? saved : { ...saved, level: saved.level ?? scanned.level };
   }

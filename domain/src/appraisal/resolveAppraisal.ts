@@ -3,7 +3,7 @@ import type { Species } from '../catalog/types.ts';
 import { MAX_POWER_UP_LEVEL } from '../stats/cpMultiplier.ts';
 import { listPossibleDates, resolveCaughtDate, type DateOrder } from './caughtDate.ts';
 import { getCommonValue } from './readings.ts';
-import { solveStats, type SolvedStats } from './solveStats.ts';
+import { isPlausiblePair, solveStats, type SolvedStats } from './solveStats.ts';
 import {
   APPRAISAL_FIELDS,
   type Appraisal,
@@ -50,6 +50,14 @@ function solveForms(forms: readonly Species[], evidence: AppraisalEvidence) {
   const all = solveStats(forms, evidence);
   const useAll = releasedForms.length === 0 || (all.isVerified && !released.isVerified);
   return useAll ? { stats: all, forms } : { stats: released, forms: releasedForms };
+}
+
+function fitsMegaForm({ candidates, cp, hp }: SolvedStats, forms: readonly Species[]): boolean {
+  if (candidates.length > 0) {
+    return candidates.some(({ species }) => species.mega);
+  }
+  const megaForms = forms.filter(species => species.mega);
+  return cp !== null && hp !== null && isPlausiblePair(megaForms, cp, hp);
 }
 
 function describeCandidates({ candidates }: SolvedStats, forms: readonly Species[]) {
@@ -104,6 +112,7 @@ export function resolveAppraisal(
   };
   return {
     ...values,
+    canBeMega: fitsMegaForm({ ...stats, cp: values.cp, hp: values.hp }, forms),
     isCpDerived: values.cp !== null && !evidence.cpReadings.includes(values.cp),
     suggestedHp: isUnread.hp ? getCommonValue(stats.candidates.map(({ hp }) => hp)) : null,
     dateCandidates: isUnread.caughtDate && printedDate ? listPossibleDates(printedDate, today) : [],

@@ -42,7 +42,7 @@ function listCandidates(forms: readonly Species[], ivs: Ivs): StatCandidate[] {
 }
 
 /** Returns whether `cp` and `hp` are both inside the range of all IV spreads at some level. */
-function isPlausiblePair(forms: readonly Species[], cp: number, hp: number): boolean {
+export function isPlausiblePair(forms: readonly Species[], cp: number, hp: number): boolean {
   const highest = listCandidates(forms, PERFECT_IVS);
   return listCandidates(forms, ZERO_IVS).some(
     (lowest, index) =>

@@ -37,6 +37,8 @@ export interface Appraisal {
   /** The forms that fit, with the species' default first. */
   formCandidates: string[];
   megaKind: MegaKind | null;
+  /** True when a Mega form fits, even if unread fields leave `megaKind` open. */
+  canBeMega: boolean;
   /** `cp`, `hp` and `level` are as displayed, so they include any Mega or Best Buddy boost. */
   cp: number | null;
   hp: number | null;

@@ -118,6 +118,15 @@ describe('Mega screenshots', () => {
     expect(planCreatures([megaItem], [saved])).toMatchObject([getStats(charizard)]);
   });
 
+  it.each([
+    ['IVs', { ivs: null }],
+    ['CP', { cpReadings: [] }],
+  ])('keeps the base CP when unread %s hides which form it is', (_, overrides) => {
+    const saved = createSaved('saved', { ...charizard, ...IVS, ...getStats(charizard) });
+    const item = createItem('mega', { ...charizard, form: 'mega_x', level: 40 }, overrides);
+    expect(planCreatures([item], [saved])).toMatchObject([getStats(charizard)]);
+  });
+
   it('creates the base creature with computed base values', () => {
     expect(planCreatures([megaItem], [])).toMatchObject([
       { form: 'normal', ...getStats({ ...charizard, level: 40 }) },
