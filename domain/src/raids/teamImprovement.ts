@@ -125,7 +125,9 @@ export function findTeamImprovement(search: ImprovementSearch): TeamImprovement 
     if (hasPotential(combatant)) {
       tryPowerUp(combatant, lowestScore);
     }
-    if (scorer.canExceed(combatant, lowestScore + bestGain)) {
+    const { fast, charged } = combatant.creature;
+    const hasKnownMove = fast !== null || charged.length > 0;
+    if (hasKnownMove && scorer.canExceed(combatant, lowestScore + bestGain)) {
       tryMoveChanges(combatant, lowestScore);
     }
   });

@@ -1,23 +1,30 @@
+import type { CreatureType } from '../../catalog/types.ts';
 import type { Combatant } from './combatant.ts';
 import type { BattleMove, Learnset } from './learnset.ts';
 import type { Opponent } from './opponent.ts';
 import {
-  ENERGY_PER_HP,
   getDamageEnergyGain,
   getEffectiveDps,
   getEnergyDrain,
   getSurvivalSeconds,
+  listIncomingDamage,
   type IncomingDamage,
 } from './raidModel.ts';
+
+/** What all species of one typing share against one opponent. */
+export interface Threat {
+  opponent: Opponent;
+  incomingDamage: IncomingDamage[];
+  /** The mean damage rate with the smallest charged hit, which overstates the mean energy gain. */
+  optimisticDamage: IncomingDamage;
+}
 
 /**
  * What all copies of one species share against one opponent. Each coefficient is the most
  * favourable over the species' movesets, so the bounds below hold for any of them.
  */
 export interface Matchup {
-  opponent: Opponent;
-  incomingDamage: IncomingDamage[];
-  meanIncomingDamage: number;
+  threat: Threat;
   /** DPS per point of attack with the energy of fast moves alone. */
   cycleDps: number;
   /** Additional DPS per point of attack for each further energy per second. */
@@ -35,11 +42,18 @@ function getDpsPerAttack(opponent: Opponent, move: BattleMove): number {
   );
 }
 
-export function createMatchup(
-  opponent: Opponent,
-  learnset: Learnset,
-  incomingDamage: IncomingDamage[],
-): Matchup {
+export function createThreat(opponent: Opponent, defenderTypes: CreatureType[]): Threat {
+  const incomingDamage = listIncomingDamage(opponent, defenderTypes);
+  const rateSum = incomingDamage.reduce((sum, { perSecond }) => sum + perSecond, 0);
+  const optimisticDamage = {
+    perSecond: rateSum / incomingDamage.length,
+    perChargedHit: Math.min(...incomingDamage.map(({ perChargedHit }) => perChargedHit)),
+  };
+  return { opponent, incomingDamage, optimisticDamage };
+}
+
+export function createMatchup(threat: Threat, learnset: Learnset): Matchup {
+  const { opponent } = threat;
   let cycleDps = 0;
   let dpsPerEnergy = 0;
   let minMovesetEnergy = Infinity;
@@ -56,26 +70,26 @@ export function createMatchup(
       minMovesetEnergy = Math.min(minMovesetEnergy, fast.energy + charged.energy);
     }
   }
-  const meanIncomingDamage =
-    incomingDamage.reduce((sum, { perSecond }) => sum + perSecond, 0) / incomingDamage.length;
-  return { opponent, incomingDamage, meanIncomingDamage, cycleDps, dpsPerEnergy, minMovesetEnergy };
+  return { threat, cycleDps, dpsPerEnergy, minMovesetEnergy };
 }
 
-/** A constant-time bound on effective DPS: it assumes no idle time and no unspent energy. */
+function getDpsBound(matchup: Matchup, combatant: Combatant, damage: IncomingDamage): number {
+  const energyGain = getDamageEnergyGain(combatant, damage, matchup.minMovesetEnergy);
+  const bonusDps = energyGain > 0 ? matchup.dpsPerEnergy * energyGain : 0;
+  return combatant.attack * (matchup.cycleDps + bonusDps) + MAX_ROUNDING_DPS;
+}
+
+/** A constant-time bound on effective DPS, which assumes no idle time. */
 export function getLooseBound(matchup: Matchup, combatant: Combatant): number {
-  const energyGain = (ENERGY_PER_HP * matchup.meanIncomingDamage) / combatant.defense;
-  return (
-    combatant.attack * (matchup.cycleDps + matchup.dpsPerEnergy * energyGain) + MAX_ROUNDING_DPS
-  );
+  return getDpsBound(matchup, combatant, matchup.threat.optimisticDamage);
 }
 
 /** A closer bound that costs about as much as scoring one moveset. */
 export function getTightBound(matchup: Matchup, combatant: Combatant): number {
-  const { opponent, incomingDamage, cycleDps, dpsPerEnergy, minMovesetEnergy } = matchup;
+  const { opponent, incomingDamage } = matchup.threat;
   let sum = 0;
   for (const damage of incomingDamage) {
-    const energyGain = Math.max(0, getDamageEnergyGain(combatant, damage, minMovesetEnergy));
-    const dps = combatant.attack * (cycleDps + dpsPerEnergy * energyGain) + MAX_ROUNDING_DPS;
+    const dps = getDpsBound(matchup, combatant, damage);
     sum += getEffectiveDps(opponent.hp, dps, getSurvivalSeconds(combatant, damage));
   }
   return sum / incomingDamage.length;

@@ -6,8 +6,8 @@ import { calculateDamage, getIncomingPower, type Opponent } from './opponent.ts'
 export const TEAM_SIZE = 6;
 export const RESPAWN_SECONDS = 1;
 export const RELOBBY_SECONDS = 10;
-export const ENERGY_PER_HP = 0.5;
 
+const ENERGY_PER_HP = 0.5;
 const MAX_ENERGY = 100;
 const BOSS_FAST_DELAY_SECONDS = 1.75;
 const BOSS_CHARGED_DELAY_SECONDS = 0.5;

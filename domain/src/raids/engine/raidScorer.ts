@@ -2,10 +2,17 @@ import type { Catalog } from '../../catalog/createCatalog.ts';
 import type { Species } from '../../catalog/types.ts';
 import { listUsableMoves, type Combatant } from './combatant.ts';
 import { getLearnset } from './learnset.ts';
-import { createMatchup, getLooseBound, getTightBound, type Matchup } from './matchup.ts';
+import {
+  createMatchup,
+  createThreat,
+  getLooseBound,
+  getTightBound,
+  type Matchup,
+  type Threat,
+} from './matchup.ts';
 import { memoize } from './memoize.ts';
 import type { Opponent } from './opponent.ts';
-import { calculatePerformance, listIncomingDamage, type IncomingDamage } from './raidModel.ts';
+import { calculatePerformance } from './raidModel.ts';
 import type { Rating, Scorer } from './scorer.ts';
 
 function getMean(
@@ -22,16 +29,16 @@ function getMean(
 
 /** Scores a moveset by its mean effective DPS against `opponents`. */
 export function createRaidScorer(catalog: Catalog, opponents: Opponent[]): Scorer {
-  const damageByTyping = new Map<string, IncomingDamage[][]>();
+  const threatsByTyping = new Map<string, Threat[]>();
 
   const getMatchups = memoize((species: Species) => {
     const typing = species.types.join();
-    const damage =
-      damageByTyping.get(typing) ??
-      opponents.map(opponent => listIncomingDamage(opponent, species.types));
-    damageByTyping.set(typing, damage);
+    const threats =
+      threatsByTyping.get(typing) ??
+      opponents.map(opponent => createThreat(opponent, species.types));
+    threatsByTyping.set(typing, threats);
     const learnset = getLearnset(catalog, species);
-    return opponents.map((opponent, index) => createMatchup(opponent, learnset, damage[index]!));
+    return threats.map(threat => createMatchup(threat, learnset));
   });
 
   function canExceed(combatant: Combatant, minScore: number): boolean {
@@ -51,7 +58,7 @@ export function createRaidScorer(catalog: Catalog, opponents: Opponent[]): Score
         const score = getMean(
           matchups,
           combatant,
-          ({ opponent, incomingDamage }) =>
+          ({ threat: { opponent, incomingDamage } }) =>
             calculatePerformance(opponent, incomingDamage, combatant, fast, charged).effectiveDps,
         );
         if (score > (best?.score ?? minScore)) {
