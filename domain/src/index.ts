@@ -6,3 +6,4 @@ export * from './leagues/index.ts';
 export * from './raids/index.ts';
 export * from './stats/index.ts';
 export * from './text/index.ts';
+export * from './time/index.ts';

@@ -1,0 +1,70 @@
+import type { Language } from '../text/language.ts';
+import { getDayStart } from './calendar.ts';
+import { convertToWallClock } from './timeZone.ts';
+
+export interface TimeFormatOptions {
+  language: Language;
+  timeZone: string;
+  uses24HourClock: boolean;
+}
+
+const DATE_STYLES = {
+  /** Sat */
+  weekday: { weekday: 'short' },
+  /** Saturday, January 16 */
+  longDay: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** Sat, Jan 16 */
+  day: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** Jan 16 */
+  monthDay: { month: 'short', day: 'numeric' },
+  /** Jan 16, 2027 */
+  fullDate: { year: 'numeric', month: 'short', day: 'numeric' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+export type TimeFormatter = ReturnType<typeof createTimeFormatter>;
+
+const TRAILING_DAY_PERIOD = /\s\D+$/;
+const LEADING_DAY_PERIOD = /^\D+/;
+
+export function createTimeFormatter({ language, timeZone, uses24HourClock }: TimeFormatOptions) {
+  const hourCycle = uses24HourClock ? 'h23' : language === 'ja' ? 'h11' : 'h12';
+  const styles: Record<DateStyle | 'time' | 'hour', Intl.DateTimeFormatOptions> = {
+    ...DATE_STYLES,
+    time: { hour: 'numeric', minute: '2-digit', hourCycle },
+    hour: { hour: 'numeric', minute: uses24HourClock ? '2-digit' : undefined, hourCycle },
+  };
+  const formatters: Partial<Record<keyof typeof styles, Intl.DateTimeFormat>> = {};
+
+  function formatWallClock(wallClockMs: number, style: keyof typeof styles): string {
+    formatters[style] ??= new Intl.DateTimeFormat(language, { ...styles[style], timeZone: 'UTC' });
+    return formatters[style].format(wallClockMs);
+  }
+
+  function formatTime(instantMs: number): string {
+    return formatWallClock(convertToWallClock(instantMs, timeZone), 'time');
+  }
+
+  return {
+    timeZone,
+    formatWallClock,
+    formatTime,
+
+    formatDate: (instantMs: number, style: DateStyle) => formatWallClock(convertToWallClock(instantMs, timeZone), style),
+
+    /** Formats a `YYYY-MM-DD` date, which has no time zone. */
+    formatIsoDate: (isoDate: string) => formatWallClock(Date.parse(isoDate), 'fullDate'),
+
+    /** Returns "2:00 – 5:00 PM": a day period that both times share is written once. */
+    formatTimeRange(startMs: number, endMs: number): string {
+      const [start, end] = [formatTime(startMs), formatTime(endMs)];
+      const hasSamePeriod = (pattern: RegExp) => start.match(pattern)?.[0] === end.match(pattern)?.[0];
+      const first = hasSamePeriod(TRAILING_DAY_PERIOD) ? start.replace(TRAILING_DAY_PERIOD, '') : start;
+      const second = hasSamePeriod(LEADING_DAY_PERIOD) ? end.replace(LEADING_DAY_PERIOD, '') : end;
+      return `${first} – ${second}`;
+    },
+
+    /** Returns the wall clock of the midnight that starts the local day of `instantMs`. */
+    getLocalDay: (instantMs: number) => getDayStart(convertToWallClock(instantMs, timeZone)),
+  };
+}

@@ -1,0 +1,16 @@
+import { Database } from '../src/database/database.ts';
+import { EventsRepository, type StoredEvent } from '../src/events/events.repository.ts';
+import { loadSamples } from './samples/load-samples.ts';
+import type { DevelopmentServer } from './start-server.ts';
+import { createTestUser, type TestUserOptions } from './users.ts';
+
+/** What browser tests and benchmarks can ask of their server process, over its IPC channel. */
+export function createRemoteCommands({ app, adapters }: DevelopmentServer) {
+  return {
+    createUser: (options: TestUserOptions) => createTestUser(app, options),
+    loadSamples: () => loadSamples(app),
+    query: (text: string, values?: unknown[]) => app.get(Database).query(text, values),
+    saveEvents: (events: StoredEvent[]) => app.get(EventsRepository).upsert(events),
+    setNow: (instant: string) => adapters.clock.setNow(instant),
+  };
+}

@@ -1,0 +1,23 @@
+import type { INestApplication } from '@nestjs/common';
+import { Clock } from '../../src/clock/clock.ts';
+import { Database } from '../../src/database/database.ts';
+import { loadSampleEvents } from './events/load-sample-events.ts';
+
+/** Each loader replaces the samples of one table with samples dated relative to `nowMs`. */
+const LOADERS_BY_TABLE: Record<string, (app: INestApplication, nowMs: number) => Promise<void>> = {
+  events: loadSampleEvents,
+};
+
+/** Loads the sample content, unless the database holds a record that an editor wrote. */
+export async function loadSamples(app: INestApplication): Promise<void> {
+  for (const tableName of Object.keys(LOADERS_BY_TABLE)) {
+    const rows = await app.get(Database).query(`SELECT FROM ${tableName} WHERE NOT is_sample LIMIT 1`);
+    if (rows.length > 0) {
+      return;
+    }
+  }
+  const nowMs = app.get(Clock).getNow().getTime();
+  for (const load of Object.values(LOADERS_BY_TABLE)) {
+    await load(app, nowMs);
+  }
+}

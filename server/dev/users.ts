@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import type { INestApplication } from '@nestjs/common';
+import { SessionsService } from '../src/auth/sessions.service.ts';
+import { Database } from '../src/database/database.ts';
+
+export interface TestUserOptions {
+  email?: string;
+  isSubscriber?: boolean;
+  isEditor?: boolean;
+}
+
+export interface TestUser {
+  id: string;
+  email: string;
+  token: string;
+}
+
+/** Creates a user with a session, without the email code. */
+export async function createTestUser(app: INestApplication, options: TestUserOptions = {}): Promise<TestUser> {
+  const { email = `${randomUUID()}@example.com`, isSubscriber = false, isEditor = false } = options;
+  const database = app.get(Database);
+  const [user] = await database.query<{ id: string }>(
+    `INSERT INTO users (email, is_editor) VALUES ($1, $2)
+     ON CONFLICT (email) DO UPDATE SET is_editor = excluded.is_editor RETURNING id`,
+    [email, isEditor],
+  );
+  const { id } = user!;
+  if (isSubscriber) {
+    await database.query(
+      `INSERT INTO entitlements (user_id, expires_at) VALUES ($1, now() + interval '10 years')
+       ON CONFLICT (user_id) DO UPDATE SET expires_at = excluded.expires_at`,
+      [id],
+    );
+  }
+  return { id, email, token: await app.get(SessionsService).createSession(id) };
+}

@@ -1,0 +1,37 @@
+import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from '@nestjs/common';
+import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { ScheduleModule } from '@nestjs/schedule';
+import { type Adapters, createAdapterProviders } from './adapters.ts';
+import { ArtworkModule } from './artwork/artwork.module.ts';
+import { AuthModule } from './auth/auth.module.ts';
+import { CatalogModule } from './catalog/catalog.module.ts';
+import { CONFIG, type Config } from './config/config.ts';
+import { ContentCache } from './content/content-cache.ts';
+import { Database } from './database/database.ts';
+import { EventsModule } from './events/events.module.ts';
+import { HealthController } from './health/health.controller.ts';
+import { ErrorFilter } from './http/error.filter.ts';
+import { createValidationPipe } from './http/validation.pipe.ts';
+
+@Module({
+  // prettier-ignore
+  imports: [
+    ScheduleModule.forRoot(),
+    ArtworkModule,
+    AuthModule,
+    CatalogModule,
+    EventsModule,
+  ],
+  controllers: [HealthController],
+  providers: [
+    { provide: APP_FILTER, useClass: ErrorFilter },
+    { provide: APP_INTERCEPTOR, useClass: StandardSchemaSerializerInterceptor },
+    { provide: APP_PIPE, useFactory: createValidationPipe },
+  ],
+})
+export class AppModule {
+  static register(config: Config, adapters: Adapters): DynamicModule {
+    const providers = [{ provide: CONFIG, useValue: config }, ...createAdapterProviders(adapters), ContentCache, Database];
+    return { module: AppModule, global: true, providers, exports: providers };
+  }
+}

@@ -1,0 +1,30 @@
+import { Controller, Get, Param, Query, Res } from '@nestjs/common';
+import { ApiOkResponse } from '@nestjs/swagger';
+import type { FastifyReply } from 'fastify';
+import { z } from 'zod';
+import { Public } from '../auth/auth.decorators.ts';
+import { identifierSchema } from '../content/content.schemas.ts';
+import { ArtworkService } from './artwork.service.ts';
+
+const sizeSchema = z.enum(['192', '512']).default('192');
+
+@Controller('artwork')
+export class ArtworkController {
+  constructor(private readonly service: ArtworkService) {}
+
+  @Get(':speciesId/:form')
+  @Public()
+  @ApiOkResponse({ content: { 'image/png': {} } })
+  async getArtwork(
+    @Param('speciesId', { schema: identifierSchema }) speciesId: string,
+    @Param('form', { schema: identifierSchema }) form: string,
+    @Query('size', { schema: sizeSchema }) size: string,
+    @Res() reply: FastifyReply,
+  ): Promise<void> {
+    const image = await this.service.getImage({ speciesId, form }, Number(size));
+    reply
+      .type('image/png')
+      .headers({ 'cache-control': 'public, max-age=2592000', 'cross-origin-resource-policy': 'cross-origin' })
+      .send(image);
+  }
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { artworkSettings } from '../artwork/artwork.config.ts';
+import { authSettings } from '../auth/auth.config.ts';
+import { contentSettings } from '../content/content.config.ts';
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().positive().default(10),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  MAX_BODY_BYTES: z.coerce.number().int().positive().default(1_048_576),
+  TRUSTED_PROXIES: z.string().optional(),
+  ...artworkSettings,
+  ...authSettings,
+  ...contentSettings,
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** The injection token of `Config`. */
+export const CONFIG = Symbol('CONFIG');
+
+/** Throws an error that names each invalid setting. It omits the values, which can be secrets. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) {
+    const problems = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,15 @@
+import { createProductionAdapters } from './adapters.ts';
+import { parseConfig } from './config/config.ts';
+import { createApp } from './create-app.ts';
+import { migrateDatabase } from './database/migrate.ts';
+
+try {
+  const config = parseConfig(process.env);
+  await migrateDatabase(config.DATABASE_URL);
+  const app = await createApp(config, createProductionAdapters(config));
+  app.enableShutdownHooks();
+  await app.listen(config.PORT, config.HOST);
+} catch (error) {
+  console.error(JSON.stringify({ level: 60, msg: `Start-up failed. ${String(error)}` }));
+  process.exit(1);
+}
