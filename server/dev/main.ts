@@ -19,5 +19,5 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => void server.stop());
 }
 console.log(`API: ${server.url}`);
-process.send?.('ready');
+process.send?.({ url: server.url });
 process.channel?.unref();

@@ -1,6 +1,6 @@
 import { Database } from '../src/database/database.ts';
 import { EventsRepository, type StoredEvent } from '../src/events/events.repository.ts';
-import { loadSamples } from './samples/load-samples.ts';
+import { resetDatabase } from './reset-database.ts';
 import type { DevelopmentServer } from './start-server.ts';
 import { createTestUser, type TestUserOptions } from './users.ts';
 
@@ -8,8 +8,8 @@ import { createTestUser, type TestUserOptions } from './users.ts';
 export function createRemoteCommands({ app, adapters }: DevelopmentServer) {
   return {
     createUser: (options: TestUserOptions) => createTestUser(app, options),
-    loadSamples: () => loadSamples(app),
     query: (text: string, values?: unknown[]) => app.get(Database).query(text, values),
+    resetDatabase: () => resetDatabase(app),
     saveEvents: (events: StoredEvent[]) => app.get(EventsRepository).upsert(events),
     setNow: (instant: string) => adapters.clock.setNow(instant),
   };

@@ -1,6 +1,7 @@
 import { type DynamicModule, Module, StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
+import { AccountModule } from './account/account.module.ts';
 import { type Adapters, createAdapterProviders } from './adapters.ts';
 import { ArtworkModule } from './artwork/artwork.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
@@ -17,6 +18,7 @@ import { createValidationPipe } from './http/validation.pipe.ts';
   // prettier-ignore
   imports: [
     ScheduleModule.forRoot(),
+    AccountModule,
     ArtworkModule,
     AuthModule,
     CatalogModule,

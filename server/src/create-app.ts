@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyReply } from 'fastify';
 import type { Adapters } from './adapters.ts';
 import { AppModule } from './app.module.ts';
 import type { Config } from './config/config.ts';
@@ -13,7 +14,7 @@ export async function createApp(config: Config, adapters: Adapters): Promise<Nes
     logger: { level: config.LOG_LEVEL },
     bodyLimit: config.MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
-    frameworkErrors: (error, _request, reply) => sendError(reply, error),
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) => sendError(reply, error),
   });
   const app = await NestFactory.create<NestFastifyApplication>(AppModule.register(config, adapters), httpAdapter, {
     logger: createNestLogger(httpAdapter.getInstance().log),

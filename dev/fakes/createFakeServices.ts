@@ -1,0 +1,45 @@
+import { v4 } from 'uuid';
+import type { Services } from '../../src/services';
+import type { Network } from '../../src/services/network';
+import type { PermissionName } from '../../src/services/permissions';
+import type { KeyValueStorage } from '../../src/services/storage';
+import { createFakeCalendar } from './calendar';
+import type { Device } from './device';
+import { createFakeNetwork } from './network';
+import { addStorageLimits, createMemoryStorage } from './storage';
+
+interface FakeServicesOptions {
+  apiUrl?: string;
+  fetch?: Network['fetch'];
+  storage?: KeyValueStorage;
+}
+
+/** Creates services that read and write `device`. They run in the preview, in Jest and in Node. */
+export function createFakeServices(device: Device, options: FakeServicesOptions = {}): Services {
+  const { getState, setState, subscribe } = device;
+  const { apiUrl = 'http://127.0.0.1:3000', storage = createMemoryStorage() } = options;
+  const isGranted = async (name: PermissionName) => !getState().deniedPermissions.includes(name);
+  const openUrl = async (url: string) => setState({ openedUrls: [...getState().openedUrls, url] });
+
+  return {
+    browser: { openUrl },
+    calendar: createFakeCalendar(device),
+    clipboard: {
+      writeText: clipboardText => setState({ clipboardText }),
+      readText: async () => getState().clipboardText,
+    },
+    clock: { getNowMs: () => Date.now() + getState().clockOffsetMs },
+    crashReporter: { reportError: error => console.warn(error) },
+    keystore: {
+      readToken: async () => getState().token,
+      writeToken: async token => setState({ token }),
+      deleteToken: async () => setState({ token: null }),
+    },
+    locale: { getSettings: () => getState().locale, subscribe },
+    network: createFakeNetwork(device, apiUrl, options.fetch ?? fetch),
+    permissions: { isGranted, request: isGranted, openSettings: () => openUrl('app-settings:') },
+    randomIds: { generateUuid: () => v4() },
+    sharing: { shareText: async text => setState({ sharedTexts: [...getState().sharedTexts, text] }) },
+    storage: addStorageLimits(storage, device),
+  };
+}

@@ -1,0 +1,41 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CalendarEntry } from '../../src/services/calendar';
+import type { LocaleSettings } from '../../src/services/locale';
+import type { PermissionName } from '../../src/services/permissions';
+
+/** The simulated phone: what its owner can set, and what the app has done to it. */
+export interface DeviceState {
+  isOnline: boolean;
+  locale: LocaleSettings;
+  /** Added to the real time. */
+  clockOffsetMs: number;
+  deniedPermissions: PermissionName[];
+  isCalendarFailing: boolean;
+  isStorageFull: boolean;
+  textScale: number;
+  token: string | null;
+  calendarEntries: Record<string, CalendarEntry>;
+  clipboardText: string;
+  openedUrls: string[];
+  sharedTexts: string[];
+}
+
+export type Device = StoreApi<DeviceState>;
+
+export function createDevice(state: Partial<DeviceState> = {}): Device {
+  return createStore<DeviceState>(() => ({
+    isOnline: true,
+    locale: { languageTags: ['en-US'], region: 'US', timeZone: 'UTC', uses24HourClock: false },
+    clockOffsetMs: 0,
+    deniedPermissions: [],
+    isCalendarFailing: false,
+    isStorageFull: false,
+    textScale: 1,
+    token: null,
+    calendarEntries: {},
+    clipboardText: '',
+    openedUrls: [],
+    sharedTexts: [],
+    ...state,
+  }));
+}

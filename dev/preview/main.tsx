@@ -1,0 +1,22 @@
+// The entry point of the browser preview. `/` is the control panel; any other path is the app.
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/App';
+import type { Services } from '../../src/services';
+import { createFakeServices } from '../fakes/createFakeServices';
+import { ControlPanel } from './ControlPanel';
+import { createPreviewDevice } from './previewDevice';
+import { applyTextScale } from './textScale';
+
+const device = createPreviewDevice();
+const root = createRoot(document.getElementById('root')!);
+
+if (window.location.pathname === '/') {
+  root.render(<ControlPanel device={device} />);
+} else {
+  const services: Services = {
+    ...createFakeServices(device, { apiUrl: window.dexdayApiUrl, storage: createAsyncStorage('dexday') }),
+  };
+  applyTextScale(device.getState().textScale);
+  root.render(<App services={services} />);
+}

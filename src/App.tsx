@@ -1,0 +1,55 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { getQueryClient } from './api/queryClient';
+import { BackgroundTasks } from './BackgroundTasks';
+import { loadStoredCatalog } from './catalog';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { ToastHost } from './components/ui';
+import { LanguageProvider } from './i18n/LanguageProvider';
+import { AppNavigator } from './navigation/AppNavigator';
+import { type Services, ServicesContext } from './services';
+import { loadSession } from './store/session';
+import { getSettingsStore } from './store/settings';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+/** Reads what the first frame depends on. A failure is reported and leaves the defaults. */
+async function loadStartupState(services: Services): Promise<void> {
+  const tasks = [getSettingsStore(services).loaded, loadSession(services), loadStoredCatalog(services)];
+  await Promise.all(tasks.map(task => task.catch(services.crashReporter.reportError)));
+}
+
+export function App({ services }: { services: Services }) {
+  const [isLoaded, setIsLoaded] = useState(false);
+  useEffect(() => {
+    void loadStartupState(services).then(() => setIsLoaded(true));
+  }, [services]);
+
+  if (!isLoaded) {
+    return null;
+  }
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={getQueryClient(services)}>
+        <GestureHandlerRootView style={styles.root}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <LanguageProvider>
+              <ThemeProvider>
+                <ErrorBoundary>
+                  <AppNavigator>
+                    <BackgroundTasks />
+                  </AppNavigator>
+                </ErrorBoundary>
+                <ToastHost />
+              </ThemeProvider>
+            </LanguageProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { type Services, useServices } from '../services';
+import { getAccountStore, getTokenStore } from '../store/session';
+import { getApi, readData } from './client';
+import { getQueryClient } from './queryClient';
+
+const ACCOUNT_QUERY_KEY = 'account';
+
+/** Loads the account again, for example after a purchase. */
+export function refreshAccount(services: Services): Promise<void> {
+  return getQueryClient(services).invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+}
+
+/** Keeps the account store current while the player is signed in. */
+export function useAccountRefresh(): void {
+  const services = useServices();
+  const token = useStore(getTokenStore(services), state => state.token);
+  const { data: account } = useQuery({
+    queryKey: [ACCOUNT_QUERY_KEY, token],
+    queryFn: () => readData(getApi(services).GET('/account')),
+    enabled: token !== null,
+    staleTime: 0,
+    gcTime: 0,
+  });
+
+  useEffect(() => {
+    if (account) {
+      getAccountStore(services).setState({ account });
+    }
+  }, [account, services]);
+}

@@ -1,0 +1,3 @@
+export * from './catalogStore';
+export * from './useCatalogUpdates';
+export * from './useGameNames';

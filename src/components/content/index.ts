@@ -1,0 +1,5 @@
+export * from './ContentPlaceholder';
+export * from './LoadFailure';
+export * from './StaleNotice';
+export * from './useLastUpdatedText';
+export * from './useRefreshControl';

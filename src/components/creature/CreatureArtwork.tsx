@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import type { SpeciesReference } from '../../../domain/src';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useServices } from '../../services';
+import { useTheme } from '../../theme';
+import { Icon } from '../ui';
+import { TYPE_ICONS } from './typeIcons';
+import { usePrimaryType } from './usePrimaryType';
+
+const MAX_SMALL_IMAGE_SIZE = 64;
+
+interface CreatureArtworkProps {
+  species: SpeciesReference;
+  size: number;
+  isOnHero?: boolean;
+}
+
+/** Shows the type emblem until the artwork has loaded, and where there is none. */
+export function CreatureArtwork({ species, size, isOnHero }: CreatureArtworkProps) {
+  const { apiUrl } = useServices().network;
+  const theme = useTheme();
+  const type = usePrimaryType(species);
+  const isOnline = useIsOnline();
+  const uri = `${apiUrl}/artwork/${species.speciesId}/${species.form}?size=${size > MAX_SMALL_IMAGE_SIZE ? 512 : 192}`;
+  // A list reuses this component for other creatures, so the state names the image that it is for.
+  const [loadedUri, setLoadedUri] = useState<string>();
+  const isLoaded = loadedUri === uri;
+
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+      {!isLoaded && <Icon icon={TYPE_ICONS[type]} size={Math.round(size * 0.55)} tintColor={isOnHero ? theme.colors.onHero : theme.types[type].strong} />}
+      {/* The key makes an image that failed offline load again when the connection returns. */}
+      <Image key={String(isOnline)} source={{ uri }} resizeMode="contain" fadeDuration={0} onLoad={() => setLoadedUri(uri)} onError={() => setLoadedUri(undefined)} style={[StyleSheet.absoluteFill, !isLoaded && styles.hidden]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center' }, hidden: { opacity: 0 } });

@@ -1,0 +1,71 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, type ScrollViewProps, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { createStyles, spacing } from '../../theme';
+import { HeroBackground } from './HeroBackground';
+import { Screen, ScreenScrollView } from './Screen';
+import { BackButton, HEADER_BAR_HEIGHT, StackHeader } from './ScreenHeader';
+import type { TextColor } from './Text';
+
+const COLLAPSE_OFFSET = 24;
+
+interface HeroScreenProps {
+  /** Shown in the header once the hero scrolls away. */
+  title: string;
+  gradient: readonly [string, string];
+  heroContent: ReactNode;
+  artwork: ReactNode;
+  /** Receives the icon colour, which differs over the hero and in the plain header. */
+  renderHeaderActions?(color: TextColor): ReactNode;
+  actions?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
+}
+
+/** A detail screen that opens with a gradient hero under the status bar. */
+export function HeroScreen({ title, gradient, heroContent, artwork, renderHeaderActions, actions, refreshControl, children }: PropsWithChildren<HeroScreenProps>) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  // In two panes the status bar also covers the list, so it keeps the theme's style.
+  const hasHeroStatusBar = !useIsWideLayout() && !isScrolled;
+
+  function updateIsScrolled({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    setIsScrolled(nativeEvent.contentOffset.y > COLLAPSE_OFFSET);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      {isScrolled ? (
+        <StackHeader title={title} actions={renderHeaderActions?.('primary')} />
+      ) : (
+        <View style={[styles.heroBar, { marginTop: top }]}>
+          <BackButton color="onHero" />
+          <View style={styles.heroActions}>{renderHeaderActions?.('onHero')}</View>
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <Screen actions={actions} statusBarStyle={hasHeroStatusBar ? 'light-content' : undefined}>
+      {header}
+      <ScreenScrollView onScroll={updateIsScrolled} scrollEventThrottle={32} refreshControl={refreshControl}>
+        <View style={[styles.hero, { paddingTop: top + HEADER_BAR_HEIGHT }]}>
+          <HeroBackground gradient={gradient} />
+          <View style={styles.heroContent}>{heroContent}</View>
+          {artwork}
+        </View>
+        {children}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  heroBar: { height: HEADER_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 6 },
+  heroActions: { flexDirection: 'row', alignItems: 'center' },
+  hero: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.m, padding: spacing.l, overflow: 'hidden' },
+  heroContent: { flex: 1, gap: spacing.s },
+}));

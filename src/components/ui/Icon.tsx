@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme';
+import { getTextColor, type TextColor } from './Text';
+
+/** A lucide icon, imported as `lucide-react-native/icons/<name>`. */
+export type IconComponent = ComponentType<{ size?: number; color?: string; strokeWidth?: number }>;
+
+interface IconProps {
+  icon: IconComponent;
+  size?: number;
+  color?: TextColor;
+  /** A theme colour that `color` cannot name, such as that of a creature type. */
+  tintColor?: string;
+  isBold?: boolean;
+  /** Makes the icon an image for screen readers. Without it the icon is decoration. */
+  label?: string;
+}
+
+export function Icon({ icon: Glyph, size = 20, color = 'primary', tintColor, isBold, label }: IconProps) {
+  const theme = useTheme();
+  return (
+    <View {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
+      <Glyph size={size} color={tintColor ?? getTextColor(theme, color)} strokeWidth={isBold ? 2.3 : 1.8} />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { createStyles, MIN_TOUCH_SIZE, spacing, type ToneName, useTheme } from '../../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  message: string;
+  detail?: string;
+  icon: IconComponent;
+  tone?: ToneName;
+  onPress?(): void;
+}
+
+export function Notice({ message, detail, icon, tone = 'accent', onPress }: NoticeProps) {
+  const styles = useStyles();
+  const style = [styles.notice, { backgroundColor: useTheme().tones[tone].tint }];
+  const content = (
+    <>
+      <Icon icon={icon} size={18} color={tone} />
+      <View style={styles.texts}>
+        <Text variant="label" color={tone}>
+          {message}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color={tone}>
+            {detail}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View aria-live="polite" style={style}>
+      {content}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radius }) => ({
+  notice: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.section, paddingHorizontal: spacing.m, paddingVertical: spacing.section, borderRadius: radius.control },
+  texts: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,37 @@
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { createStyles, type TextVariant, textVariants, type Theme, type ToneName, useTheme } from '../../theme';
+
+export type TextColor = ToneName | 'primary' | 'secondary' | 'onHero';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: TextStyle['textAlign'];
+}
+
+export function getTextColor({ colors, tones }: Theme, color: TextColor): string {
+  switch (color) {
+    case 'primary':
+      return colors.text;
+    case 'secondary':
+      return colors.textSecondary;
+    case 'onHero':
+      return colors.onHero;
+    default:
+      return tones[color].strong;
+  }
+}
+
+export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps) {
+  const theme = useTheme();
+  const styles = useStyles();
+  return <NativeText {...props} style={[styles[variant], { color: getTextColor(theme, color), textAlign: align }, style]} />;
+}
+
+const useStyles = createStyles(theme => {
+  const entries = Object.entries(textVariants).map(([variant, { weight, ...size }]) => [
+    variant,
+    { ...size, fontFamily: theme.fonts[weight], includeFontPadding: false },
+  ]);
+  return Object.fromEntries(entries) as Record<TextVariant, TextStyle>;
+});

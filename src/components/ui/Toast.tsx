@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 8000;
+/** Clears the tab bar and the action bar. */
+const BOTTOM_OFFSET = 86;
+const ICONS = { neutral: Info, success: CircleCheck, danger: CircleAlert };
+
+interface ToastOptions {
+  message: string;
+  tone?: keyof typeof ICONS;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(options: ToastOptions): void {
+  Toast.show({ type: 'message', props: options, visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS });
+  AccessibilityInfo.announceForAccessibility(options.message);
+}
+
+function ToastMessage({ message, tone = 'neutral', action }: ToastOptions) {
+  const styles = useStyles();
+  function runAction() {
+    Toast.hide();
+    action?.onPress();
+  }
+
+  return (
+    <View role="alert" style={styles.toast}>
+      <Icon icon={ICONS[tone]} size={18} tintColor={useTheme().colors.onToast} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="item" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = { message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} /> };
+
+export function ToastHost() {
+  return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET} />;
+}
+
+const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
+  toast: { width: '92%', maxWidth: 480, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.section, paddingHorizontal: spacing.l, borderRadius: radius.control, backgroundColor: colors.toast, boxShadow: floatingShadow },
+  message: { flex: 1, paddingVertical: spacing.m, color: colors.onToast },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { color: colors.onToast, textDecorationLine: 'underline' },
+}));

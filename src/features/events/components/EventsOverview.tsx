@@ -1,0 +1,66 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { buildWeekendPlan, buildWeeklyBrief, getWeekStart, type ResolvedEvent, selectHighlights } from '../../../../domain/src';
+import { Card, Column, type IconComponent, IconTile, Row, Text } from '../../../components/ui';
+import { useFormat } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/types';
+import { spacing } from '../../../theme';
+import { HighlightCarousel } from './HighlightCarousel';
+
+interface ShortcutProps {
+  icon: IconComponent;
+  title: string;
+  summary: string;
+  onPress(): void;
+}
+
+function Shortcut({ icon, title, summary, onPress }: ShortcutProps) {
+  return (
+    <Card onPress={onPress} style={styles.shortcut}>
+      <IconTile icon={icon} size={36} />
+      <Column style={styles.shortcutTexts}>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="secondary">
+          {summary}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+interface EventsOverviewProps {
+  events: ResolvedEvent[];
+  nowMs: number;
+  onOpen(eventId: string): void;
+}
+
+/** The top of the unfiltered list: the next timed events, the brief and the planner. */
+export function EventsOverview({ events, nowMs, onOpen }: EventsOverviewProps) {
+  const { t } = useTranslation('events');
+  const navigation = useAppNavigation();
+  const { timeZone, getLocalDay } = useFormat();
+  const weekStartMs = getWeekStart(getLocalDay(nowMs));
+  const { counts } = useMemo(() => buildWeeklyBrief(events, weekStartMs, timeZone), [events, weekStartMs, timeZone]);
+  const { timedEventCount } = useMemo(() => buildWeekendPlan(events, weekStartMs, timeZone), [events, weekStartMs, timeZone]);
+  const highlights = selectHighlights(events, nowMs);
+
+  return (
+    <Column gap="m" style={styles.overview}>
+      {highlights.length > 0 && <HighlightCarousel events={highlights} nowMs={nowMs} onOpen={onOpen} />}
+      <Row wrap gap="section" align="stretch" style={styles.shortcuts}>
+        <Shortcut icon={Newspaper} title={t('brief.title')} summary={t('brief.summary', { newCount: counts.new, changedCount: counts.changed })} onPress={() => navigation.navigate('WeeklyBrief')} />
+        <Shortcut icon={CalendarRange} title={t('planner.shortTitle')} summary={t('planner.summary', { count: timedEventCount })} onPress={() => navigation.navigate('WeekendPlanner')} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { paddingVertical: spacing.m },
+  shortcuts: { paddingHorizontal: spacing.l },
+  shortcut: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.section },
+  shortcutTexts: { flexShrink: 1 },
+});

@@ -1,0 +1,75 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { getEventStatus, type ResolvedEvent } from '../../../../domain/src';
+import { Column, HeroBackground, HeroPill, Text, Touchable } from '../../../components/ui';
+import { useFormat } from '../../../i18n';
+import { createStyles, spacing } from '../../../theme';
+import { useEventTexts } from '../hooks/useEventTexts';
+import { useEventTone } from '../hooks/useEventTone';
+import { EventArtwork } from './EventArtwork';
+
+/** How much of the next card shows, as a hint that the row scrolls. */
+const NEXT_CARD_PEEK = 30;
+const ARTWORK_WIDTH_SHARE = 0.38;
+const MAX_ARTWORK_SIZE = 144;
+
+interface HighlightProps {
+  nowMs: number;
+  onOpen(eventId: string): void;
+}
+
+function HighlightCard({ resolved, width, nowMs, onOpen }: HighlightProps & { resolved: ResolvedEvent; width: number }) {
+  const styles = useStyles();
+  const { localize } = useFormat();
+  const { describeCountdown, describeSchedule } = useEventTexts();
+  const { event } = resolved;
+  const artworkSize = Math.min(MAX_ARTWORK_SIZE, width * ARTWORK_WIDTH_SHARE);
+
+  return (
+    <Touchable onPress={() => onOpen(event.id)} style={[styles.card, { width }]}>
+      <HeroBackground gradient={useEventTone(event).gradient} ringInset={spacing.l + artworkSize / 2} />
+      <Column fill justify="space-between" gap="m">
+        <HeroPill icon={Clock} isLive={getEventStatus(resolved, nowMs) === 'live'} label={describeCountdown(resolved, nowMs)} />
+        <Column gap="xs">
+          <Text variant="figure" color="onHero" numberOfLines={3}>
+            {localize(event.name)}
+          </Text>
+          <Text variant="secondary" color="onHero">
+            {describeSchedule(resolved, nowMs)}
+          </Text>
+        </Column>
+      </Column>
+      <View style={styles.artwork}>
+        <EventArtwork event={event} size={artworkSize} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function HighlightCarousel({ events, ...cardProps }: HighlightProps & { events: ResolvedEvent[] }) {
+  const styles = useStyles();
+  const [rowWidth, setRowWidth] = useState(useWindowDimensions().width);
+  const cardWidth = rowWidth - spacing.l - (events.length > 1 ? spacing.section + NEXT_CARD_PEEK : spacing.l);
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={cardWidth + spacing.section}
+      decelerationRate="fast"
+      contentContainerStyle={styles.row}
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setRowWidth(nativeEvent.layout.width)}
+    >
+      {events.map(resolved => (
+        <HighlightCard key={resolved.event.id} resolved={resolved} width={cardWidth} {...cardProps} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ radius }) => ({
+  row: { gap: spacing.section, paddingHorizontal: spacing.l },
+  card: { minHeight: 176, flexDirection: 'row', gap: spacing.s, padding: spacing.l, borderRadius: radius.hero, overflow: 'hidden' },
+  artwork: { alignSelf: 'flex-end' },
+}));

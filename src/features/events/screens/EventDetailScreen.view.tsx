@@ -1,0 +1,94 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Clock from 'lucide-react-native/icons/clock';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Share from 'lucide-react-native/icons/share-2';
+import Star from 'lucide-react-native/icons/star';
+import Ticket from 'lucide-react-native/icons/ticket';
+import { useTranslation } from 'react-i18next';
+import { getEventStatus, type ResolvedEvent } from '../../../../domain/src';
+import type { ContentState } from '../../../api';
+import { StaleNotice, useRefreshControl } from '../../../components/content';
+import { ActionButtons, HeroPill, HeroScreen, Icon, IconTile, ListRow, Row, RowGroup, Section, Text } from '../../../components/ui';
+import { isWebLink, useOpenLink } from '../../../hooks/useOpenLink';
+import { useFormat } from '../../../i18n';
+import { EventArtwork } from '../components/EventArtwork';
+import { FeaturedCreatures } from '../components/FeaturedCreatures';
+import { KeyTimes } from '../components/KeyTimes';
+import { canAddToCalendar } from '../hooks/useAddToCalendar';
+import { useEventTexts } from '../hooks/useEventTexts';
+import { useEventTone } from '../hooks/useEventTone';
+import { styles } from './EventDetailScreen.styles';
+
+/** A longer name is set smaller, so that it does not fill the screen. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
+interface EventDetailViewProps {
+  resolved: ResolvedEvent;
+  content: ContentState;
+  nowMs: number;
+  isAddingToCalendar: boolean;
+  onAddToCalendar(): void;
+  onShare(): void;
+}
+
+export function EventDetailView({ resolved, content, nowMs, isAddingToCalendar, onAddToCalendar, onShare }: EventDetailViewProps) {
+  const { t } = useTranslation(['events', 'common']);
+  const { localize } = useFormat();
+  const { describeCountdown } = useEventTexts();
+  const openLink = useOpenLink();
+  const { event } = resolved;
+  const name = localize(event.name);
+  const links = event.links.filter(isWebLink);
+  const kindLabels = [t(`types.${event.type}`), ...(event.isSample ? [t('common:sample')] : [])];
+
+  return (
+    <HeroScreen
+      title={name}
+      gradient={useEventTone(event).gradient}
+      artwork={<EventArtwork event={event} size={140} />}
+      refreshControl={useRefreshControl(content.refresh)}
+      heroContent={
+        <>
+          <HeroPill icon={Clock} isLive={getEventStatus(resolved, nowMs) === 'live'} label={describeCountdown(resolved, nowMs)} />
+          <Text variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'} role="heading" color="onHero">
+            {name}
+          </Text>
+          <Text variant="secondary" color="onHero">
+            {kindLabels.join(' · ')}
+          </Text>
+        </>
+      }
+      actions={
+        <ActionButtons
+          secondary={{ label: t('common:share'), icon: Share, onPress: onShare }}
+          primary={{ label: t('calendar.add'), icon: CalendarPlus, isDisabled: !canAddToCalendar(resolved), isLoading: isAddingToCalendar, onPress: onAddToCalendar }}
+        />
+      }
+    >
+      <StaleNotice content={content} />
+      <KeyTimes resolved={resolved} nowMs={nowMs} />
+      {event.featured.length > 0 && <FeaturedCreatures entries={event.featured} />}
+      {event.bonuses.length > 0 && (
+        <Section title={t('detail.bonuses')}>
+          {event.bonuses.map((bonus, index) => (
+            <Row key={index} gap="section">
+              <Icon icon={Star} size={18} color="accent" />
+              <Text style={styles.bonus}>{localize(bonus)}</Text>
+            </Row>
+          ))}
+        </Section>
+      )}
+      <Section title={t('detail.details')}>
+        <RowGroup>
+          <ListRow leading={<IconTile icon={Ticket} />} title={t(event.ticketed ? 'detail.ticketNeeded' : 'detail.freeToPlay')} subtitle={event.ticketText && localize(event.ticketText)} />
+          {links.map((url, index) => (
+            <ListRow key={index} role="link" leading={<IconTile icon={ExternalLink} />} title={t('detail.announcement')} subtitle={url.split('/')[2]} onPress={() => openLink(url)} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Text variant="caption" color="secondary" align="center" style={styles.note}>
+        {t(event.isSample ? 'sampleNote' : 'mayChange')}
+      </Text>
+    </HeroScreen>
+  );
+}

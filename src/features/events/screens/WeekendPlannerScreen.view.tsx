@@ -1,0 +1,73 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+import Layers from 'lucide-react-native/icons/layers';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { WeekendPlan } from '../../../../domain/src';
+import type { ContentState } from '../../../api';
+import { StaleNotice, useRefreshControl } from '../../../components/content';
+import { Notice, RowGroup, ScreenScrollView, Section, UnderlineTabs } from '../../../components/ui';
+import { useFormat } from '../../../i18n';
+import { AllWeekendEvents } from '../components/AllWeekendEvents';
+import { EventRow } from '../components/EventRow';
+import { Timeline } from '../components/Timeline';
+import { WeekSwitcher } from '../components/WeekSwitcher';
+import type { SelectedWeek } from '../hooks/useSelectedWeek';
+
+interface WeekendPlannerViewProps {
+  content: ContentState;
+  plan: WeekendPlan;
+  week: SelectedWeek;
+  dayIndex: number;
+  nowMs: number;
+  onSelectDay(dayIndex: number): void;
+  onOpenEvent(eventId: string): void;
+}
+
+export function WeekendPlannerView({ content, plan, week, dayIndex, nowMs, onSelectDay, onOpenEvent }: WeekendPlannerViewProps) {
+  const { t } = useTranslation('events');
+  const { localize, formatWallClock, formatTimeRange } = useFormat();
+  const day = plan.days[dayIndex]!;
+  const weekendLabel = [plan.days[0]!, plan.days[2]!].map(({ dayStartMs }) => formatWallClock(dayStartMs, 'monthDay')).join(' – ');
+  const dayOptions = plan.days.map(({ dayStartMs }, index) => ({
+    value: index,
+    label: t('planner.day', { weekday: formatWallClock(dayStartMs, 'weekday'), day: new Date(dayStartMs).getUTCDate() }),
+  }));
+
+  return (
+    <ScreenScrollView refreshControl={useRefreshControl(content.refresh)}>
+      <StaleNotice content={content} />
+      <Section style={styles.switcher}>
+        <WeekSwitcher week={week} label={weekendLabel} />
+      </Section>
+      <UnderlineTabs options={dayOptions} value={dayIndex} onChange={onSelectDay} />
+      {plan.allWeekend.length > 0 && <AllWeekendEvents events={plan.allWeekend} nowMs={nowMs} onOpen={onOpenEvent} />}
+      <Section>
+        {day.overlaps.map(({ startMs, endMs, events }) => (
+          <Notice
+            key={startMs}
+            tone="warning"
+            icon={Layers}
+            message={t('planner.overlap', { count: events.length, time: formatTimeRange(startMs, endMs) })}
+            detail={events.map(({ event }) => localize(event.name)).join(' · ')}
+          />
+        ))}
+        {day.blocks.length > 0 ? (
+          <Timeline day={day} nowMs={nowMs} onOpen={onOpenEvent} />
+        ) : (
+          <Notice tone="neutral" icon={Coffee} message={t('planner.freeDay.title')} detail={t('planner.freeDay.message')} />
+        )}
+      </Section>
+      {day.partialEvents.length > 0 && (
+        <Section title={t('planner.alsoOn')}>
+          <RowGroup>
+            {day.partialEvents.map(resolved => (
+              <EventRow key={resolved.event.id} resolved={resolved} nowMs={nowMs} onOpen={onOpenEvent} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ switcher: { marginBottom: 0, paddingBottom: 10 } });

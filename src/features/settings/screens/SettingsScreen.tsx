@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { RowGroup, Screen, ScreenScrollView, Section, TabHeader, Text } from '../../../components/ui';
+import { LanguageRow } from '../components/LanguageRow';
+import { ThemeRow } from '../components/ThemeRow';
+
+export function SettingsScreen() {
+  const { t } = useTranslation(['settings', 'common']);
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.settings')} />}>
+      <ScreenScrollView>
+        <Section title={t('preferences')}>
+          <RowGroup>
+            <LanguageRow />
+            <ThemeRow />
+          </RowGroup>
+        </Section>
+        <Section title={t('disclaimer.title')}>
+          <Text variant="secondary" color="secondary">
+            {t('disclaimer.text')}
+          </Text>
+        </Section>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { commonLocales as common } from './locales';
+export { eventsLocales as events } from '../features/events/locales';
+export { settingsLocales as settings } from '../features/settings/locales';

@@ -1,0 +1,16 @@
+import { collectionRoutes } from '../features/collection/routes';
+import { eventsRoutes } from '../features/events/routes';
+import { guidesRoutes } from '../features/guides/routes';
+import { raidsRoutes } from '../features/raids/routes';
+import { settingsRoutes } from '../features/settings/routes';
+import type { Route, ScreenName } from './types';
+
+export const ROUTES: { [Name in ScreenName]: Route<Name> } = {
+  ...collectionRoutes,
+  ...eventsRoutes,
+  ...guidesRoutes,
+  ...raidsRoutes,
+  ...settingsRoutes,
+};
+
+export const SCREEN_NAMES = Object.keys(ROUTES) as ScreenName[];

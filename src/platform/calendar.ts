@@ -1,0 +1,30 @@
+import { Platform } from 'react-native';
+import CalendarEvents from 'react-native-calendar-events';
+import type { Calendar } from '../services/calendar';
+
+/** Without a calendar id, the Android module writes to calendar 1, which may not exist. */
+async function findAndroidCalendarId(): Promise<string> {
+  const calendars = (await CalendarEvents.findCalendars()).filter(({ allowsModifications }) => allowsModifications);
+  const writableCalendar = calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0];
+  if (!writableCalendar) {
+    throw new Error('The device has no writable calendar.');
+  }
+  return writableCalendar.id;
+}
+
+export const calendar: Calendar = {
+  async saveEntry({ title, notes, startMs, endMs }, existingId) {
+    const details = {
+      startDate: new Date(startMs).toISOString(),
+      endDate: new Date(endMs).toISOString(),
+      // iOS reads `notes` and Android reads `description`.
+      notes,
+      description: notes,
+    };
+    if (existingId && (await CalendarEvents.findEventById(existingId))) {
+      return CalendarEvents.saveEvent(title, { ...details, id: existingId });
+    }
+    const target = Platform.OS === 'android' ? { calendarId: await findAndroidCalendarId() } : {};
+    return CalendarEvents.saveEvent(title, { ...details, ...target });
+  },
+};

@@ -1,0 +1,34 @@
+import { Linking } from 'react-native';
+import type { Services } from '../services';
+import { calendar } from './calendar';
+import { clipboard } from './clipboard';
+import { createCrashReporter } from './crashReporter';
+import { keystore } from './keystore';
+import { createLocale } from './locale';
+import { createNetwork } from './network';
+import { permissions } from './permissions';
+import { randomIds } from './randomIds';
+import { sharing } from './sharing';
+import { storage } from './storage';
+
+export interface BuildSettings {
+  apiUrl: string;
+  sentryDsn: string;
+}
+
+export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Services {
+  return {
+    browser: { openUrl: url => Linking.openURL(url) },
+    calendar,
+    clipboard,
+    clock: { getNowMs: () => Date.now() },
+    crashReporter: createCrashReporter(sentryDsn),
+    keystore,
+    locale: createLocale(),
+    network: createNetwork(apiUrl),
+    permissions,
+    randomIds,
+    sharing,
+    storage,
+  };
+}

@@ -1,0 +1,8 @@
+import Share from 'react-native-share';
+import type { Sharing } from '../services/sharing';
+
+export const sharing: Sharing = {
+  async shareText(message) {
+    await Share.open({ message, failOnCancel: false });
+  },
+};

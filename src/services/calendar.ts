@@ -1,0 +1,11 @@
+export interface CalendarEntry {
+  title: string;
+  notes: string;
+  startMs: number;
+  endMs: number;
+}
+
+export interface Calendar {
+  /** Updates the entry `existingId`, or creates one if it is gone. Returns the id, or rejects. */
+  saveEntry(entry: CalendarEntry, existingId: string | undefined): Promise<string>;
+}

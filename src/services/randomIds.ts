@@ -1,0 +1,3 @@
+export interface RandomIds {
+  generateUuid(): string;
+}

@@ -1,0 +1,28 @@
+import type { Browser } from './browser';
+import type { Calendar } from './calendar';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { CrashReporter } from './crashReporter';
+import type { Keystore } from './keystore';
+import type { DeviceLocale } from './locale';
+import type { Network } from './network';
+import type { Permissions } from './permissions';
+import type { RandomIds } from './randomIds';
+import type { Sharing } from './sharing';
+import type { KeyValueStorage } from './storage';
+
+/** Every device capability. An entry point passes native adapters or fakes to `App`. */
+export interface Services {
+  browser: Browser;
+  calendar: Calendar;
+  clipboard: Clipboard;
+  clock: Clock;
+  crashReporter: CrashReporter;
+  keystore: Keystore;
+  locale: DeviceLocale;
+  network: Network;
+  permissions: Permissions;
+  randomIds: RandomIds;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+}

@@ -1,0 +1,46 @@
+import { createStore, useStore } from 'zustand';
+import type { Account } from '../api/schema.generated';
+import { useNow } from '../hooks/useNow';
+import { memoizeByServices, type Services, useServices } from '../services';
+import { createPersistedStore } from '../storage/createPersistedStore';
+
+/** The token is in memory and in the keystore only. */
+export const getTokenStore = memoizeByServices(() => createStore<{ token: string | null }>(() => ({ token: null })));
+
+/** The latest reply of GET /account, kept so that Dexday Plus lasts offline. */
+export const getAccountStore = memoizeByServices(services =>
+  createPersistedStore<{ account: Account | null }>(services, 'account', { account: null }),
+);
+
+export async function loadSession(services: Services): Promise<void> {
+  const [token] = await Promise.all([services.keystore.readToken(), getAccountStore(services).loaded]);
+  getTokenStore(services).setState({ token });
+}
+
+export async function startSession(services: Services, token: string): Promise<void> {
+  await services.keystore.writeToken(token);
+  getAccountStore(services).setState({ account: null });
+  getTokenStore(services).setState({ token });
+}
+
+export async function endSession(services: Services): Promise<void> {
+  getTokenStore(services).setState({ token: null });
+  getAccountStore(services).setState({ account: null });
+  await services.keystore.deleteToken();
+}
+
+export function useIsSignedIn(): boolean {
+  return useStore(getTokenStore(useServices()), ({ token }) => token !== null);
+}
+
+/** Returns null when signed out, and after sign-in until the account has loaded. */
+export function useAccount(): Account | null {
+  const account = useStore(getAccountStore(useServices()), state => state.account);
+  return useIsSignedIn() ? account : null;
+}
+
+export function useIsSubscriber(): boolean {
+  const plusExpiresAt = useAccount()?.plusExpiresAt;
+  const nowMs = useNow();
+  return Boolean(plusExpiresAt && Date.parse(plusExpiresAt) > nowMs);
+}
