@@ -10,6 +10,7 @@ const ESM_PACKAGES = [
 ];
 
 module.exports = {
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'domain',

@@ -9,7 +9,10 @@ export function forkServer(entryPath: string, parameters: string[] = []): ChildP
   if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
     throw new Error("The server's packages are missing: run `npm ci --prefix server`.");
   }
-  return fork(entryPath, parameters, { cwd: SERVER_DIRECTORY, execArgv: ['--import', '@swc-node/register/esm-register'] });
+  return fork(entryPath, parameters, {
+    cwd: SERVER_DIRECTORY,
+    execArgv: ['--import', '@swc-node/register/esm-register'],
+  });
 }
 
 /** Resolves to the first message of `child`, or rejects if it exits before sending one. */

@@ -17,7 +17,11 @@ import { ThemeProvider } from './theme/ThemeProvider';
 
 /** Reads what the first frame depends on. A failure is reported and leaves the defaults. */
 async function loadStartupState(services: Services): Promise<void> {
-  const tasks = [getSettingsStore(services).loaded, loadSession(services), loadStoredCatalog(services)];
+  const tasks = [
+    getSettingsStore(services).loaded,
+    loadSession(services),
+    loadStoredCatalog(services),
+  ];
   await Promise.all(tasks.map(task => task.catch(services.crashReporter.reportError)));
 }
 

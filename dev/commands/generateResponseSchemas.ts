@@ -33,4 +33,7 @@ function allowUnknownFields(key: string, value: unknown): unknown {
 }
 
 const json = JSON.stringify({ routes, definitions }, allowUnknownFields, 1);
-writeFileSync('src/api/responseSchemas.generated.json', `${json.replaceAll('#/components/schemas/', '#/$defs/')}\n`);
+writeFileSync(
+  'src/api/responseSchemas.generated.json',
+  `${json.replaceAll('#/components/schemas/', '#/$defs/')}\n`,
+);

@@ -1,3 +1,4 @@
+import type { RequestHandler } from 'express';
 import { createConnectMiddleware } from 'metro';
 import { loadPreviewConfig } from '../preview/previewBundle';
 import { PREVIEW_ENTRY } from '../preview/previewPaths';
@@ -11,7 +12,7 @@ async function startPreview(): Promise<void> {
     port: PREVIEW_PORT,
     apiUrl: process.argv[2]!,
     bundleUrl: `/${PREVIEW_ENTRY}.bundle?platform=web`,
-    bundler: middleware,
+    bundler: middleware as RequestHandler,
   });
   console.log(`Preview: http://localhost:${PREVIEW_PORT}`);
 }

@@ -39,7 +39,9 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
     network: createFakeNetwork(device, apiUrl, options.fetch ?? fetch),
     permissions: { isGranted, request: isGranted, openSettings: () => openUrl('app-settings:') },
     randomIds: { generateUuid: () => v4() },
-    sharing: { shareText: async text => setState({ sharedTexts: [...getState().sharedTexts, text] }) },
+    sharing: {
+      shareText: async text => setState({ sharedTexts: [...getState().sharedTexts, text] }),
+    },
     storage: addStorageLimits(storage, device),
   };
 }

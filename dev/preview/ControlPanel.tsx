@@ -14,22 +14,57 @@ export function ControlPanel({ device }: { device: Device }) {
   const { locale, deniedPermissions, textScale } = state;
   const [screenSize, setScreenSize] = useState(SCREEN_SIZES[0]!);
   const [width, height] = screenSize.split(' × ');
-  const setLocale = (settings: Partial<typeof locale>) => device.setState({ locale: { ...locale, ...settings } });
+  const setLocale = (settings: Partial<typeof locale>) =>
+    device.setState({ locale: { ...locale, ...settings } });
 
   return (
     <main className="preview">
       <aside>
         <h1>Dexday preview</h1>
         <Select label="Screen" options={SCREEN_SIZES} value={screenSize} onChange={setScreenSize} />
-        <Select label="Text size" options={['1', '1.5', '2']} value={String(textScale)} onChange={value => device.setState({ textScale: Number(value) })} />
-        <Select label="Time zone" options={Intl.supportedValuesOf('timeZone')} value={locale.timeZone} onChange={timeZone => setLocale({ timeZone })} />
-        <Select label="Language" options={LANGUAGE_TAGS} value={locale.languageTags[0]!} onChange={tag => setLocale({ languageTags: [tag], region: tag.slice(-2) })} />
-        <Checkbox label="24-hour clock" isChecked={locale.uses24HourClock} onChange={uses24HourClock => setLocale({ uses24HourClock })} />
-        <Checkbox label="Offline" isChecked={!state.isOnline} onChange={isOffline => device.setState({ isOnline: !isOffline })} />
-        <Checkbox label="Storage full" isChecked={state.isStorageFull} onChange={isStorageFull => device.setState({ isStorageFull })} />
+        <Select
+          label="Text size"
+          options={['1', '1.5', '2']}
+          value={String(textScale)}
+          onChange={value => device.setState({ textScale: Number(value) })}
+        />
+        <Select
+          label="Time zone"
+          options={Intl.supportedValuesOf('timeZone')}
+          value={locale.timeZone}
+          onChange={timeZone => setLocale({ timeZone })}
+        />
+        <Select
+          label="Language"
+          options={LANGUAGE_TAGS}
+          value={locale.languageTags[0]!}
+          onChange={tag => setLocale({ languageTags: [tag], region: tag.slice(-2) })}
+        />
+        <Checkbox
+          label="24-hour clock"
+          isChecked={locale.uses24HourClock}
+          onChange={uses24HourClock => setLocale({ uses24HourClock })}
+        />
+        <Checkbox
+          label="Offline"
+          isChecked={!state.isOnline}
+          onChange={isOffline => device.setState({ isOnline: !isOffline })}
+        />
+        <Checkbox
+          label="Storage full"
+          isChecked={state.isStorageFull}
+          onChange={isStorageFull => device.setState({ isStorageFull })}
+        />
         <h2>Permissions</h2>
         {PERMISSION_NAMES.map(name => (
-          <Checkbox key={name} label={`Allow ${name}`} isChecked={!deniedPermissions.includes(name)} onChange={() => device.setState({ deniedPermissions: toggleValue(deniedPermissions, name) })} />
+          <Checkbox
+            key={name}
+            label={`Allow ${name}`}
+            isChecked={!deniedPermissions.includes(name)}
+            onChange={() =>
+              device.setState({ deniedPermissions: toggleValue(deniedPermissions, name) })
+            }
+          />
         ))}
         <details>
           <summary>Device state</summary>

@@ -28,7 +28,11 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
   return (
     <label>
       {label}
-      <input type="checkbox" checked={isChecked} onChange={event => onChange(event.target.checked)} />
+      <input
+        type="checkbox"
+        checked={isChecked}
+        onChange={event => onChange(event.target.checked)}
+      />
     </label>
   );
 }

@@ -15,7 +15,10 @@ if (window.location.pathname === '/') {
   root.render(<ControlPanel device={device} />);
 } else {
   const services: Services = {
-    ...createFakeServices(device, { apiUrl: window.dexdayApiUrl, storage: createAsyncStorage('dexday') }),
+    ...createFakeServices(device, {
+      apiUrl: window.dexdayApiUrl,
+      storage: createAsyncStorage('dexday'),
+    }),
   };
   applyTextScale(device.getState().textScale);
   root.render(<App services={services} />);

@@ -5,7 +5,11 @@ module.exports = mergeConfig(appConfig, {
   resolver: {
     platforms: ['web'],
     resolveRequest: (context, moduleName, platform) =>
-      context.resolveRequest({ ...context, preferNativePlatform: false }, moduleName === 'react-native' ? 'react-native-web' : moduleName, platform),
+      context.resolveRequest(
+        { ...context, preferNativePlatform: false },
+        moduleName === 'react-native' ? 'react-native-web' : moduleName,
+        platform,
+      ),
   },
   transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
 });

@@ -13,7 +13,9 @@ declare global {
 
 /** Creates a device that survives a reload and is shared by the panel and the app's frame. */
 export function createPreviewDevice(): Device {
-  const { timeZone, hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  const { timeZone, hour12 } = new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+  }).resolvedOptions();
   const region = new Intl.Locale(navigator.language).maximize().region ?? 'US';
   const device = createDevice({
     locale: { languageTags: [...navigator.languages], region, timeZone, uses24HourClock: !hour12 },

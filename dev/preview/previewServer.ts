@@ -17,8 +17,15 @@ interface PreviewServerOptions {
 }
 
 /** Serves the preview's page at every path, so that a path is a deep link. */
-export async function startPreviewServer({ port, apiUrl, bundleUrl, bundler }: PreviewServerOptions): Promise<Server> {
-  const page = readFileSync(path.join(__dirname, 'index.html'), 'utf8').replace('%API_URL%', apiUrl).replace('%BUNDLE_URL%', bundleUrl);
+export async function startPreviewServer({
+  port,
+  apiUrl,
+  bundleUrl,
+  bundler,
+}: PreviewServerOptions): Promise<Server> {
+  const page = readFileSync(path.join(__dirname, 'index.html'), 'utf8')
+    .replace('%API_URL%', apiUrl)
+    .replace('%BUNDLE_URL%', bundleUrl);
   const app = express();
   for (const directory of STATIC_DIRECTORIES) {
     app.use(`/files/${directory}`, express.static(path.join(PROJECT_DIRECTORY, directory)));

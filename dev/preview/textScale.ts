@@ -5,7 +5,9 @@ export function applyTextScale(scale: number): void {
   const scaledElements = new WeakSet<Element>();
 
   function scaleNewElements() {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea')].filter(element => !scaledElements.has(element));
+    const elements = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea'),
+    ].filter(element => !scaledElements.has(element));
     const sizes = elements.map(element => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return [parseFloat(fontSize), parseFloat(lineHeight)] as const;
@@ -22,6 +24,9 @@ export function applyTextScale(scale: number): void {
   }
 
   if (scale !== 1) {
-    new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
+    new MutationObserver(scaleNewElements).observe(document.body, {
+      childList: true,
+      subtree: true,
+    });
   }
 }

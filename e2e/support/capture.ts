@@ -25,12 +25,21 @@ const variantNames = selection === 'all' ? Object.keys(VARIANTS) : selection.spl
  */
 export function defineCapture(title, run) {
   for (const variantName of variantNames) {
-    const { width = 390, height = 844, language = 'en', colorScheme = 'light', textScale = 1 } = VARIANTS[variantName];
+    const {
+      width = 390,
+      height = 844,
+      language = 'en',
+      colorScheme = 'light',
+      textScale = 1,
+    } = VARIANTS[variantName];
     base.describe(variantName, () => {
       base.use({
         viewport: { width, height },
         colorScheme,
-        launchDefaults: { textScale, locale: { languageTags: [language], uses24HourClock: language !== 'en' } },
+        launchDefaults: {
+          textScale,
+          locale: { languageTags: [language], uses24HourClock: language !== 'en' },
+        },
       });
 
       base(title, async ({ page, phone, addPhone, server }) => {
@@ -39,7 +48,11 @@ export function defineCapture(title, run) {
 
         async function capture(name) {
           await page.waitForTimeout(ANIMATION_SETTLE_MS);
-          await page.waitForFunction(() => document.fonts.status === 'loaded' && [...document.images].every(image => image.complete));
+          await page.waitForFunction(
+            () =>
+              document.fonts.status === 'loaded' &&
+              [...document.images].every(image => image.complete),
+          );
           await page.waitForTimeout(ANIMATION_SETTLE_MS);
           await page.screenshot({ path: `output/screenshots/${variantName}/${name}.png` });
         }

@@ -6,7 +6,7 @@ import { createPhone, START_TIME } from './phone';
 
 /**
  * Each worker has a real server and database. Each test starts with the sample content alone and
- * the clock at START_TIME, and fails if the app throws an uncaught error.
+ * the clock at START_TIME, and fails if the app throws an error.
  */
 export const test = base.extend({
   workerServer: [
@@ -20,7 +20,11 @@ export const test = base.extend({
 
   previewUrl: [
     async ({ workerServer }, use) => {
-      const preview = await startPreviewServer({ port: 0, apiUrl: workerServer.url, bundleUrl: STATIC_BUNDLE_URL });
+      const preview = await startPreviewServer({
+        port: 0,
+        apiUrl: workerServer.url,
+        bundleUrl: STATIC_BUNDLE_URL,
+      });
       await use(`http://127.0.0.1:${preview.address().port}`);
       preview.close();
     },
@@ -39,6 +43,12 @@ export const test = base.extend({
   phone: async ({ page, previewUrl, launchDefaults, server: _server }, use) => {
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
+    // React logs an error that a boundary caught.
+    page.on('console', message => {
+      if (message.type() === 'error' && /^\w*Error\b/.test(message.text())) {
+        errors.push(message.text());
+      }
+    });
     await use(createPhone(page, previewUrl, launchDefaults));
     expect(errors).toEqual([]);
   },

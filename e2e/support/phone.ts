@@ -11,7 +11,12 @@ export interface LaunchOptions extends Partial<Omit<DeviceState, 'locale'>> {
   now?: string;
 }
 
-const DEFAULT_LOCALE = { languageTags: ['en-US'], region: 'US', timeZone: 'UTC', uses24HourClock: false };
+const DEFAULT_LOCALE = {
+  languageTags: ['en-US'],
+  region: 'US',
+  timeZone: 'UTC',
+  uses24HourClock: false,
+};
 
 /** Drives the app and the simulated phone in one browser page. */
 export function createPhone(page: Page, previewUrl: string, defaults: LaunchOptions = {}) {
@@ -25,7 +30,14 @@ export function createPhone(page: Page, previewUrl: string, defaults: LaunchOpti
       await page.evaluate(
         ([key, initialState, changes, localeChanges]) => {
           const stored = { ...initialState, ...JSON.parse(localStorage.getItem(key) ?? '{}') };
-          localStorage.setItem(key, JSON.stringify({ ...stored, ...changes, locale: { ...stored.locale, ...localeChanges } }));
+          localStorage.setItem(
+            key,
+            JSON.stringify({
+              ...stored,
+              ...changes,
+              locale: { ...stored.locale, ...localeChanges },
+            }),
+          );
         },
         [
           DEVICE_STORAGE_KEY,
@@ -39,9 +51,14 @@ export function createPhone(page: Page, previewUrl: string, defaults: LaunchOpti
 
     getState: () => page.evaluate(() => window.dexdayDevice.getState()),
 
-    setState: (state: Partial<DeviceState>) => page.evaluate(changes => window.dexdayDevice.setState(changes), state),
+    setState: (state: Partial<DeviceState>) =>
+      page.evaluate(changes => window.dexdayDevice.setState(changes), state),
 
     setLocale: (locale: Partial<DeviceState['locale']>) =>
-      page.evaluate(changes => window.dexdayDevice.setState(state => ({ locale: { ...state.locale, ...changes } })), locale),
+      page.evaluate(
+        changes =>
+          window.dexdayDevice.setState(state => ({ locale: { ...state.locale, ...changes } })),
+        locale,
+      ),
   };
 }

@@ -9,8 +9,14 @@ import { readDevelopmentEnvironment } from './environment.ts';
 import { createDevelopmentAdapters } from './start-server.ts';
 
 // Preview mode instantiates no provider, so no database is needed.
-const rootModule = AppModule.register(parseConfig(readDevelopmentEnvironment()), createDevelopmentAdapters());
-const app = await NestFactory.create(rootModule, new FastifyAdapter(), { preview: true, logger: ['error'] });
+const rootModule = AppModule.register(
+  parseConfig(readDevelopmentEnvironment()),
+  createDevelopmentAdapters(),
+);
+const app = await NestFactory.create(rootModule, new FastifyAdapter(), {
+  preview: true,
+  logger: ['error'],
+});
 const description = new DocumentBuilder()
   .setTitle('Dexday API')
   .setVersion('1')
@@ -20,4 +26,7 @@ const description = new DocumentBuilder()
   .addGlobalResponse({ status: 'default', description: 'Error', standardSchema: errorBodySchema })
   .build();
 const document = SwaggerModule.createDocument(app, description);
-writeFileSync(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);
+writeFileSync(
+  new URL('../openapi.json', import.meta.url),
+  `${JSON.stringify(document, null, 2)}\n`,
+);

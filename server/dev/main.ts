@@ -9,7 +9,9 @@ try {
   await createDatabaseIfMissing(environment.DATABASE_URL ?? '');
 } catch (error) {
   const { message, code } = error as NodeJS.ErrnoException;
-  console.error(`Cannot use PostgreSQL (${message || code}): start it, or set DATABASE_URL in .env as in .env.example.`);
+  console.error(
+    `Cannot use PostgreSQL (${message || code}): start it, or set DATABASE_URL in .env as in .env.example.`,
+  );
   process.exit(1);
 }
 

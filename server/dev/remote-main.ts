@@ -9,7 +9,10 @@ interface CommandMessage {
 }
 
 const server = await startTemporaryServer(JSON.parse(process.argv[2] ?? '{}'));
-const commands = createRemoteCommands(server) as Record<string, (...parameters: never[]) => unknown>;
+const commands = createRemoteCommands(server) as Record<
+  string,
+  (...parameters: never[]) => unknown
+>;
 
 process.on('message', async ({ id, name, parameters }: CommandMessage) => {
   try {

@@ -23,7 +23,9 @@ export interface DevelopmentServer {
 }
 
 /** Starts the production root module with the development adapters on a migrated database. */
-export async function startServer(environment: Record<string, string | undefined>): Promise<DevelopmentServer> {
+export async function startServer(
+  environment: Record<string, string | undefined>,
+): Promise<DevelopmentServer> {
   const config = parseConfig(environment);
   await createDatabaseIfMissing(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL);

@@ -3,7 +3,9 @@ import { readDevelopmentEnvironment } from './environment.ts';
 import { type DevelopmentServer, startServer } from './start-server.ts';
 
 /** Starts a server on a free port and a new database, which `stop` drops. */
-export async function startTemporaryServer(settings: Record<string, string> = {}): Promise<DevelopmentServer> {
+export async function startTemporaryServer(
+  settings: Record<string, string> = {},
+): Promise<DevelopmentServer> {
   const environment = readDevelopmentEnvironment();
   const databaseUrl = generateTemporaryDatabaseUrl(environment.DATABASE_URL!);
   const server = await startServer({

@@ -16,7 +16,10 @@ export interface TestUser {
 }
 
 /** Creates a user with a session, without the email code. */
-export async function createTestUser(app: INestApplication, options: TestUserOptions = {}): Promise<TestUser> {
+export async function createTestUser(
+  app: INestApplication,
+  options: TestUserOptions = {},
+): Promise<TestUser> {
   const { email = `${randomUUID()}@example.com`, isSubscriber = false, isEditor = false } = options;
   const database = app.get(Database);
   const [user] = await database.query<{ id: string }>(

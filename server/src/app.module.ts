@@ -33,7 +33,12 @@ import { createValidationPipe } from './http/validation.pipe.ts';
 })
 export class AppModule {
   static register(config: Config, adapters: Adapters): DynamicModule {
-    const providers = [{ provide: CONFIG, useValue: config }, ...createAdapterProviders(adapters), ContentCache, Database];
+    const providers = [
+      { provide: CONFIG, useValue: config },
+      ...createAdapterProviders(adapters),
+      ContentCache,
+      Database,
+    ];
     return { module: AppModule, global: true, providers, exports: providers };
   }
 }

@@ -8,18 +8,26 @@ import type { Config } from './config/config.ts';
 import { sendError } from './http/error.filter.ts';
 import { createNestLogger } from './http/logger.ts';
 
-export async function createApp(config: Config, adapters: Adapters): Promise<NestFastifyApplication> {
+export async function createApp(
+  config: Config,
+  adapters: Adapters,
+): Promise<NestFastifyApplication> {
   const httpAdapter = new FastifyAdapter({
     // Fastify logs the method, URL and status of a request, never its headers or body.
     logger: { level: config.LOG_LEVEL },
     bodyLimit: config.MAX_BODY_BYTES,
     trustProxy: config.TRUSTED_PROXIES,
-    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) => sendError(reply, error),
+    frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
+      sendError(reply, error),
   });
-  const app = await NestFactory.create<NestFastifyApplication>(AppModule.register(config, adapters), httpAdapter, {
-    logger: createNestLogger(httpAdapter.getInstance().log),
-    abortOnError: false,
-  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.register(config, adapters),
+    httpAdapter,
+    {
+      logger: createNestLogger(httpAdapter.getInstance().log),
+      abortOnError: false,
+    },
+  );
   await app.register(helmet);
   return app;
 }

@@ -25,7 +25,10 @@ export function createTimeoutFetch({ network }: Services, timeoutMs: number) {
 }
 
 function readJson(response: Response): Promise<unknown> {
-  return response.clone().json().catch(() => undefined);
+  return response
+    .clone()
+    .json()
+    .catch(() => undefined);
 }
 
 async function readError(response: Response): Promise<ApiError> {
@@ -55,7 +58,10 @@ function createMiddleware(services: Services): Middleware {
       }
       if (!response.ok) {
         const error = await readError(response);
-        if (error.code === 'unauthorized' && request.headers.get('authorization') === getAuthorization()) {
+        if (
+          error.code === 'unauthorized' &&
+          request.headers.get('authorization') === getAuthorization()
+        ) {
           await endSession(services);
         }
         throw error;
@@ -71,7 +77,10 @@ function createMiddleware(services: Services): Middleware {
 
 /** The typed client. A call rejects with an `ApiError` unless the reply matches the OpenAPI file. */
 export const getApi = memoizeByServices(services => {
-  const client = createClient<paths>({ baseUrl: services.network.apiUrl, fetch: createTimeoutFetch(services, DEFAULT_TIMEOUT_MS) });
+  const client = createClient<paths>({
+    baseUrl: services.network.apiUrl,
+    fetch: createTimeoutFetch(services, DEFAULT_TIMEOUT_MS),
+  });
   client.use(createMiddleware(services));
   return client;
 });

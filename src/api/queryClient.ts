@@ -6,7 +6,9 @@ import { memoizeByServices } from '../services';
 export const getQueryClient = memoizeByServices(({ network }) => {
   onlineManager.setEventListener(network.subscribe);
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', state => setFocused(state === 'active'));
+    const subscription = AppState.addEventListener('change', state =>
+      setFocused(state === 'active'),
+    );
     return () => subscription.remove();
   });
 

@@ -10,7 +10,10 @@ const validatorsByRoute = new Map<string, z.ZodType>();
 export function findResponseValidator(route: string): z.ZodType | undefined {
   const schema = schemasByRoute[route];
   if (schema && !validatorsByRoute.has(route)) {
-    validatorsByRoute.set(route, z.fromJSONSchema({ ...schema, $defs: responseSchemas.definitions } as JsonSchema));
+    validatorsByRoute.set(
+      route,
+      z.fromJSONSchema({ ...schema, $defs: responseSchemas.definitions } as JsonSchema),
+    );
   }
   return validatorsByRoute.get(route);
 }

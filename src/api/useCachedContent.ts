@@ -21,7 +21,10 @@ export interface CachedContent<Value> extends ContentState {
 }
 
 /** Shows the stored copy of `name` at once, and replaces it only with a valid reply. */
-export function useCachedContent<Value>(name: string, fetchValue: () => Promise<Value>): CachedContent<Value> {
+export function useCachedContent<Value>(
+  name: string,
+  fetchValue: () => Promise<Value>,
+): CachedContent<Value> {
   const { storage, clock, crashReporter } = useServices();
   const isOnline = useIsOnline();
   const stored = useQuery({
@@ -46,5 +49,11 @@ export function useCachedContent<Value>(name: string, fetchValue: () => Promise<
 
   const entry = data ?? stored.data;
   const failure = isOnline ? (isError ? 'error' : null) : 'offline';
-  return { value: entry?.value, updatedAtMs: entry?.updatedAtMs, failure: stored.isPending ? null : failure, isFetching, refresh };
+  return {
+    value: entry?.value,
+    updatedAtMs: entry?.updatedAtMs,
+    failure: stored.isPending ? null : failure,
+    isFetching,
+    refresh,
+  };
 }

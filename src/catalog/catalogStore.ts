@@ -1,15 +1,24 @@
 import { createStore, useStore } from 'zustand';
-import { type Catalog, type CatalogSnapshot, createCatalog, getBundledCatalog } from '../../domain/src';
+import {
+  type Catalog,
+  type CatalogSnapshot,
+  createCatalog,
+  getBundledCatalog,
+} from '../../domain/src';
 import { getApi } from '../api';
 import { memoizeByServices, type Services, useServices } from '../services';
 import { readCacheEntry, writeCacheEntry } from '../storage/contentCache';
 
 const CACHE_NAME = 'catalog';
 
-export const getCatalogStore = memoizeByServices(() => createStore(() => ({ catalog: getBundledCatalog() })));
+export const getCatalogStore = memoizeByServices(() =>
+  createStore(() => ({ catalog: getBundledCatalog() })),
+);
 
 function isNewer(services: Services, snapshot: CatalogSnapshot): boolean {
-  return Date.parse(snapshot.version) > Date.parse(getCatalogStore(services).getState().catalog.version);
+  return (
+    Date.parse(snapshot.version) > Date.parse(getCatalogStore(services).getState().catalog.version)
+  );
 }
 
 export async function loadStoredCatalog(services: Services): Promise<void> {
@@ -26,7 +35,10 @@ export async function updateCatalog(services: Services): Promise<string> {
   const { data: snapshot } = await getApi(services).GET('/species', { headers });
   if (snapshot && isNewer(services, snapshot)) {
     store.setState({ catalog: createCatalog(snapshot) });
-    await writeCacheEntry(services.storage, CACHE_NAME, { value: snapshot, updatedAtMs: services.clock.getNowMs() });
+    await writeCacheEntry(services.storage, CACHE_NAME, {
+      value: snapshot,
+      updatedAtMs: services.clock.getNowMs(),
+    });
   }
   return store.getState().catalog.version;
 }

@@ -5,5 +5,9 @@ import { updateCatalog } from './catalogStore';
 
 export function useCatalogUpdates(): void {
   const services = useServices();
-  useQuery({ queryKey: ['catalogVersion'], queryFn: () => updateCatalog(services), staleTime: HOUR_MS });
+  useQuery({
+    queryKey: ['catalogVersion'],
+    queryFn: () => updateCatalog(services),
+    staleTime: HOUR_MS,
+  });
 }

@@ -1,5 +1,11 @@
 import { useMemo } from 'react';
-import { type CreatureType, getLocalizedText, getSpeciesName, type SpeciesReference, type Weather } from '../../domain/src';
+import {
+  type CreatureType,
+  getLocalizedText,
+  getSpeciesName,
+  type SpeciesReference,
+  type Weather,
+} from '../../domain/src';
 import { useLanguage } from '../i18n';
 import { useCatalog } from './catalogStore';
 
@@ -23,7 +29,8 @@ export function useGameNames() {
         return move ? getLocalizedText(move.name, language) : formatIdentifier(moveId);
       },
       getTypeName: (type: CreatureType) => getLocalizedText(catalog.typeNames[type], language),
-      getWeatherName: (weather: Weather) => getLocalizedText(catalog.weatherNames[weather], language),
+      getWeatherName: (weather: Weather) =>
+        getLocalizedText(catalog.weatherNames[weather], language),
     }),
     [catalog, language],
   );

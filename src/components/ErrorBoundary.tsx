@@ -26,6 +26,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasFailed: boo
   }
 
   render() {
-    return this.state.hasFailed ? <CrashMessage onRetry={() => this.setState({ hasFailed: false })} /> : this.props.children;
+    return this.state.hasFailed ? (
+      <CrashMessage onRetry={() => this.setState({ hasFailed: false })} />
+    ) : (
+      this.props.children
+    );
   }
 }

@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
 
 /** Wraps `action` so that a second tap is ignored while the first is still running. */
-export function useExclusiveAction<Parameters extends unknown[]>(action: (...parameters: Parameters) => Promise<unknown>) {
+export function useExclusiveAction<Parameters extends unknown[]>(
+  action: (...parameters: Parameters) => Promise<unknown>,
+) {
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 

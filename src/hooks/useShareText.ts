@@ -5,5 +5,6 @@ import { useServices } from '../services';
 export function useShareText(): (text: string) => Promise<void> {
   const { sharing } = useServices();
   const { t } = useTranslation();
-  return text => sharing.shareText(text).catch(() => showToast({ message: t('shareFailed'), tone: 'danger' }));
+  return text =>
+    sharing.shareText(text).catch(() => showToast({ message: t('shareFailed'), tone: 'danger' }));
 }

@@ -1,5 +1,11 @@
 import { createContext, useContext } from 'react';
-import { createTimeFormatter, getLocalizedText, type Language, type LocalizedText, type TimeFormatOptions } from '../../domain/src';
+import {
+  createTimeFormatter,
+  getLocalizedText,
+  type Language,
+  type LocalizedText,
+  type TimeFormatOptions,
+} from '../../domain/src';
 
 export function createFormat(options: TimeFormatOptions) {
   const { language } = options;

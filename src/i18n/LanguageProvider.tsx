@@ -10,7 +10,10 @@ export function LanguageProvider({ children }: PropsWithChildren) {
   const [setting] = useSetting('language');
   const language = setting === 'system' ? selectLanguage(languageTags) : setting;
   const i18n = useMemo(() => createI18n(language), [language]);
-  const format = useMemo(() => createFormat({ language, timeZone, uses24HourClock }), [language, timeZone, uses24HourClock]);
+  const format = useMemo(
+    () => createFormat({ language, timeZone, uses24HourClock }),
+    [language, timeZone, uses24HourClock],
+  );
 
   return (
     <I18nextProvider i18n={i18n}>

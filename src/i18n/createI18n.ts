@@ -13,7 +13,9 @@ declare module 'i18next' {
 }
 
 function getResources(language: Language) {
-  return Object.fromEntries(Object.entries(namespaces).map(([name, locales]) => [name, locales[language]]));
+  return Object.fromEntries(
+    Object.entries(namespaces).map(([name, locales]) => [name, locales[language]]),
+  );
 }
 
 export function createI18n(language: Language): i18n {
@@ -33,6 +35,8 @@ export function createI18n(language: Language): i18n {
 /** Returns the first of the device's `languageTags` that the app has, or English. */
 export function selectLanguage(languageTags: string[]): Language {
   const getPrimarySubtag = (tag: string) => tag.split('-')[0];
-  const matches = languageTags.map(tag => LANGUAGES.find(language => getPrimarySubtag(language) === getPrimarySubtag(tag)));
+  const matches = languageTags.map(tag =>
+    LANGUAGES.find(language => getPrimarySubtag(language) === getPrimarySubtag(tag)),
+  );
   return matches.find(Boolean) ?? 'en';
 }

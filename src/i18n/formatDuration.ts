@@ -11,7 +11,9 @@ export function formatDuration(durationMs: number, t: TFunction): string {
     return hours > 0 ? t('duration.daysHours', { days, hours }) : t('duration.days', { days });
   }
   if (hours > 0) {
-    return minutes > 0 ? t('duration.hoursMinutes', { hours, minutes }) : t('duration.hours', { hours });
+    return minutes > 0
+      ? t('duration.hoursMinutes', { hours, minutes })
+      : t('duration.hours', { hours });
   }
   return t('duration.minutes', { minutes });
 }

@@ -19,11 +19,17 @@ export function AppNavigator({ children }: PropsWithChildren) {
   const { colors } = useTheme();
   const isWide = useIsWideLayout();
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
-  const navigationTheme = useMemo(() => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.section } }), [colors]);
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.section } }),
+    [colors],
+  );
 
   return (
     <NavigationContainer linking={linking} theme={navigationTheme}>
-      <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}>
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      >
         {TAB_NAMES.map(tab => (
           <Tab.Screen key={tab} name={tab} component={TabStack} />
         ))}

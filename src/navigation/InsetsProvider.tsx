@@ -8,10 +8,20 @@ interface InsetsProviderProps {
   isRightCovered?: boolean;
 }
 
-export function InsetsProvider({ isBottomCovered, isLeftCovered, isRightCovered, children }: PropsWithChildren<InsetsProviderProps>) {
+export function InsetsProvider({
+  isBottomCovered,
+  isLeftCovered,
+  isRightCovered,
+  children,
+}: PropsWithChildren<InsetsProviderProps>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = useMemo(
-    () => ({ top, bottom: isBottomCovered ? 0 : bottom, left: isLeftCovered ? 0 : left, right: isRightCovered ? 0 : right }),
+    () => ({
+      top,
+      bottom: isBottomCovered ? 0 : bottom,
+      left: isLeftCovered ? 0 : left,
+      right: isRightCovered ? 0 : right,
+    }),
     [top, bottom, left, right, isBottomCovered, isLeftCovered, isRightCovered],
   );
   return <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>;

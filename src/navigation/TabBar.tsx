@@ -16,7 +16,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const screenName = getFocusedRouteNameFromRoute(state.routes[state.index]!) as ScreenName | undefined;
+  const screenName = getFocusedRouteNameFromRoute(state.routes[state.index]!) as
+    ScreenName | undefined;
   if (!isWide && screenName && !ROUTES[screenName].hasTabBar) {
     return null;
   }
@@ -30,7 +31,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   const style = isWide
-    ? [styles.rail, { width: RAIL_WIDTH + insets.left, paddingLeft: insets.left, paddingTop: insets.top + spacing.s }]
+    ? [
+        styles.rail,
+        {
+          width: RAIL_WIDTH + insets.left,
+          paddingLeft: insets.left,
+          paddingTop: insets.top + spacing.s,
+        },
+      ]
     : [styles.bar, { paddingBottom: insets.bottom }];
   return (
     <View role="tablist" style={style}>
@@ -38,9 +46,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const isSelected = index === state.index;
         const color = isSelected ? 'accent' : 'secondary';
         return (
-          <Touchable key={key} role="tab" aria-selected={isSelected} onPress={() => selectTab(key, name)} style={[styles.tab, !isWide && styles.barTab]}>
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => selectTab(key, name)}
+            style={[styles.tab, !isWide && styles.barTab]}
+          >
             <Icon icon={TABS[name as TabName].icon} size={22} color={color} isBold={isSelected} />
-            <Text variant="badge" color={color} align="center" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Text
+              variant="badge"
+              color={color}
+              align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {t(`tabs.${name as TabName}`)}
             </Text>
           </Touchable>
@@ -51,8 +72,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const useStyles = createStyles(({ colors, borderWidth }) => ({
-  bar: { flexDirection: 'row', borderTopWidth: borderWidth, borderColor: colors.border, backgroundColor: colors.section },
-  rail: { gap: spacing.s, borderRightWidth: borderWidth, borderColor: colors.border, backgroundColor: colors.section },
-  tab: { minHeight: 54, alignItems: 'center', justifyContent: 'center', gap: 3, paddingHorizontal: 2 },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.section,
+  },
+  rail: {
+    gap: spacing.s,
+    borderRightWidth: borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.section,
+  },
+  tab: {
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingHorizontal: 2,
+  },
   barTab: { flexGrow: 1, flexShrink: 1, minWidth: '16%' },
 }));

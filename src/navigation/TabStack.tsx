@@ -1,5 +1,8 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigatorProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigatorProps,
+} from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,14 +57,19 @@ function ScreenLayout({ tab, route, children }: ScreenLayoutProps & { tab: TabNa
     return <EmptyState icon={TABS[tab].icon} title={t(`emptyPane.${tab}`)} />;
   }
   return (
-    <InsetsProvider isLeftCovered={isWide} isBottomCovered={!isWide && ROUTES[route.name as ScreenName].hasTabBar}>
+    <InsetsProvider
+      isLeftCovered={isWide}
+      isBottomCovered={!isWide && ROUTES[route.name as ScreenName].hasTabBar}
+    >
       <ErrorBoundary>{children}</ErrorBoundary>
     </InsetsProvider>
   );
 }
 
 const renderStackLayout = (props: StackLayoutProps) => <StackLayout {...props} />;
-const createScreenLayout = (tab: TabName) => (props: ScreenLayoutProps) => <ScreenLayout {...props} tab={tab} />;
+const createScreenLayout = (tab: TabName) => (props: ScreenLayoutProps) => (
+  <ScreenLayout {...props} tab={tab} />
+);
 
 export function TabStack({ route }: { route: { name: TabName } }) {
   const isWide = useIsWideLayout();
@@ -81,6 +89,12 @@ export function TabStack({ route }: { route: { name: TabName } }) {
 
 const useStyles = createStyles(({ colors, borderWidth }) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  listPane: { width: '42%', minWidth: 320, maxWidth: 420, borderRightWidth: borderWidth, borderColor: colors.border },
+  listPane: {
+    width: '42%',
+    minWidth: 320,
+    maxWidth: 420,
+    borderRightWidth: borderWidth,
+    borderColor: colors.border,
+  },
   stackPane: { flex: 1 },
 }));

@@ -4,7 +4,9 @@ import type { Calendar } from '../services/calendar';
 
 /** Without a calendar id, the Android module writes to calendar 1, which may not exist. */
 async function findAndroidCalendarId(): Promise<string> {
-  const calendars = (await CalendarEvents.findCalendars()).filter(({ allowsModifications }) => allowsModifications);
+  const calendars = (await CalendarEvents.findCalendars()).filter(
+    ({ allowsModifications }) => allowsModifications,
+  );
   const writableCalendar = calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0];
   if (!writableCalendar) {
     throw new Error('The device has no writable calendar.');

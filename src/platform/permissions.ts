@@ -1,5 +1,15 @@
 import { Platform } from 'react-native';
-import { checkMultiple, checkNotifications, openSettings, type Permission, PERMISSIONS, type PermissionStatus, requestMultiple, requestNotifications, RESULTS } from 'react-native-permissions';
+import {
+  checkMultiple,
+  checkNotifications,
+  openSettings,
+  type Permission,
+  PERMISSIONS,
+  type PermissionStatus,
+  requestMultiple,
+  requestNotifications,
+  RESULTS,
+} from 'react-native-permissions';
 import type { PermissionName, Permissions } from '../services/permissions';
 
 function listSystemPermissions(name: Exclude<PermissionName, 'notifications'>): Permission[] {
@@ -8,7 +18,9 @@ function listSystemPermissions(name: Exclude<PermissionName, 'notifications'>): 
     return [];
   }
   // Updating an entry reads it first, so write-only access is not enough.
-  return Platform.OS === 'ios' ? [PERMISSIONS.IOS.CALENDARS] : [PERMISSIONS.ANDROID.READ_CALENDAR, PERMISSIONS.ANDROID.WRITE_CALENDAR];
+  return Platform.OS === 'ios'
+    ? [PERMISSIONS.IOS.CALENDARS]
+    : [PERMISSIONS.ANDROID.READ_CALENDAR, PERMISSIONS.ANDROID.WRITE_CALENDAR];
 }
 
 function areGranted(statuses: Record<string, PermissionStatus>): boolean {

@@ -12,7 +12,9 @@ export function useServices(): Services {
 }
 
 /** Returns a getter for one instance per `Services`, so that stores and clients are not globals. */
-export function memoizeByServices<Instance>(create: (services: Services) => Instance): (services: Services) => Instance {
+export function memoizeByServices<Instance>(
+  create: (services: Services) => Instance,
+): (services: Services) => Instance {
   const instances = new WeakMap<Services, Instance>();
   return services => {
     if (!instances.has(services)) {

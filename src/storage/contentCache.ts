@@ -18,15 +18,31 @@ function getCountKey(name: string): string {
   return `cache:v1:${name}`;
 }
 
-export async function writeCacheEntry<Value>(storage: KeyValueStorage, name: string, entry: CacheEntry<Value>): Promise<void> {
-  const json = JSON.stringify(entry).replace(SURROGATE, unit => `\\u${unit.charCodeAt(0).toString(16)}`);
+export async function writeCacheEntry<Value>(
+  storage: KeyValueStorage,
+  name: string,
+  entry: CacheEntry<Value>,
+): Promise<void> {
+  const json = JSON.stringify(entry).replace(
+    SURROGATE,
+    unit => `\\u${unit.charCodeAt(0).toString(16)}`,
+  );
   const chunkKeys = getChunkKeys(name, Math.ceil(json.length / CHUNK_LENGTH));
-  const chunks = chunkKeys.map((key, index) => [key, json.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH)]);
-  await storage.setMany({ [getCountKey(name)]: String(chunkKeys.length), ...Object.fromEntries(chunks) });
+  const chunks = chunkKeys.map((key, index) => [
+    key,
+    json.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
+  ]);
+  await storage.setMany({
+    [getCountKey(name)]: String(chunkKeys.length),
+    ...Object.fromEntries(chunks),
+  });
 }
 
 /** Returns null for a missing or unreadable entry, since the server can send it again. */
-export async function readCacheEntry<Value>(storage: KeyValueStorage, name: string): Promise<CacheEntry<Value> | null> {
+export async function readCacheEntry<Value>(
+  storage: KeyValueStorage,
+  name: string,
+): Promise<CacheEntry<Value> | null> {
   try {
     const chunkKeys = getChunkKeys(name, Number(await storage.getItem(getCountKey(name))));
     if (chunkKeys.length === 0) {

@@ -5,7 +5,9 @@ import { memoizeByServices, type Services, useServices } from '../services';
 import { createPersistedStore } from '../storage/createPersistedStore';
 
 /** The token is in memory and in the keystore only. */
-export const getTokenStore = memoizeByServices(() => createStore<{ token: string | null }>(() => ({ token: null })));
+export const getTokenStore = memoizeByServices(() =>
+  createStore<{ token: string | null }>(() => ({ token: null })),
+);
 
 /** The latest reply of GET /account, kept so that Dexday Plus lasts offline. */
 export const getAccountStore = memoizeByServices(services =>
@@ -13,7 +15,10 @@ export const getAccountStore = memoizeByServices(services =>
 );
 
 export async function loadSession(services: Services): Promise<void> {
-  const [token] = await Promise.all([services.keystore.readToken(), getAccountStore(services).loaded]);
+  const [token] = await Promise.all([
+    services.keystore.readToken(),
+    getAccountStore(services).loaded,
+  ]);
   getTokenStore(services).setState({ token });
 }
 

@@ -13,7 +13,9 @@ export const getSettingsStore = memoizeByServices(services =>
   createPersistedStore<Settings>(services, 'settings', { language: 'system', theme: 'system' }),
 );
 
-export function useSetting<Name extends keyof Settings>(name: Name): [Settings[Name], (value: Settings[Name]) => void] {
+export function useSetting<Name extends keyof Settings>(
+  name: Name,
+): [Settings[Name], (value: Settings[Name]) => void] {
   const store = getSettingsStore(useServices());
   return [useStore(store, settings => settings[name]), value => store.setState({ [name]: value })];
 }

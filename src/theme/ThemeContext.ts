@@ -10,7 +10,9 @@ export function useTheme(): Theme {
 }
 
 /** Returns a hook that gives the style sheet of the current theme, built once per theme. */
-export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(buildStyles: (theme: Theme) => Styles): () => Styles {
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
   const stylesByTheme = new WeakMap<Theme, Styles>();
   return function useStyles() {
     const theme = useTheme();

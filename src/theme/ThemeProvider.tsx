@@ -7,5 +7,9 @@ import { THEMES } from './themes';
 export function ThemeProvider({ children }: PropsWithChildren) {
   const [setting] = useSetting('theme');
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <ThemeContext value={THEMES[setting === 'system' ? systemThemeName : setting]}>{children}</ThemeContext>;
+  return (
+    <ThemeContext value={THEMES[setting === 'system' ? systemThemeName : setting]}>
+      {children}
+    </ThemeContext>
+  );
 }

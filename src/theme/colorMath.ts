@@ -5,6 +5,8 @@ function parseChannels(hexColor: string): number[] {
 /** Returns `share` of `color` over `background`. Both are `#RRGGBB`. */
 export function mixColors(color: string, background: string, share: number): string {
   const backgroundChannels = parseChannels(background);
-  const channels = parseChannels(color).map((channel, index) => Math.round(channel * share + backgroundChannels[index]! * (1 - share)));
+  const channels = parseChannels(color).map((channel, index) =>
+    Math.round(channel * share + backgroundChannels[index]! * (1 - share)),
+  );
   return `#${channels.map(channel => channel.toString(16).padStart(2, '0')).join('')}`;
 }

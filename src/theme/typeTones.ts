@@ -27,7 +27,10 @@ const TYPE_COLORS: Record<CreatureType, [deep: string, vivid: string]> = {
 const WHITE = '#FFFFFF';
 const BLACK = '#000000';
 
-export function createTypeTones(scheme: 'light' | 'dark', sectionColor: string): Record<CreatureType, GradientTone> {
+export function createTypeTones(
+  scheme: 'light' | 'dark',
+  sectionColor: string,
+): Record<CreatureType, GradientTone> {
   const entries = CREATURE_TYPES.map((type): [CreatureType, GradientTone] => {
     const [deep, vivid] = TYPE_COLORS[type];
     return [
@@ -35,7 +38,10 @@ export function createTypeTones(scheme: 'light' | 'dark', sectionColor: string):
       {
         strong: scheme === 'light' ? deep : mixColors(vivid, WHITE, 0.85),
         tint: mixColors(vivid, sectionColor, 0.18),
-        gradient: [mixColors(deep, BLACK, 0.6), mixColors(deep, vivid, scheme === 'light' ? 0.85 : 1)],
+        gradient: [
+          mixColors(deep, BLACK, 0.6),
+          mixColors(deep, vivid, scheme === 'light' ? 0.85 : 1),
+        ],
       },
     ];
   });

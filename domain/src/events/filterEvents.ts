@@ -35,7 +35,11 @@ function matchesTerm(event: GameEvent, term: string, catalog: Catalog): boolean 
 }
 
 /** The query matches the names of an event and of its featured creatures, in any language. */
-export function filterEvents(events: readonly ResolvedEvent[], { query, types, ticket, interval }: EventFilter, catalog: Catalog): ResolvedEvent[] {
+export function filterEvents(
+  events: readonly ResolvedEvent[],
+  { query, types, ticket, interval }: EventFilter,
+  catalog: Catalog,
+): ResolvedEvent[] {
   const terms = parseSearchTerms(query);
   return events.filter(
     resolved =>

@@ -3,7 +3,15 @@ import { DAY_MS, WEEK_MS } from '../time/durations.ts';
 import { convertToWallClock } from '../time/timeZone.ts';
 import { getEventStatus, type ResolvedEvent, type ResolvedSchedule } from './resolveEvent.ts';
 
-export const EVENT_GROUPS = ['live', 'thisWeek', 'nextWeek', 'later', 'ongoing', 'unannounced', 'ended'] as const;
+export const EVENT_GROUPS = [
+  'live',
+  'thisWeek',
+  'nextWeek',
+  'later',
+  'ongoing',
+  'unannounced',
+  'ended',
+] as const;
 export type EventGroup = (typeof EVENT_GROUPS)[number];
 
 const MAX_SHORT_EVENT_MS = DAY_MS;
@@ -15,7 +23,11 @@ export function isShortEvent({ startMs, endMs }: ResolvedSchedule): boolean {
 }
 
 /** Groups `events` for the list. Live events with over a week left are `ongoing`, below the rest. */
-export function groupEvents(events: readonly ResolvedEvent[], nowMs: number, timeZone: string): Record<EventGroup, ResolvedEvent[]> {
+export function groupEvents(
+  events: readonly ResolvedEvent[],
+  nowMs: number,
+  timeZone: string,
+): Record<EventGroup, ResolvedEvent[]> {
   const nextWeekStartMs = getWeekStart(convertToWallClock(nowMs, timeZone)) + WEEK_MS;
   const nextWeek = getDaysInterval(nextWeekStartMs, 7, timeZone);
 
@@ -33,7 +45,15 @@ export function groupEvents(events: readonly ResolvedEvent[], nowMs: number, tim
     return resolved.startMs! < nextWeek.endMs ? 'nextWeek' : 'later';
   }
 
-  const groups: Record<EventGroup, ResolvedEvent[]> = { live: [], thisWeek: [], nextWeek: [], later: [], ongoing: [], unannounced: [], ended: [] };
+  const groups: Record<EventGroup, ResolvedEvent[]> = {
+    live: [],
+    thisWeek: [],
+    nextWeek: [],
+    later: [],
+    ongoing: [],
+    unannounced: [],
+    ended: [],
+  };
   for (const resolved of events) {
     groups[getGroup(resolved)].push(resolved);
   }
@@ -44,6 +64,9 @@ export function groupEvents(events: readonly ResolvedEvent[], nowMs: number, tim
 /** Returns the next short events that feature a creature, starting with any that is live. */
 export function selectHighlights(events: readonly ResolvedEvent[], nowMs: number): ResolvedEvent[] {
   return events
-    .filter(resolved => isShortEvent(resolved) && resolved.endMs! > nowMs && resolved.event.featured.length > 0)
+    .filter(
+      resolved =>
+        isShortEvent(resolved) && resolved.endMs! > nowMs && resolved.event.featured.length > 0,
+    )
     .slice(0, MAX_HIGHLIGHT_COUNT);
 }

@@ -19,7 +19,10 @@ export function resolveTime(timeUtc: string, localTime: boolean, timeZone: strin
   return localTime ? convertToInstant(timeMs, timeZone) : timeMs;
 }
 
-export function resolveSchedule({ startUtc, endUtc, localTime }: EventSchedule, timeZone: string): ResolvedSchedule {
+export function resolveSchedule(
+  { startUtc, endUtc, localTime }: EventSchedule,
+  timeZone: string,
+): ResolvedSchedule {
   return {
     startMs: startUtc === null ? null : resolveTime(startUtc, localTime, timeZone),
     endMs: endUtc === null ? null : resolveTime(endUtc, localTime, timeZone),
@@ -48,6 +51,11 @@ export function getEventStatus({ startMs, endMs }: ResolvedSchedule, nowMs: numb
 }
 
 /** An event without a start overlaps nothing. One without an end continues indefinitely. */
-export function overlapsInterval({ startMs, endMs }: ResolvedSchedule, interval: Interval): boolean {
-  return startMs !== null && startMs < interval.endMs && (endMs === null || endMs > interval.startMs);
+export function overlapsInterval(
+  { startMs, endMs }: ResolvedSchedule,
+  interval: Interval,
+): boolean {
+  return (
+    startMs !== null && startMs < interval.endMs && (endMs === null || endMs > interval.startMs)
+  );
 }

@@ -48,33 +48,50 @@ function layOutBlocks(events: ResolvedEvent[], day: Interval): TimelineBlock[] {
     cluster.columnEnds[columnIndex] = endMs;
     cluster.blocks.push({ resolved, startMs, endMs, columnIndex, columnCount: 0 });
   }
-  return clusters.flatMap(({ blocks, columnEnds }) => blocks.map(block => ({ ...block, columnCount: columnEnds.length })));
+  return clusters.flatMap(({ blocks, columnEnds }) =>
+    blocks.map(block => ({ ...block, columnCount: columnEnds.length })),
+  );
 }
 
 function findOverlaps(blocks: TimelineBlock[]): TimelineOverlap[] {
-  const boundaries = [...new Set(blocks.flatMap(block => [block.startMs, block.endMs]))].sort((first, second) => first - second);
+  const boundaries = [...new Set(blocks.flatMap(block => [block.startMs, block.endMs]))].sort(
+    (first, second) => first - second,
+  );
   return boundaries.slice(1).flatMap((endMs, index) => {
     const startMs = boundaries[index]!;
     const activeBlocks = blocks.filter(block => block.startMs <= startMs && block.endMs >= endMs);
-    return activeBlocks.length > 1 ? [{ startMs, endMs, events: activeBlocks.map(block => block.resolved) }] : [];
+    return activeBlocks.length > 1
+      ? [{ startMs, endMs, events: activeBlocks.map(block => block.resolved) }]
+      : [];
   });
 }
 
 /** Plans the weekend of the week from the wall clock `weekStartMs`. `events` are sorted by start. */
-export function buildWeekendPlan(events: readonly ResolvedEvent[], weekStartMs: number, timeZone: string): WeekendPlan {
+export function buildWeekendPlan(
+  events: readonly ResolvedEvent[],
+  weekStartMs: number,
+  timeZone: string,
+): WeekendPlan {
   const weekend = getWeekendInterval(weekStartMs, timeZone);
   const weekendEvents = events.filter(resolved => overlapsInterval(resolved, weekend));
-  const spansWeekend = ({ startMs, endMs }: ResolvedEvent) => startMs! <= weekend.startMs && (endMs ?? Infinity) >= weekend.endMs;
+  const spansWeekend = ({ startMs, endMs }: ResolvedEvent) =>
+    startMs! <= weekend.startMs && (endMs ?? Infinity) >= weekend.endMs;
 
   const days = WEEKEND_DAY_INDEXES.map((dayIndex): WeekendDay => {
     const dayStartMs = weekStartMs + dayIndex * DAY_MS;
     const wholeDay = getDaysInterval(dayStartMs, 1, timeZone);
     const day = { startMs: Math.max(wholeDay.startMs, weekend.startMs), endMs: wholeDay.endMs };
-    const dayEvents = weekendEvents.filter(resolved => !spansWeekend(resolved) && overlapsInterval(resolved, day));
+    const dayEvents = weekendEvents.filter(
+      resolved => !spansWeekend(resolved) && overlapsInterval(resolved, day),
+    );
     const blocks = layOutBlocks(dayEvents.filter(isShortEvent), day);
     const partialEvents = dayEvents.filter(resolved => !isShortEvent(resolved));
     return { ...day, dayStartMs, blocks, overlaps: findOverlaps(blocks), partialEvents };
   });
 
-  return { allWeekend: weekendEvents.filter(spansWeekend), days, timedEventCount: weekendEvents.filter(isShortEvent).length };
+  return {
+    allWeekend: weekendEvents.filter(spansWeekend),
+    days,
+    timedEventCount: weekendEvents.filter(isShortEvent).length,
+  };
 }

@@ -21,9 +21,14 @@ export interface WeeklyBrief {
 }
 
 /** Lists the events whose start, end or last edit is in the week from the wall clock `weekStartMs`. */
-export function buildWeeklyBrief(events: readonly ResolvedEvent[], weekStartMs: number, timeZone: string): WeeklyBrief {
+export function buildWeeklyBrief(
+  events: readonly ResolvedEvent[],
+  weekStartMs: number,
+  timeZone: string,
+): WeeklyBrief {
   const week = getDaysInterval(weekStartMs, 7, timeZone);
-  const isInWeek = (timeMs: number | null): timeMs is number => timeMs !== null && timeMs >= week.startMs && timeMs < week.endMs;
+  const isInWeek = (timeMs: number | null): timeMs is number =>
+    timeMs !== null && timeMs >= week.startMs && timeMs < week.endMs;
 
   function findTimeChange(resolved: ResolvedEvent): BriefEntry | undefined {
     const { previousSchedule } = resolved.event;
@@ -31,7 +36,10 @@ export function buildWeeklyBrief(events: readonly ResolvedEvent[], weekStartMs: 
       return undefined;
     }
     const previous = resolveSchedule(previousSchedule, timeZone);
-    const movedTimes = previous.startMs === resolved.startMs ? [resolved.endMs, previous.endMs] : [resolved.startMs, previous.startMs];
+    const movedTimes =
+      previous.startMs === resolved.startMs
+        ? [resolved.endMs, previous.endMs]
+        : [resolved.startMs, previous.startMs];
     const timeMs = [...movedTimes, Date.parse(previousSchedule.changedAt)].find(isInWeek);
     return timeMs === undefined ? undefined : { ...resolved, kind: 'changed', timeMs, previous };
   }
@@ -62,7 +70,9 @@ export function buildWeeklyBrief(events: readonly ResolvedEvent[], weekStartMs: 
   }
 
   const brief: WeeklyBrief = { days: [], counts: { new: 0, changed: 0, updated: 0, ended: 0 } };
-  for (const entry of events.flatMap(listEntries).sort((first, second) => first.timeMs - second.timeMs)) {
+  for (const entry of events
+    .flatMap(listEntries)
+    .sort((first, second) => first.timeMs - second.timeMs)) {
     const dayStartMs = getDayStart(convertToWallClock(entry.timeMs, timeZone));
     const lastDay = brief.days[brief.days.length - 1];
     if (lastDay?.dayStartMs === dayStartMs) {

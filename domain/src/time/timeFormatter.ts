@@ -50,7 +50,8 @@ export function createTimeFormatter({ language, timeZone, uses24HourClock }: Tim
     formatWallClock,
     formatTime,
 
-    formatDate: (instantMs: number, style: DateStyle) => formatWallClock(convertToWallClock(instantMs, timeZone), style),
+    formatDate: (instantMs: number, style: DateStyle) =>
+      formatWallClock(convertToWallClock(instantMs, timeZone), style),
 
     /** Formats a `YYYY-MM-DD` date, which has no time zone. */
     formatIsoDate: (isoDate: string) => formatWallClock(Date.parse(isoDate), 'fullDate'),
@@ -58,8 +59,11 @@ export function createTimeFormatter({ language, timeZone, uses24HourClock }: Tim
     /** Returns "2:00 – 5:00 PM": a day period that both times share is written once. */
     formatTimeRange(startMs: number, endMs: number): string {
       const [start, end] = [formatTime(startMs), formatTime(endMs)];
-      const hasSamePeriod = (pattern: RegExp) => start.match(pattern)?.[0] === end.match(pattern)?.[0];
-      const first = hasSamePeriod(TRAILING_DAY_PERIOD) ? start.replace(TRAILING_DAY_PERIOD, '') : start;
+      const hasSamePeriod = (pattern: RegExp) =>
+        start.match(pattern)?.[0] === end.match(pattern)?.[0];
+      const first = hasSamePeriod(TRAILING_DAY_PERIOD)
+        ? start.replace(TRAILING_DAY_PERIOD, '')
+        : start;
       const second = hasSamePeriod(LEADING_DAY_PERIOD) ? end.replace(LEADING_DAY_PERIOD, '') : end;
       return `${first} – ${second}`;
     },

@@ -13,7 +13,14 @@ function getZoneOffsets(timeZone: string): ZoneOffsets {
   let zone = offsetsByZone.get(timeZone);
   if (!zone) {
     const formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone, hour12: false, year: 'numeric', month: 'numeric', day: 'numeric', hour: 'numeric', minute: 'numeric', second: 'numeric',
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+      second: 'numeric',
     });
     zone = { formatter, offsetsByWeekIndex: new Map() };
     offsetsByZone.set(timeZone, zone);
@@ -43,7 +50,9 @@ function getOffsetMs(instantMs: number, timeZone: string): number {
   const zone = getZoneOffsets(timeZone);
   const weekIndex = Math.floor(instantMs / WEEK_MS);
   const offsetMs = getWeekOffsetMs(zone, weekIndex);
-  return offsetMs === getWeekOffsetMs(zone, weekIndex + 1) ? offsetMs : measureOffsetMs(zone, instantMs);
+  return offsetMs === getWeekOffsetMs(zone, weekIndex + 1)
+    ? offsetMs
+    : measureOffsetMs(zone, instantMs);
 }
 
 export function convertToWallClock(instantMs: number, timeZone: string): number {

@@ -11,7 +11,9 @@ const LOADERS_BY_TABLE: Record<string, (app: INestApplication, nowMs: number) =>
 /** Loads the sample content, unless the database holds a record that an editor wrote. */
 export async function loadSamples(app: INestApplication): Promise<void> {
   for (const tableName of Object.keys(LOADERS_BY_TABLE)) {
-    const rows = await app.get(Database).query(`SELECT FROM ${tableName} WHERE NOT is_sample LIMIT 1`);
+    const rows = await app
+      .get(Database)
+      .query(`SELECT FROM ${tableName} WHERE NOT is_sample LIMIT 1`);
     if (rows.length > 0) {
       return;
     }

@@ -1,4 +1,10 @@
-import { getBundledCatalog, getSpeciesName, LANGUAGES, type LocalizedText, type SpeciesReference } from '../../../domain/src/index.ts';
+import {
+  getBundledCatalog,
+  getSpeciesName,
+  LANGUAGES,
+  type LocalizedText,
+  type SpeciesReference,
+} from '../../../domain/src/index.ts';
 
 export function createText(en: string, es: string, ptBr: string, ja: string): LocalizedText {
   return { en, es, 'pt-BR': ptBr, ja };
@@ -16,6 +22,9 @@ export function parseSpeciesKey(key: string): SpeciesReference {
 /** Replaces `{name}` in each language of `template` with the name of the species. */
 export function insertSpeciesName(template: LocalizedText, key: string): LocalizedText {
   const species = getBundledCatalog().findSpecies(parseSpeciesKey(key))!;
-  const entries = LANGUAGES.map(language => [language, template[language]?.replace('{name}', getSpeciesName(species, language))]);
+  const entries = LANGUAGES.map(language => [
+    language,
+    template[language]?.replace('{name}', getSpeciesName(species, language)),
+  ]);
   return Object.fromEntries(entries);
 }

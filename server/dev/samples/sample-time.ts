@@ -5,5 +5,6 @@ export type GetSampleTime = (dayOffset: number, hour: number) => string;
 
 export function createSampleTimeGetter(nowMs: number): GetSampleTime {
   const weekStartMs = getWeekStart(nowMs);
-  return (dayOffset, hour) => new Date(weekStartMs + dayOffset * DAY_MS + hour * HOUR_MS).toISOString();
+  return (dayOffset, hour) =>
+    new Date(weekStartMs + dayOffset * DAY_MS + hour * HOUR_MS).toISOString();
 }

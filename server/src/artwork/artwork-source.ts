@@ -30,7 +30,9 @@ export class DirectoryArtworkSource implements ArtworkSource {
     if (this.directory === undefined) {
       return undefined;
     }
-    const data = await readOptionalFile(path.join(this.directory, species.id, `${species.form}.png`));
+    const data = await readOptionalFile(
+      path.join(this.directory, species.id, `${species.form}.png`),
+    );
     return data && { data, isPixelArt: false };
   }
 }

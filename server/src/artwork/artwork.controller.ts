@@ -24,7 +24,10 @@ export class ArtworkController {
     const image = await this.service.getImage({ speciesId, form }, Number(size));
     reply
       .type('image/png')
-      .headers({ 'cache-control': 'public, max-age=2592000', 'cross-origin-resource-policy': 'cross-origin' })
+      .headers({
+        'cache-control': 'public, max-age=2592000',
+        'cross-origin-resource-policy': 'cross-origin',
+      })
       .send(image);
   }
 }

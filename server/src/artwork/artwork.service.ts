@@ -21,7 +21,8 @@ export class ArtworkService {
     this.cache = new LRUCache({
       maxSize: config.ARTWORK_CACHE_BYTES,
       sizeCalculation: image => image.length,
-      fetchMethod: (_key, _staleImage, { context }) => this.renderImage(context.species, context.size),
+      fetchMethod: (_key, _staleImage, { context }) =>
+        this.renderImage(context.species, context.size),
     });
   }
 
@@ -29,7 +30,8 @@ export class ArtworkService {
   async getImage(reference: SpeciesReference, size: number): Promise<Buffer> {
     const key = `${reference.speciesId}/${reference.form}`;
     const species = (await this.catalogService.getCatalog()).findSpecies(reference);
-    const image = species && (await this.cache.fetch(`${key}/${size}`, { context: { species, size } }));
+    const image =
+      species && (await this.cache.fetch(`${key}/${size}`, { context: { species, size } }));
     if (!image) {
       throw new ApiError('not_found', `No artwork exists for ${key}.`);
     }

@@ -14,7 +14,10 @@ export function Public(): MethodDecorator {
 
 /** The route works without a token. A token that is sent must be valid. */
 export function OptionalUser(): MethodDecorator {
-  return applyDecorators(SetMetadata(ACCESS_LEVEL, 'optional'), ApiOperation({ security: [{}, { bearer: [] }] }));
+  return applyDecorators(
+    SetMetadata(ACCESS_LEVEL, 'optional'),
+    ApiOperation({ security: [{}, { bearer: [] }] }),
+  );
 }
 
 export function EditorsOnly(): MethodDecorator & ClassDecorator {

@@ -14,7 +14,8 @@ export class AuthGuard implements CanActivate {
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
     const targets = [context.getHandler(), context.getClass()];
-    const accessLevel = this.reflector.getAllAndOverride<AccessLevel>(ACCESS_LEVEL, targets) ?? 'user';
+    const accessLevel =
+      this.reflector.getAllAndOverride<AccessLevel>(ACCESS_LEVEL, targets) ?? 'user';
     const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
     const token = readBearerToken(request);
     if (accessLevel === 'public' || (accessLevel === 'optional' && token === undefined)) {

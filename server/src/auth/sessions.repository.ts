@@ -12,7 +12,10 @@ export class SessionsRepository {
   constructor(private readonly database: Database) {}
 
   async insert(tokenHash: Buffer, userId: string, expiresAt: Date): Promise<void> {
-    await this.database.query('INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)', [tokenHash, userId, expiresAt]);
+    await this.database.query(
+      'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
+      [tokenHash, userId, expiresAt],
+    );
   }
 
   async findUser(tokenHash: Buffer, now: Date): Promise<SessionUser | undefined> {

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { type CatalogSnapshot, CREATURE_TYPES, MEGA_KINDS, WEATHERS } from '../../../domain/src/index.ts';
+import {
+  type CatalogSnapshot,
+  CREATURE_TYPES,
+  MEGA_KINDS,
+  WEATHERS,
+} from '../../../domain/src/index.ts';
 import { instantSchema, localizedTextSchema } from '../content/content.schemas.ts';
 
 export const creatureTypeSchema = z.enum(CREATURE_TYPES).meta({ id: 'CreatureType' });
@@ -23,8 +28,17 @@ const speciesSchema = z
     evolutions: z.array(z.object({ speciesId: z.string(), form: z.string(), candyCost: z.int() })),
     rarity: z.enum(['standard', 'legendary', 'mythical', 'ultra_beast']),
     isReleased: z.boolean(),
-    mega: z.object({ kind: z.enum(MEGA_KINDS), baseForm: z.string(), superMaxLevelBonus: z.int().nullable(), specialMove: z.string().nullable() }).optional(),
-    shadow: z.object({ shadowMove: z.string(), purifiedMove: z.string(), isReleased: z.boolean() }).optional(),
+    mega: z
+      .object({
+        kind: z.enum(MEGA_KINDS),
+        baseForm: z.string(),
+        superMaxLevelBonus: z.int().nullable(),
+        specialMove: z.string().nullable(),
+      })
+      .optional(),
+    shadow: z
+      .object({ shadowMove: z.string(), purifiedMove: z.string(), isReleased: z.boolean() })
+      .optional(),
     canDynamax: z.boolean(),
     canGigantamax: z.boolean(),
     maxMoveType: creatureTypeSchema.optional(),

@@ -41,7 +41,11 @@ export class Database implements Queryable, OnApplicationShutdown {
   }
 
   /** Runs a statement that each connection plans once. For the most frequent queries. */
-  async queryPrepared<Row extends pg.QueryResultRow>(name: string, text: string, values: unknown[]): Promise<Row[]> {
+  async queryPrepared<Row extends pg.QueryResultRow>(
+    name: string,
+    text: string,
+    values: unknown[],
+  ): Promise<Row[]> {
     return (await this.pool.query<Row>({ name, text, values })).rows;
   }
 
@@ -50,7 +54,9 @@ export class Database implements Queryable, OnApplicationShutdown {
     let isBroken = false;
     try {
       await client.query('BEGIN');
-      const result = await work({ query: async (text, values) => (await client.query(text, values)).rows });
+      const result = await work({
+        query: async (text, values) => (await client.query(text, values)).rows,
+      });
       await client.query('COMMIT');
       return result;
     } catch (error) {

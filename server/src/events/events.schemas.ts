@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { EVENT_TYPES, type GameEvent } from '../../../domain/src/index.ts';
-import { identifierSchema, instantSchema, localizedTextSchema, speciesReferenceSchema } from '../content/content.schemas.ts';
+import {
+  identifierSchema,
+  instantSchema,
+  localizedTextSchema,
+  speciesReferenceSchema,
+} from '../content/content.schemas.ts';
 
 const scheduleSchema = z.object({
   startUtc: instantSchema.nullable(),

@@ -12,7 +12,12 @@ export class EventsService {
   /** Returns the published events, without those that ended over EVENT_HISTORY_DAYS ago. */
   readonly getPublished: () => Promise<{ events: GameEvent[]; response: PreparedResponse }>;
 
-  constructor(@Inject(CONFIG) config: Config, repository: EventsRepository, cache: ContentCache, clock: Clock) {
+  constructor(
+    @Inject(CONFIG) config: Config,
+    repository: EventsRepository,
+    cache: ContentCache,
+    clock: Clock,
+  ) {
     this.getPublished = cache.createGetter(['events'], async () => {
       const endsAfter = new Date(clock.getNow().getTime() - config.EVENT_HISTORY_DAYS * DAY_MS);
       const events = eventListSchema.parse(await repository.listPublished(endsAfter));

@@ -6,7 +6,8 @@ import { ERROR_STATUSES, type ErrorCode } from './error-codes.ts';
 
 const SQL_DATA_EXCEPTION = /^22/;
 const SQL_CONNECTION_FAILURE = /^(08|53|57P)/;
-const CONNECTION_FAILURE_MESSAGE = /ECONNREFUSED|ECONNRESET|Connection terminated|timeout exceeded when trying to connect/;
+const CONNECTION_FAILURE_MESSAGE =
+  /ECONNREFUSED|ECONNRESET|Connection terminated|timeout exceeded when trying to connect/;
 
 const CODES_BY_CLIENT_STATUS: Record<number, ErrorCode> = {
   404: 'not_found',
@@ -26,7 +27,10 @@ function convertToApiError(error: Error & { statusCode?: number; code?: string }
   if (SQL_DATA_EXCEPTION.test(sqlState)) {
     return new ApiError('invalid_request', 'A value cannot be stored, such as a NUL character.');
   }
-  if (SQL_CONNECTION_FAILURE.test(sqlState) || CONNECTION_FAILURE_MESSAGE.test(`${error.code} ${error.message}`)) {
+  if (
+    SQL_CONNECTION_FAILURE.test(sqlState) ||
+    CONNECTION_FAILURE_MESSAGE.test(`${error.code} ${error.message}`)
+  ) {
     return new ApiError('unavailable', 'The database is unavailable.');
   }
   return new ApiError('internal_error', 'Internal server error.');
@@ -43,7 +47,10 @@ export function sendError(reply: FastifyReply, thrown: unknown): void {
   if (details.retryAfterSeconds !== undefined) {
     reply.header('retry-after', details.retryAfterSeconds);
   }
-  reply.status(status).type('application/json').send({ code, message, ...details } satisfies ErrorBody);
+  reply
+    .status(status)
+    .type('application/json')
+    .send({ code, message, ...details } satisfies ErrorBody);
 }
 
 @Catch()

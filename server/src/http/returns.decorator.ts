@@ -6,7 +6,11 @@ import { z } from 'zod';
 export function Returns(schema: z.ZodType): MethodDecorator {
   // The serializer applies its schema to each element of an array.
   const elementSchema = schema instanceof z.ZodArray ? (schema.element as z.ZodType) : schema;
-  return applyDecorators(HttpCode(200), ApiOkResponse({ standardSchema: schema }), SerializeOptions({ schema: elementSchema }));
+  return applyDecorators(
+    HttpCode(200),
+    ApiOkResponse({ standardSchema: schema }),
+    SerializeOptions({ schema: elementSchema }),
+  );
 }
 
 export function ReturnsNoContent(): MethodDecorator {

@@ -7,7 +7,9 @@ export function createValidationPipe(): StandardSchemaValidationPipe {
   return new StandardSchemaValidationPipe({
     exceptionFactory: issues =>
       new ApiError('invalid_request', 'The request has invalid fields.', {
-        fields: issues.slice(0, MAX_REPORTED_FIELD_COUNT).map(({ path = [], message }) => ({ path: path.join('.'), message })),
+        fields: issues
+          .slice(0, MAX_REPORTED_FIELD_COUNT)
+          .map(({ path = [], message }) => ({ path: path.join('.'), message })),
       }),
   });
 }

@@ -15,8 +15,17 @@ export function LoadFailure({ failure, isRetrying, onRetry }: LoadFailureProps) 
   const isOffline = failure === 'offline';
   const textKey = isOffline ? 'needsConnection' : 'loadFailed';
   return (
-    <EmptyState icon={isOffline ? WifiOff : CloudAlert} title={t(`${textKey}.title`)} message={t(`${textKey}.message`)}>
-      <Button variant="secondary" label={t('retry')} isLoading={isRetrying} onPress={() => onRetry()} />
+    <EmptyState
+      icon={isOffline ? WifiOff : CloudAlert}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
+    >
+      <Button
+        variant="secondary"
+        label={t('retry')}
+        isLoading={isRetrying}
+        onPress={() => onRetry()}
+      />
     </EmptyState>
   );
 }

@@ -17,9 +17,17 @@ export function StaleNotice({ content }: { content: ContentState }) {
   const isOffline = content.failure === 'offline';
   return (
     <View style={styles.container}>
-      <Notice tone="warning" icon={isOffline ? WifiOff : CloudAlert} message={t(`stale.${content.failure}`)} detail={lastUpdatedText} onPress={isOffline ? undefined : content.refresh} />
+      <Notice
+        tone="warning"
+        icon={isOffline ? WifiOff : CloudAlert}
+        message={t(`stale.${content.failure}`)}
+        detail={lastUpdatedText}
+        onPress={isOffline ? undefined : content.refresh}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingHorizontal: spacing.l, paddingVertical: spacing.section } });
+const styles = StyleSheet.create({
+  container: { paddingHorizontal: spacing.l, paddingVertical: spacing.section },
+});

@@ -12,5 +12,7 @@ export function useLastUpdatedText({ updatedAtMs }: ContentState): string | unde
   }
   const time = format.formatTime(updatedAtMs);
   const isToday = format.getLocalDay(updatedAtMs) === format.getLocalDay(nowMs);
-  return t('lastUpdated', { time: isToday ? time : `${format.formatDate(updatedAtMs, 'monthDay')} ${time}` });
+  return t('lastUpdated', {
+    time: isToday ? time : `${format.formatDate(updatedAtMs, 'monthDay')} ${time}`,
+  });
 }

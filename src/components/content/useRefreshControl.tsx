@@ -6,5 +6,13 @@ import { useTheme } from '../../theme';
 export function useRefreshControl(refresh: () => Promise<unknown>) {
   const { colors, tones } = useTheme();
   const { run, isRunning } = useExclusiveAction(refresh);
-  return <RefreshControl refreshing={isRunning} onRefresh={run} tintColor={colors.textSecondary} colors={[tones.accent.strong]} progressBackgroundColor={colors.section} />;
+  return (
+    <RefreshControl
+      refreshing={isRunning}
+      onRefresh={run}
+      tintColor={colors.textSecondary}
+      colors={[tones.accent.strong]}
+      progressBackgroundColor={colors.section}
+    />
+  );
 }

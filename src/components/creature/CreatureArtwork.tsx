@@ -29,11 +29,28 @@ export function CreatureArtwork({ species, size, isOnHero }: CreatureArtworkProp
 
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
-      {!isLoaded && <Icon icon={TYPE_ICONS[type]} size={Math.round(size * 0.55)} tintColor={isOnHero ? theme.colors.onHero : theme.types[type].strong} />}
+      {!isLoaded && (
+        <Icon
+          icon={TYPE_ICONS[type]}
+          size={Math.round(size * 0.55)}
+          tintColor={isOnHero ? theme.colors.onHero : theme.types[type].strong}
+        />
+      )}
       {/* The key makes an image that failed offline load again when the connection returns. */}
-      <Image key={String(isOnline)} source={{ uri }} resizeMode="contain" fadeDuration={0} onLoad={() => setLoadedUri(uri)} onError={() => setLoadedUri(undefined)} style={[StyleSheet.absoluteFill, !isLoaded && styles.hidden]} />
+      <Image
+        key={String(isOnline)}
+        source={{ uri }}
+        resizeMode="contain"
+        fadeDuration={0}
+        onLoad={() => setLoadedUri(uri)}
+        onError={() => setLoadedUri(undefined)}
+        style={[StyleSheet.absoluteFill, !isLoaded && styles.hidden]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center' }, hidden: { opacity: 0 } });
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  hidden: { opacity: 0 },
+});

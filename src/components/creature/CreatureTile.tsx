@@ -20,11 +20,22 @@ export function CreatureTile({ species, size = 56, isFullWidth, canBeShiny }: Cr
   const theme = useTheme();
   const backgroundColor = theme.types[usePrimaryType(species)].tint;
   return (
-    <View style={[styles.tile, !isFullWidth && { width: size }, { height: size, borderRadius: theme.radius.control, backgroundColor }]}>
+    <View
+      style={[
+        styles.tile,
+        !isFullWidth && { width: size },
+        { height: size, borderRadius: theme.radius.control, backgroundColor },
+      ]}
+    >
       <CreatureArtwork species={species} size={Math.round(size * 0.82)} />
       {canBeShiny && (
         <View style={styles.shinyMark}>
-          <Icon icon={Sparkles} size={size > 64 ? 16 : 12} color="warning" label={t('canBeShiny')} />
+          <Icon
+            icon={Sparkles}
+            size={size > 64 ? 16 : 12}
+            color="warning"
+            label={t('canBeShiny')}
+          />
         </View>
       )}
     </View>

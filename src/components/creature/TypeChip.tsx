@@ -38,6 +38,19 @@ export function TypeIcon({ type }: { type: CreatureType }) {
 }
 
 const useStyles = createStyles(({ radius }) => ({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.section, paddingVertical: spacing.xs, borderRadius: radius.round },
-  disc: { width: 20, height: 20, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.section,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.round,
+  },
+  disc: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
 }));

@@ -20,6 +20,22 @@ import type { CreatureType } from '../../../domain/src';
 import type { IconComponent } from '../ui';
 
 export const TYPE_ICONS: Record<CreatureType, IconComponent> = {
-  normal: CircleDot, fighting: HandFist, flying: Wind, poison: Skull, ground: Layers, rock: Mountain, bug: Bug, ghost: Ghost, steel: Hexagon,
-  fire: Flame, water: Droplet, grass: Leaf, electric: Zap, psychic: Eye, ice: Snowflake, dragon: Orbit, dark: Moon, fairy: Sparkle,
+  normal: CircleDot,
+  fighting: HandFist,
+  flying: Wind,
+  poison: Skull,
+  ground: Layers,
+  rock: Mountain,
+  bug: Bug,
+  ghost: Ghost,
+  steel: Hexagon,
+  fire: Flame,
+  water: Droplet,
+  grass: Leaf,
+  electric: Zap,
+  psychic: Eye,
+  ice: Snowflake,
+  dragon: Orbit,
+  dark: Moon,
+  fairy: Sparkle,
 };

@@ -17,4 +17,7 @@ export function ActionButtons({ primary, secondary }: ActionButtonsProps) {
   );
 }
 
-const styles = StyleSheet.create({ primary: { flexGrow: 6, maxWidth: '100%' }, secondary: { flexGrow: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  primary: { flexGrow: 6, maxWidth: '100%' },
+  secondary: { flexGrow: 1, maxWidth: '100%' },
+});

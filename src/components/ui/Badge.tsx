@@ -22,6 +22,14 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 }
 
 const useStyles = createStyles(theme => ({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%', paddingHorizontal: 7, paddingVertical: 2, borderRadius: theme.radius.badge },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    maxWidth: '100%',
+    paddingHorizontal: 7,
+    paddingVertical: 2,
+    borderRadius: theme.radius.badge,
+  },
   label: { flexShrink: 1 },
 }));

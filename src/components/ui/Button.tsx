@@ -27,7 +27,17 @@ function getColors({ colors, tones }: Theme, variant: ButtonVariant) {
   }[variant];
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isCompact, isDisabled, isLoading, accessibilityLabel, style }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact,
+  isDisabled,
+  isLoading,
+  accessibilityLabel,
+  style,
+}: ButtonProps) {
   const styles = useStyles();
   const { color, backgroundColor } = getColors(useTheme(), variant);
   return (
@@ -38,7 +48,11 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact, i
       aria-label={accessibilityLabel}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
     >
-      {isLoading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon icon={icon} size={isCompact ? 16 : 18} tintColor={color} />}
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon icon={icon} size={isCompact ? 16 : 18} tintColor={color} />
+      )}
       <Text variant={isCompact ? 'label' : 'item'} align="center" style={[styles.label, { color }]}>
         {label}
       </Text>
@@ -48,8 +62,14 @@ export function Button({ label, onPress, variant = 'primary', icon, isCompact, i
 
 const useStyles = createStyles(theme => ({
   button: {
-    minHeight: 50, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.s,
-    paddingHorizontal: spacing.l, paddingVertical: spacing.s, borderRadius: theme.radius.control,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.s,
+    paddingHorizontal: spacing.l,
+    paddingVertical: spacing.s,
+    borderRadius: theme.radius.control,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: spacing.m },
   label: { flexShrink: 1 },

@@ -20,5 +20,12 @@ export function Card({ onPress, style, children }: PropsWithChildren<CardProps>)
 }
 
 const useStyles = createStyles(({ colors, radius, borderWidth }) => ({
-  card: { gap: spacing.s, padding: spacing.m, borderRadius: radius.card, borderWidth, borderColor: colors.border, backgroundColor: colors.section },
+  card: {
+    gap: spacing.s,
+    padding: spacing.m,
+    borderRadius: radius.card,
+    borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.section,
+  },
 }));

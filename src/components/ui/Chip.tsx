@@ -22,7 +22,12 @@ export function Chip({ label, onPress, isSelected, isMenu, icon }: ChipProps) {
   const color = isSelected ? colors.onAccentFill : colors.textSecondary;
   const isToggle = isSelected !== undefined && !isMenu;
   return (
-    <Touchable onPress={onPress} role={isToggle ? 'checkbox' : 'button'} aria-checked={isToggle ? isSelected : undefined} style={styles.target}>
+    <Touchable
+      onPress={onPress}
+      role={isToggle ? 'checkbox' : 'button'}
+      aria-checked={isToggle ? isSelected : undefined}
+      style={styles.target}
+    >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={14} tintColor={color} />}
         <Text variant="label" style={[styles.label, { color }]}>
@@ -38,7 +43,13 @@ export function Chip({ label, onPress, isSelected, isMenu, icon }: ChipProps) {
 export function ChipRow({ children }: PropsWithChildren) {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
       {children}
     </ScrollView>
   );
@@ -47,8 +58,18 @@ export function ChipRow({ children }: PropsWithChildren) {
 const useStyles = createStyles(({ colors, radius, borderWidth }) => ({
   target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
   chip: {
-    minHeight: 34, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs,
-    paddingHorizontal: 14, paddingVertical: spacing.xs, borderRadius: radius.round, borderWidth, borderColor: colors.border, backgroundColor: colors.section,
+    minHeight: 34,
+    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.round,
+    borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.section,
   },
   selected: { backgroundColor: colors.accentFill, borderColor: colors.accentFill },
   label: { flexShrink: 1 },

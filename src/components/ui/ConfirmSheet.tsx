@@ -10,7 +10,12 @@ interface ConfirmSheetProps extends SheetProps {
 }
 
 /** Asks before a destructive action. */
-export function ConfirmSheet({ message, confirmLabel, onConfirm, ...sheetProps }: ConfirmSheetProps) {
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  onConfirm,
+  ...sheetProps
+}: ConfirmSheetProps) {
   const { t } = useTranslation();
   function confirmOnce() {
     // The button stays on screen while the sheet slides out.

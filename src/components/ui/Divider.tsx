@@ -5,4 +5,6 @@ export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
-const useStyles = createStyles(({ colors, borderWidth }) => ({ divider: { height: borderWidth, backgroundColor: colors.border } }));
+const useStyles = createStyles(({ colors, borderWidth }) => ({
+  divider: { height: borderWidth, backgroundColor: colors.border },
+}));

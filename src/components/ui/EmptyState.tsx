@@ -26,10 +26,20 @@ function CardsIllustration({ icon }: { icon: IconComponent }) {
 }
 
 /** Fills the rest of a screen with a message. Its children are the buttons for what to do next. */
-export function EmptyState({ icon, illustration, title, message, children }: PropsWithChildren<EmptyStateProps>) {
+export function EmptyState({
+  icon,
+  illustration,
+  title,
+  message,
+  children,
+}: PropsWithChildren<EmptyStateProps>) {
   const styles = useStyles();
   return (
-    <ScrollView style={styles.container} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      style={styles.container}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+    >
       {illustration ?? <CardsIllustration icon={icon} />}
       <Text variant="figure" role="heading" align="center" style={styles.text}>
         {title}
@@ -46,12 +56,42 @@ export function EmptyState({ icon, illustration, title, message, children }: Pro
 
 const useStyles = createStyles(({ colors, tones, types, radius }) => ({
   container: { flexGrow: 1, backgroundColor: colors.section },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.s, padding: spacing.xxl },
-  illustration: { width: 190, height: 112, marginBottom: spacing.l, alignItems: 'center', justifyContent: 'center' },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.s,
+    padding: spacing.xxl,
+  },
+  illustration: {
+    width: 190,
+    height: 112,
+    marginBottom: spacing.l,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   card: { position: 'absolute', width: 72, height: 94, borderRadius: radius.card },
-  leftCard: { left: 10, top: 14, backgroundColor: tones.accent.tint, transform: [{ rotate: '-12deg' }] },
-  rightCard: { right: 10, top: 14, backgroundColor: types.fire.tint, transform: [{ rotate: '12deg' }] },
-  frontCard: { width: 86, height: 112, alignItems: 'center', justifyContent: 'center', borderWidth: 3, borderColor: colors.section, backgroundColor: colors.accentFill },
+  leftCard: {
+    left: 10,
+    top: 14,
+    backgroundColor: tones.accent.tint,
+    transform: [{ rotate: '-12deg' }],
+  },
+  rightCard: {
+    right: 10,
+    top: 14,
+    backgroundColor: types.fire.tint,
+    transform: [{ rotate: '12deg' }],
+  },
+  frontCard: {
+    width: 86,
+    height: 112,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderColor: colors.section,
+    backgroundColor: colors.accentFill,
+  },
   text: { maxWidth: 340 },
   actions: { width: '100%', maxWidth: 340, gap: spacing.section, marginTop: spacing.m },
 }));

@@ -27,7 +27,11 @@ export function HeroBackground({ gradient, ringInset = 88 }: HeroBackgroundProps
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
-      <Svg width={RINGS_SIZE} height={RINGS_SIZE} style={[styles.rings, { right: ringInset - center, bottom: ringInset - center }]}>
+      <Svg
+        width={RINGS_SIZE}
+        height={RINGS_SIZE}
+        style={[styles.rings, { right: ringInset - center, bottom: ringInset - center }]}
+      >
         <Circle cx={center} cy={center} r={135} fill={colors.onHero} opacity={0.07} />
         <Circle cx={center} cy={center} r={88} fill={colors.onHero} opacity={0.09} />
       </Svg>

@@ -22,7 +22,17 @@ export function HeroPill({ label, icon, isLive }: HeroPillProps) {
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
-  pill: { alignSelf: 'flex-start', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.s, paddingVertical: 3, borderRadius: radius.badge, backgroundColor: colors.heroPill },
+  pill: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.s,
+    paddingVertical: 3,
+    borderRadius: radius.badge,
+    backgroundColor: colors.heroPill,
+  },
   dot: { width: 7, height: 7, borderRadius: radius.round, backgroundColor: colors.heroLiveDot },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,10 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, type ScrollViewProps, View } from 'react-native';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createStyles, spacing } from '../../theme';
@@ -23,7 +28,16 @@ interface HeroScreenProps {
 }
 
 /** A detail screen that opens with a gradient hero under the status bar. */
-export function HeroScreen({ title, gradient, heroContent, artwork, renderHeaderActions, actions, refreshControl, children }: PropsWithChildren<HeroScreenProps>) {
+export function HeroScreen({
+  title,
+  gradient,
+  heroContent,
+  artwork,
+  renderHeaderActions,
+  actions,
+  refreshControl,
+  children,
+}: PropsWithChildren<HeroScreenProps>) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -50,7 +64,11 @@ export function HeroScreen({ title, gradient, heroContent, artwork, renderHeader
   return (
     <Screen actions={actions} statusBarStyle={hasHeroStatusBar ? 'light-content' : undefined}>
       {header}
-      <ScreenScrollView onScroll={updateIsScrolled} scrollEventThrottle={32} refreshControl={refreshControl}>
+      <ScreenScrollView
+        onScroll={updateIsScrolled}
+        scrollEventThrottle={32}
+        refreshControl={refreshControl}
+      >
         <View style={[styles.hero, { paddingTop: top + HEADER_BAR_HEIGHT }]}>
           <HeroBackground gradient={gradient} />
           <View style={styles.heroContent}>{heroContent}</View>
@@ -64,8 +82,20 @@ export function HeroScreen({ title, gradient, heroContent, artwork, renderHeader
 
 const useStyles = createStyles(() => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  heroBar: { height: HEADER_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingHorizontal: 6 },
+  heroBar: {
+    height: HEADER_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 6,
+  },
   heroActions: { flexDirection: 'row', alignItems: 'center' },
-  hero: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.m, padding: spacing.l, overflow: 'hidden' },
+  hero: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.m,
+    padding: spacing.l,
+    overflow: 'hidden',
+  },
   heroContent: { flex: 1, gap: spacing.s },
 }));

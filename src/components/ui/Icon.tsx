@@ -17,11 +17,26 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'primary', tintColor, isBold, label }: IconProps) {
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'primary',
+  tintColor,
+  isBold,
+  label,
+}: IconProps) {
   const theme = useTheme();
   return (
-    <View {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}>
-      <Glyph size={size} color={tintColor ?? getTextColor(theme, color)} strokeWidth={isBold ? 2.3 : 1.8} />
+    <View
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
+    >
+      <Glyph
+        size={size}
+        color={tintColor ?? getTextColor(theme, color)}
+        strokeWidth={isBold ? 2.3 : 1.8}
+      />
     </View>
   );
 }

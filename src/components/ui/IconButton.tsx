@@ -13,7 +13,14 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, size = 24, isDisabled }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  size = 24,
+  isDisabled,
+}: IconButtonProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
       <Icon icon={icon} size={size} color={color} />
@@ -22,5 +29,10 @@ export function IconButton({ icon, label, onPress, color, size = 24, isDisabled 
 }
 
 const styles = StyleSheet.create({
-  button: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

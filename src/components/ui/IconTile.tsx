@@ -13,7 +13,12 @@ export function IconTile({ icon, tone, size = 40 }: IconTileProps) {
   const theme = useTheme();
   const { strong, tint } = tone ?? theme.tones.accent;
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius: theme.radius.control, backgroundColor: tint }]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, borderRadius: theme.radius.control, backgroundColor: tint },
+      ]}
+    >
       <Icon icon={icon} size={Math.round(size * 0.48)} tintColor={strong} />
     </View>
   );

@@ -6,7 +6,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disabled' | 'onLongPress'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'disabled' | 'onLongPress'
+> {
   title: string;
   /** Badges that follow the title and wrap below it. */
   titleAccessory?: ReactNode;
@@ -17,7 +20,15 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checke
   onPress?(): void;
 }
 
-export function ListRow({ title, titleAccessory, subtitle, leading, trailing, onPress, ...touchableProps }: ListRowProps) {
+export function ListRow({
+  title,
+  titleAccessory,
+  subtitle,
+  leading,
+  trailing,
+  onPress,
+  ...touchableProps
+}: ListRowProps) {
   const content = (
     <>
       {leading}
@@ -34,7 +45,11 @@ export function ListRow({ title, titleAccessory, subtitle, leading, trailing, on
           </Text>
         ) : null}
       </View>
-      {trailing === undefined && onPress ? <Icon icon={ChevronRight} size={18} color="secondary" /> : trailing}
+      {trailing === undefined && onPress ? (
+        <Icon icon={ChevronRight} size={18} color="secondary" />
+      ) : (
+        trailing
+      )}
     </>
   );
   return onPress ? (
@@ -47,7 +62,13 @@ export function ListRow({ title, titleAccessory, subtitle, leading, trailing, on
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.m, paddingVertical: spacing.section },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    paddingVertical: spacing.section,
+  },
   texts: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexShrink: 1 },

@@ -42,6 +42,14 @@ export function Notice({ message, detail, icon, tone = 'accent', onPress }: Noti
 }
 
 const useStyles = createStyles(({ radius }) => ({
-  notice: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.section, paddingHorizontal: spacing.m, paddingVertical: spacing.section, borderRadius: radius.control },
+  notice: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.section,
+    paddingHorizontal: spacing.m,
+    paddingVertical: spacing.section,
+    borderRadius: radius.control,
+  },
   texts: { flex: 1, gap: 2 },
 }));

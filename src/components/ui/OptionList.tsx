@@ -22,7 +22,12 @@ interface OptionListProps<Value> {
   onSelect(value: Value): void;
 }
 
-export function OptionList<Value>({ options, selectedValues, isMultiple, onSelect }: OptionListProps<Value>) {
+export function OptionList<Value>({
+  options,
+  selectedValues,
+  isMultiple,
+  onSelect,
+}: OptionListProps<Value>) {
   const [idleIcon, selectedIcon] = isMultiple ? [Square, SquareCheck] : [Circle, CircleDot];
   return (
     <RowGroup>
@@ -36,7 +41,14 @@ export function OptionList<Value>({ options, selectedValues, isMultiple, onSelec
             title={label}
             subtitle={description}
             leading={leading}
-            trailing={<Icon icon={isSelected ? selectedIcon : idleIcon} size={22} color={isSelected ? 'accent' : 'secondary'} isBold={isSelected} />}
+            trailing={
+              <Icon
+                icon={isSelected ? selectedIcon : idleIcon}
+                size={22}
+                color={isSelected ? 'accent' : 'secondary'}
+                isBold={isSelected}
+              />
+            }
             onPress={() => onSelect(value)}
           />
         );

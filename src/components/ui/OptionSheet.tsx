@@ -8,7 +8,12 @@ interface OptionSheetProps<Value> extends SheetProps {
 }
 
 /** Picks one value and closes. */
-export function OptionSheet<Value>({ options, value, onChange, ...sheetProps }: OptionSheetProps<Value>) {
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
   function selectValue(selectedValue: Value) {
     sheetProps.onClose();
     onChange(selectedValue);

@@ -13,7 +13,15 @@ export function ProgressBar({ fraction, label, style }: ProgressBarProps) {
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
   return (
-    <View role="progressbar" aria-hidden={!label} aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.track, style]}>
+    <View
+      role="progressbar"
+      aria-hidden={!label}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, style]}
+    >
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );

@@ -22,7 +22,12 @@ export function TabHeader({ title, actions, children }: PropsWithChildren<Header
   return (
     <View style={[styles.header, styles.tabHeader, { paddingTop: useSafeAreaInsets().top }]}>
       <View role="banner" style={[styles.bar, styles.tabBar]}>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.fill}>
+        <Text
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.fill}
+        >
           {title}
         </Text>
         {actions}
@@ -40,7 +45,14 @@ interface StackHeaderProps extends HeaderProps {
 export function BackButton({ color }: { color?: TextColor }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <IconButton icon={ChevronLeft} label={t('back')} color={color} onPress={() => navigation.goBack()} />;
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('back')}
+      color={color}
+      onPress={() => navigation.goBack()}
+    />
+  );
 }
 
 export function StackHeader({ title, actions, leading }: StackHeaderProps) {
@@ -49,7 +61,13 @@ export function StackHeader({ title, actions, leading }: StackHeaderProps) {
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <View role="banner" style={[styles.bar, styles.stackBar]}>
         <View style={styles.side}>{leading ?? <BackButton />}</View>
-        <Text variant="section" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.stackTitle}>
+        <Text
+          variant="section"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.stackTitle}
+        >
           {title}
         </Text>
         <View style={[styles.side, styles.endSide]}>{actions}</View>
@@ -59,13 +77,23 @@ export function StackHeader({ title, actions, leading }: StackHeaderProps) {
 }
 
 const useStyles = createStyles(({ colors, borderWidth }) => ({
-  header: { borderBottomWidth: borderWidth, borderColor: colors.border, backgroundColor: colors.section },
+  header: {
+    borderBottomWidth: borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.section,
+  },
   tabHeader: { gap: spacing.xs, paddingHorizontal: spacing.l, paddingBottom: spacing.xs },
   bar: { minHeight: HEADER_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   tabBar: { marginRight: -spacing.section },
   stackBar: { paddingHorizontal: 6 },
   fill: { flex: 1 },
-  side: { flexGrow: 1, flexShrink: 0, minWidth: 2 * MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  side: {
+    flexGrow: 1,
+    flexShrink: 0,
+    minWidth: 2 * MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   endSide: { justifyContent: 'flex-end' },
   stackTitle: { flexShrink: 1 },
 }));

@@ -31,7 +31,17 @@ export function SearchField({ value, placeholder, onChange, autoFocus }: SearchF
       enterKeyHint="search"
       boxStyle={styles.box}
       leading={<Icon icon={Search} size={18} color="secondary" />}
-      trailing={value !== '' && <IconButton icon={CircleX} size={18} color="secondary" label={t('clearSearch')} onPress={() => onChange('')} />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon={CircleX}
+            size={18}
+            color="secondary"
+            label={t('clearSearch')}
+            onPress={() => onChange('')}
+          />
+        )
+      }
     />
   );
 }

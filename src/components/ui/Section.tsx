@@ -41,7 +41,13 @@ interface SectionProps extends Partial<SectionHeaderProps> {
 }
 
 /** A full-width block on the page, with the gap that separates it from the next one. */
-export function Section({ title, detail, action, style, children }: PropsWithChildren<SectionProps>) {
+export function Section({
+  title,
+  detail,
+  action,
+  style,
+  children,
+}: PropsWithChildren<SectionProps>) {
   const styles = useStyles();
   return (
     <View style={[styles.section, style]}>
@@ -52,8 +58,19 @@ export function Section({ title, detail, action, style, children }: PropsWithChi
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  section: { gap: spacing.m, padding: spacing.l, marginBottom: spacing.section, backgroundColor: colors.section },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.m },
+  section: {
+    gap: spacing.m,
+    padding: spacing.l,
+    marginBottom: spacing.section,
+    backgroundColor: colors.section,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.m,
+  },
   shrink: { flexShrink: 1 },
   // The padding makes a 44 dp target and the margin cancels it in the layout.
   action: { paddingVertical: 13, marginVertical: -13, paddingLeft: spacing.s },

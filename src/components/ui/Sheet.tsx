@@ -1,4 +1,9 @@
-import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps, type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +29,14 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   // The close button serves screen readers, and the backdrop's own label is English only.
   return (
     <View aria-hidden style={props.style}>
-      <BottomSheetBackdrop {...props} style={style} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} accessibilityRole={null} />
+      <BottomSheetBackdrop
+        {...props}
+        style={style}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        accessible={false}
+        accessibilityRole={null}
+      />
     </View>
   );
 }
@@ -65,7 +77,14 @@ export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<Sh
     return null;
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.root}>
         <BottomSheet
           ref={sheetRef}
@@ -87,7 +106,13 @@ export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<Sh
                 <Text variant="section" role="heading" style={styles.title}>
                   {title}
                 </Text>
-                <IconButton icon={X} size={20} color="secondary" label={t('close')} onPress={onClose} />
+                <IconButton
+                  icon={X}
+                  size={20}
+                  color="secondary"
+                  label={t('close')}
+                  onPress={onClose}
+                />
               </View>
               {children}
             </View>
@@ -101,9 +126,26 @@ export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<Sh
 const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
   root: { flex: 1 },
   backdrop: { backgroundColor: colors.backdrop },
-  background: { borderTopLeftRadius: radius.hero, borderTopRightRadius: radius.hero, backgroundColor: colors.section, boxShadow: floatingShadow },
-  handle: { alignSelf: 'center', width: 36, height: 4, marginTop: spacing.s, borderRadius: radius.round, backgroundColor: colors.border },
+  background: {
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    backgroundColor: colors.section,
+    boxShadow: floatingShadow,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.s,
+    borderRadius: radius.round,
+    backgroundColor: colors.border,
+  },
   content: { gap: spacing.m, paddingHorizontal: spacing.l },
-  header: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.m, marginBottom: -spacing.s },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.m,
+    marginBottom: -spacing.s,
+  },
   title: { flex: 1 },
 }));

@@ -1,7 +1,12 @@
 import { type PropsWithChildren, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { spacing, type Theme, useTheme } from '../../theme';
 import { Column, Row } from './Stack';
 
@@ -17,7 +22,12 @@ export function Skeleton({ children }: PropsWithChildren) {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('loading')} style={[styles.container, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.container, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );
@@ -31,7 +41,16 @@ interface SkeletonBlockProps {
 
 export function SkeletonBlock({ width = '100%', height, radius = 'badge' }: SkeletonBlockProps) {
   const theme = useTheme();
-  return <View style={{ width, height, borderRadius: theme.radius[radius], backgroundColor: theme.colors.border }} />;
+  return (
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: theme.radius[radius],
+        backgroundColor: theme.colors.border,
+      }}
+    />
+  );
 }
 
 export function SkeletonRows({ rowCount, tileSize = 56 }: { rowCount: number; tileSize?: number }) {
@@ -46,4 +65,7 @@ export function SkeletonRows({ rowCount, tileSize = 56 }: { rowCount: number; ti
   ));
 }
 
-const styles = StyleSheet.create({ container: { flexShrink: 1, overflow: 'hidden' }, row: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  container: { flexShrink: 1, overflow: 'hidden' },
+  row: { paddingVertical: spacing.xs },
+});

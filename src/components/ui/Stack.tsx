@@ -14,8 +14,20 @@ export function Column({ gap, align, justify, fill, style, ...props }: StackProp
   return <View {...props} style={[layout, fill && styles.fill, style]} />;
 }
 
-export function Row({ gap = 's', align = 'center', wrap, style, ...props }: StackProps & { wrap?: boolean }) {
-  return <Column {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({
+  gap = 's',
+  align = 'center',
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }) {
+  return (
+    <Column {...props} gap={gap} align={align} style={[styles.row, wrap && styles.wrap, style]} />
+  );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -36,7 +36,15 @@ export function StatTile({ label, value, detail, icon, isHighlighted }: StatTile
 }
 
 const useStyles = createStyles(({ colors, tones, radius }) => ({
-  tile: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', gap: 2, padding: spacing.m, borderRadius: radius.control, backgroundColor: colors.inset },
+  tile: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    gap: 2,
+    padding: spacing.m,
+    borderRadius: radius.control,
+    backgroundColor: colors.inset,
+  },
   highlighted: { backgroundColor: tones.accent.tint },
   label: { flexShrink: 1 },
 }));

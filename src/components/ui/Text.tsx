@@ -1,5 +1,16 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { createStyles, type TextVariant, textVariants, type Theme, type ToneName, useTheme } from '../../theme';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import {
+  createStyles,
+  type TextVariant,
+  textVariants,
+  type Theme,
+  type ToneName,
+  useTheme,
+} from '../../theme';
 
 export type TextColor = ToneName | 'primary' | 'secondary' | 'onHero';
 
@@ -25,7 +36,12 @@ export function getTextColor({ colors, tones }: Theme, color: TextColor): string
 export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps) {
   const theme = useTheme();
   const styles = useStyles();
-  return <NativeText {...props} style={[styles[variant], { color: getTextColor(theme, color), textAlign: align }, style]} />;
+  return (
+    <NativeText
+      {...props}
+      style={[styles[variant], { color: getTextColor(theme, color), textAlign: align }, style]}
+    />
+  );
 }
 
 const useStyles = createStyles(theme => {

@@ -12,7 +12,16 @@ export interface InputBoxProps extends TextInputProps {
 }
 
 /** A bordered input without a visible label, so it needs an `aria-label`. */
-export function InputBox({ leading, trailing, isInvalid, boxStyle, style, onFocus, onBlur, ...props }: InputBoxProps) {
+export function InputBox({
+  leading,
+  trailing,
+  isInvalid,
+  boxStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}: InputBoxProps) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -53,7 +62,11 @@ export function TextField({ label, error, hint, ...props }: TextFieldProps) {
       </Text>
       <InputBox aria-label={label} isInvalid={error !== undefined} {...props} />
       {message !== undefined && (
-        <Text variant="caption" color={error ? 'danger' : 'secondary'} role={error ? 'alert' : undefined}>
+        <Text
+          variant="caption"
+          color={error ? 'danger' : 'secondary'}
+          role={error ? 'alert' : undefined}
+        >
           {message}
         </Text>
       )}
@@ -63,12 +76,29 @@ export function TextField({ label, error, hint, ...props }: TextFieldProps) {
 
 const useStyles = createStyles(({ colors, tones, fonts, radius, borderWidth }) => ({
   field: { gap: 6 },
-  box: { flexDirection: 'row', alignItems: 'center', gap: spacing.section, paddingHorizontal: 14, borderRadius: radius.control, borderWidth, borderColor: colors.border, backgroundColor: colors.section },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.section,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+    borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.section,
+  },
   focused: { borderColor: tones.accent.strong },
   invalid: { borderColor: tones.danger.strong },
   input: {
-    flex: 1, minWidth: 0, minHeight: 44, paddingHorizontal: 0, paddingVertical: spacing.s, fontFamily: fonts.regular, fontSize: textVariants.body.fontSize, color: colors.text,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 44,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.s,
+    fontFamily: fonts.regular,
+    fontSize: textVariants.body.fontSize,
+    color: colors.text,
     // The box draws the focus ring.
-    outlineStyle: 'solid', outlineWidth: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

@@ -22,7 +22,11 @@ interface ToastOptions {
 }
 
 export function showToast(options: ToastOptions): void {
-  Toast.show({ type: 'message', props: options, visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS });
+  Toast.show({
+    type: 'message',
+    props: options,
+    visibilityTime: options.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
@@ -50,14 +54,34 @@ function ToastMessage({ message, tone = 'neutral', action }: ToastOptions) {
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} /> };
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} />,
+};
 
 export function ToastHost() {
-  return <Toast config={TOAST_CONFIG} type="message" position="bottom" bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
-  toast: { width: '92%', maxWidth: 480, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.section, paddingHorizontal: spacing.l, borderRadius: radius.control, backgroundColor: colors.toast, boxShadow: floatingShadow },
+  toast: {
+    width: '92%',
+    maxWidth: 480,
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.section,
+    paddingHorizontal: spacing.l,
+    borderRadius: radius.control,
+    backgroundColor: colors.toast,
+    boxShadow: floatingShadow,
+  },
   message: { flex: 1, paddingVertical: spacing.m, color: colors.onToast },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { color: colors.onToast, textDecorationLine: 'underline' },

@@ -14,7 +14,9 @@ interface ToggleRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'lead
 export function ToggleRow({ value, onChange, ...rowProps }: ToggleRowProps) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) },
+    ],
   }));
   return (
     <ListRow
@@ -34,5 +36,10 @@ export function ToggleRow({ value, onChange, ...rowProps }: ToggleRowProps) {
 const useStyles = createStyles(({ colors, radius }) => ({
   track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   activeTrack: { backgroundColor: colors.accentFill },
-  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: colors.onAccentFill },
+  thumb: {
+    width: 24,
+    height: 24,
+    borderRadius: radius.round,
+    backgroundColor: colors.onAccentFill,
+  },
 }));

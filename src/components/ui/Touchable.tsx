@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -7,7 +13,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 /** The base of every control: it has a role and shows that it is pressed or disabled. */
 export function Touchable({ style, disabled, role = 'button', ...props }: TouchableProps) {
   return (
-    <Pressable {...props} role={role} disabled={disabled} style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]} />
+    <Pressable
+      {...props}
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
   );
 }
 

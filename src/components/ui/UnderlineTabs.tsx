@@ -10,14 +10,24 @@ interface UnderlineTabsProps<Value> {
   onChange(value: Value): void;
 }
 
-export function UnderlineTabs<Value extends string | number>({ options, value, onChange }: UnderlineTabsProps<Value>) {
+export function UnderlineTabs<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: UnderlineTabsProps<Value>) {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.tabs}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.value} role="tab" aria-selected={isSelected} onPress={() => onChange(option.value)} style={[styles.tab, isSelected && styles.selected]}>
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isSelected && styles.selected]}
+          >
             <Text variant="item" color={isSelected ? 'accent' : 'secondary'} align="center">
               {option.label}
             </Text>
@@ -29,7 +39,19 @@ export function UnderlineTabs<Value extends string | number>({ options, value, o
 }
 
 const useStyles = createStyles(({ colors, tones, borderWidth }) => ({
-  tabs: { flexDirection: 'row', borderBottomWidth: borderWidth, borderColor: colors.border, backgroundColor: colors.section },
-  tab: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', padding: spacing.xs, borderBottomWidth: 2, borderColor: colors.section },
+  tabs: {
+    flexDirection: 'row',
+    borderBottomWidth: borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.section,
+  },
+  tab: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderBottomWidth: 2,
+    borderColor: colors.section,
+  },
   selected: { borderColor: tones.accent.strong },
 }));

@@ -8,5 +8,9 @@ declare module '../../navigation/types' {
 }
 
 export const collectionRoutes = {
-  Collection: { component: CollectionScreen, link: { tab: 'collection', path: 'collection' }, hasTabBar: true },
+  Collection: {
+    component: CollectionScreen,
+    link: { tab: 'collection', path: 'collection' },
+    hasTabBar: true,
+  },
 } satisfies Routes;

@@ -16,6 +16,14 @@ declare module '../../navigation/types' {
 export const eventsRoutes = {
   Events: { component: EventsScreen, link: { tab: 'events', path: 'events' }, hasTabBar: true },
   EventDetail: { component: EventDetailScreen, link: { tab: 'events', path: 'events/:eventId' } },
-  WeeklyBrief: { component: WeeklyBriefScreen, link: { tab: 'events', path: 'brief' }, hasTabBar: true },
-  WeekendPlanner: { component: WeekendPlannerScreen, link: { tab: 'events', path: 'weekend' }, hasTabBar: true },
+  WeeklyBrief: {
+    component: WeeklyBriefScreen,
+    link: { tab: 'events', path: 'brief' },
+    hasTabBar: true,
+  },
+  WeekendPlanner: {
+    component: WeekendPlannerScreen,
+    link: { tab: 'events', path: 'weekend' },
+    hasTabBar: true,
+  },
 } satisfies Routes;

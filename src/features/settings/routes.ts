@@ -8,5 +8,9 @@ declare module '../../navigation/types' {
 }
 
 export const settingsRoutes = {
-  Settings: { component: SettingsScreen, link: { tab: 'settings', path: 'settings' }, hasTabBar: true },
+  Settings: {
+    component: SettingsScreen,
+    link: { tab: 'settings', path: 'settings' },
+    hasTabBar: true,
+  },
 } satisfies Routes;

@@ -32,7 +32,11 @@ export const lightTheme: Theme = {
   },
   accentGradient: ['#0F2BAF', '#2F5BFF'],
   types: createTypeTones('light', SECTION_COLOR),
-  fonts: { regular: 'PretendardJP-Regular', semibold: 'PretendardJP-SemiBold', bold: 'PretendardJP-Bold' },
+  fonts: {
+    regular: 'PretendardJP-Regular',
+    semibold: 'PretendardJP-SemiBold',
+    bold: 'PretendardJP-Bold',
+  },
   radius: { badge: 6, control: 12, card: 16, hero: 20, round: 999 },
   borderWidth: 1,
   floatingShadow: '0 6px 20px #10182838',

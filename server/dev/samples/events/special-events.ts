@@ -1,7 +1,14 @@
 import type { StoredEvent } from '../../../src/events/events.repository.ts';
 import { insertSpeciesName } from '../sample-text.ts';
 import type { GetSampleTime } from '../sample-time.ts';
-import { BONUSES, FESTIVAL_NAMES, LARGE_TICKET, MOVED_NOTE, NAMES, SMALL_TICKET } from './event-texts.ts';
+import {
+  BONUSES,
+  FESTIVAL_NAMES,
+  LARGE_TICKET,
+  MOVED_NOTE,
+  NAMES,
+  SMALL_TICKET,
+} from './event-texts.ts';
 import { createFeaturedEntry, createSampleEvent } from './sample-event.ts';
 
 export function createSpecialEvents(getTime: GetSampleTime, updatedAt: string): StoredEvent[] {
@@ -32,7 +39,12 @@ export function createSpecialEvents(getTime: GetSampleTime, updatedAt: string): 
   return [
     {
       ...createRaidDay('kyogre', 5, 16),
-      previousSchedule: { startUtc: getTime(5, 14), endUtc: getTime(5, 17), localTime: true, changedAt: getTime(0, 0) },
+      previousSchedule: {
+        startUtc: getTime(5, 14),
+        endUtc: getTime(5, 17),
+        localTime: true,
+        changedAt: getTime(0, 0),
+      },
       changeNote: MOVED_NOTE,
       updatedAt: getTime(0, 0),
     },
@@ -42,8 +54,25 @@ export function createSpecialEvents(getTime: GetSampleTime, updatedAt: string): 
     createRaidDay('salamence', 33, 14),
     createResearch('celebi', 5),
     createResearch('jirachi', 18),
-    createSampleEvent({ id: 'season', type: 'season', name: FESTIVAL_NAMES.season, startUtc: getTime(-41, 10), endUtc: getTime(50, 10), bonuses: [BONUSES.catchCandy], updatedAt }),
-    createSampleEvent({ id: 'pass', type: 'other', name: FESTIVAL_NAMES.pass, startUtc: getTime(-6, 10), endUtc: getTime(22, 10), ticketed: true, ticketText: SMALL_TICKET, updatedAt }),
+    createSampleEvent({
+      id: 'season',
+      type: 'season',
+      name: FESTIVAL_NAMES.season,
+      startUtc: getTime(-41, 10),
+      endUtc: getTime(50, 10),
+      bonuses: [BONUSES.catchCandy],
+      updatedAt,
+    }),
+    createSampleEvent({
+      id: 'pass',
+      type: 'other',
+      name: FESTIVAL_NAMES.pass,
+      startUtc: getTime(-6, 10),
+      endUtc: getTime(22, 10),
+      ticketed: true,
+      ticketText: SMALL_TICKET,
+      updatedAt,
+    }),
     createSampleEvent({
       id: 'tour',
       type: 'other',
@@ -53,10 +82,27 @@ export function createSpecialEvents(getTime: GetSampleTime, updatedAt: string): 
       localTime: false,
       ticketed: true,
       ticketText: LARGE_TICKET,
-      featured: ['dragonite', 'snorlax', 'mr_mime', 'sprigatito'].map(key => createFeaturedEntry(key)),
+      featured: ['dragonite', 'snorlax', 'mr_mime', 'sprigatito'].map(key =>
+        createFeaturedEntry(key),
+      ),
       updatedAt,
     }),
-    createSampleEvent({ id: 'next-community', type: 'community', name: FESTIVAL_NAMES.nextCommunityDay, startUtc: null, endUtc: null, links: [], updatedAt }),
-    createSampleEvent({ id: 'surprise', type: 'other', name: FESTIVAL_NAMES.surprise, startUtc: null, endUtc: getTime(34, 20), updatedAt }),
+    createSampleEvent({
+      id: 'next-community',
+      type: 'community',
+      name: FESTIVAL_NAMES.nextCommunityDay,
+      startUtc: null,
+      endUtc: null,
+      links: [],
+      updatedAt,
+    }),
+    createSampleEvent({
+      id: 'surprise',
+      type: 'other',
+      name: FESTIVAL_NAMES.surprise,
+      startUtc: null,
+      endUtc: getTime(34, 20),
+      updatedAt,
+    }),
   ];
 }

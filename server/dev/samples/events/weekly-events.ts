@@ -1,7 +1,15 @@
 import type { StoredEvent } from '../../../src/events/events.repository.ts';
 import { insertSpeciesName } from '../sample-text.ts';
 import type { GetSampleTime } from '../sample-time.ts';
-import { BONUSES, BOOSTED_NOTE, EVOLVE_BY, FESTIVAL_NAMES, LEAGUE_NAMES, NAMES, SMALL_TICKET } from './event-texts.ts';
+import {
+  BONUSES,
+  BOOSTED_NOTE,
+  EVOLVE_BY,
+  FESTIVAL_NAMES,
+  LEAGUE_NAMES,
+  NAMES,
+  SMALL_TICKET,
+} from './event-texts.ts';
 import { createFeaturedEntry, createSampleEvent } from './sample-event.ts';
 
 /** Last week, this week and the four that follow. */
@@ -22,7 +30,12 @@ const COMMUNITY_DAYS = [
 
 export function createWeeklyEvents(getTime: GetSampleTime, updatedAt: string): StoredEvent[] {
   return SAMPLE_WEEKS.flatMap(week => {
-    const createSchedule = (startDay: number, startHour: number, endDay: number, endHour: number) => ({
+    const createSchedule = (
+      startDay: number,
+      startHour: number,
+      endDay: number,
+      endHour: number,
+    ) => ({
       startUtc: getTime(week.index * 7 + startDay, startHour),
       endUtc: getTime(week.index * 7 + endDay, endHour),
       updatedAt,
@@ -35,11 +48,23 @@ export function createWeeklyEvents(getTime: GetSampleTime, updatedAt: string): S
     });
 
     return [
-      { ...describe('max_battle', week.max), ...createSchedule(0, 6, 0, 21), bonuses: [BONUSES.powerSpots] },
+      {
+        ...describe('max_battle', week.max),
+        ...createSchedule(0, 6, 0, 21),
+        bonuses: [BONUSES.powerSpots],
+      },
       { ...describe('raid_rotation', week.boss), ...createSchedule(2, 6, 8, 22) },
       { ...describe('raid_rotation', week.mega), ...createSchedule(2, 6, 8, 22) },
-      { ...describe('raid_hour', week.boss), ...createSchedule(2, 18, 2, 19), bonuses: [BONUSES.moreRaids] },
-      { ...describe('spotlight', week.spotlight), ...createSchedule(3, 18, 3, 19), bonuses: [BONUSES.catchCandy] },
+      {
+        ...describe('raid_hour', week.boss),
+        ...createSchedule(2, 18, 2, 19),
+        bonuses: [BONUSES.moreRaids],
+      },
+      {
+        ...describe('spotlight', week.spotlight),
+        ...createSchedule(3, 18, 3, 19),
+        bonuses: [BONUSES.catchCandy],
+      },
       {
         id: `festival-${week.festival}`,
         type: 'other' as const,
@@ -70,7 +95,9 @@ export function createCommunityDays(getTime: GetSampleTime, updatedAt: string): 
       startUtc: getTime(saturday, 14),
       endUtc: getTime(saturday, 17),
       keyTimes: [{ label: EVOLVE_BY, timeUtc: getTime(saturday, 21) }],
-      featured: family.map(key => createFeaturedEntry(key, { exclusiveMove: key === family.at(-1) ? move : null })),
+      featured: family.map(key =>
+        createFeaturedEntry(key, { exclusiveMove: key === family.at(-1) ? move : null }),
+      ),
       bonuses: [BONUSES.catchXp, BONUSES.catchCandy, BONUSES.lures],
       ticketText: SMALL_TICKET,
       updatedAt,

@@ -18,7 +18,10 @@ export function AllWeekendEvents({ events, nowMs, onOpen }: AllWeekendEventsProp
   const label = isExpanded ? t('planner.hide') : t('planner.show', { count: events.length });
 
   return (
-    <Section title={t('planner.allWeekend')} action={{ label, onPress: () => setIsExpanded(!isExpanded) }}>
+    <Section
+      title={t('planner.allWeekend')}
+      action={{ label, onPress: () => setIsExpanded(!isExpanded) }}
+    >
       {isExpanded ? (
         <RowGroup>
           {events.map(resolved => (

@@ -7,7 +7,12 @@ import { createStyles, spacing, type ToneName } from '../../../theme';
 import { useBriefEntryText } from '../hooks/useBriefEntryText';
 import { EventTile } from './EventTile';
 
-const KIND_TONES: Record<BriefEntryKind, ToneName> = { new: 'accent', changed: 'warning', updated: 'warning', ended: 'neutral' };
+const KIND_TONES: Record<BriefEntryKind, ToneName> = {
+  new: 'accent',
+  changed: 'warning',
+  updated: 'warning',
+  ended: 'neutral',
+};
 
 interface BriefDayProps {
   dayStartMs: number;
@@ -25,7 +30,12 @@ export function BriefDay({ dayStartMs, entries, nowMs, onOpen }: BriefDayProps) 
 
   return (
     <View style={styles.day}>
-      <View accessible role="heading" aria-label={formatWallClock(dayStartMs, 'longDay')} style={styles.date}>
+      <View
+        accessible
+        role="heading"
+        aria-label={formatWallClock(dayStartMs, 'longDay')}
+        style={styles.date}
+      >
         <Text variant="caption" color={isToday ? 'accent' : 'secondary'}>
           {formatWallClock(dayStartMs, 'weekday')}
         </Text>
@@ -38,7 +48,10 @@ export function BriefDay({ dayStartMs, entries, nowMs, onOpen }: BriefDayProps) 
           {entries.map(entry => {
             const { event, kind } = entry;
             const { previousText, text } = getEntryText(entry);
-            const label = kind === 'ended' && entry.endMs! > nowMs ? t('brief.ending') : t(`brief.kinds.${kind}`);
+            const label =
+              kind === 'ended' && entry.endMs! > nowMs
+                ? t('brief.ending')
+                : t(`brief.kinds.${kind}`);
             return (
               <ListRow
                 key={`${event.id}:${kind}`}
@@ -72,7 +85,15 @@ export function BriefDay({ dayStartMs, entries, nowMs, onOpen }: BriefDayProps) 
 }
 
 const useStyles = createStyles(({ colors, borderWidth }) => ({
-  day: { flexDirection: 'row', gap: spacing.m, paddingHorizontal: spacing.l, paddingVertical: spacing.xs, borderBottomWidth: borderWidth, borderColor: colors.border, backgroundColor: colors.section },
+  day: {
+    flexDirection: 'row',
+    gap: spacing.m,
+    paddingHorizontal: spacing.l,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.section,
+  },
   date: { minWidth: 34, alignItems: 'center', paddingTop: spacing.m },
   previousTime: { textDecorationLine: 'line-through' },
   badge: { maxWidth: '32%' },

@@ -20,17 +20,27 @@ export function DayRangePicker({ range, onChange }: DayRangePickerProps) {
   const styles = useStyles();
   const { getLocalDay, formatWallClock } = useFormat();
   const todayMs = getLocalDay(useNow());
-  const days = Array.from({ length: WEEK_COUNT * 7 }, (_, index) => getWeekStart(todayMs) + index * DAY_MS);
+  const days = Array.from(
+    { length: WEEK_COUNT * 7 },
+    (_, index) => getWeekStart(todayMs) + index * DAY_MS,
+  );
 
   function selectDay(dayMs: number) {
     const extendsRange = range?.dayCount === 1 && dayMs > range.firstDayMs;
-    onChange(extendsRange ? { ...range, dayCount: (dayMs - range.firstDayMs) / DAY_MS + 1 } : { firstDayMs: dayMs, dayCount: 1 });
+    onChange(
+      extendsRange
+        ? { ...range, dayCount: (dayMs - range.firstDayMs) / DAY_MS + 1 }
+        : { firstDayMs: dayMs, dayCount: 1 },
+    );
   }
 
   return (
     <View>
       <Text variant="label" color="secondary">
-        {t('filters.pickDays', { from: formatWallClock(days[0]!, 'monthDay'), to: formatWallClock(days[days.length - 1]!, 'monthDay') })}
+        {t('filters.pickDays', {
+          from: formatWallClock(days[0]!, 'monthDay'),
+          to: formatWallClock(days[days.length - 1]!, 'monthDay'),
+        })}
       </Text>
       <View style={styles.grid}>
         {days.slice(0, 7).map(dayMs => (
@@ -41,11 +51,32 @@ export function DayRangePicker({ range, onChange }: DayRangePickerProps) {
           </View>
         ))}
         {days.map(dayMs => {
-          const isSelected = range !== null && dayMs >= range.firstDayMs && dayMs < range.firstDayMs + range.dayCount * DAY_MS;
+          const isSelected =
+            range !== null &&
+            dayMs >= range.firstDayMs &&
+            dayMs < range.firstDayMs + range.dayCount * DAY_MS;
           return (
-            <Touchable key={dayMs} role="checkbox" aria-checked={isSelected} aria-label={formatWallClock(dayMs, 'longDay')} onPress={() => selectDay(dayMs)} style={styles.cell}>
-              <View style={[styles.day, dayMs === todayMs && styles.today, isSelected && styles.selectedDay]}>
-                <Text variant="item" color={dayMs < todayMs ? 'secondary' : 'primary'} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={isSelected && styles.selectedText}>
+            <Touchable
+              key={dayMs}
+              role="checkbox"
+              aria-checked={isSelected}
+              aria-label={formatWallClock(dayMs, 'longDay')}
+              onPress={() => selectDay(dayMs)}
+              style={styles.cell}
+            >
+              <View
+                style={[
+                  styles.day,
+                  dayMs === todayMs && styles.today,
+                  isSelected && styles.selectedDay,
+                ]}
+              >
+                <Text
+                  variant="item"
+                  color={dayMs < todayMs ? 'secondary' : 'primary'}
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  style={isSelected && styles.selectedText}
+                >
                   {new Date(dayMs).getUTCDate()}
                 </Text>
               </View>

@@ -1,10 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAY_MS, EVENT_TYPES } from '../../../../domain/src';
-import { Button, Chip, ChipRow, IconTile, OptionList, OptionSheet, Row, Sheet, toggleValue } from '../../../components/ui';
+import {
+  Button,
+  Chip,
+  ChipRow,
+  IconTile,
+  OptionList,
+  OptionSheet,
+  Row,
+  Sheet,
+  toggleValue,
+} from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import { useTheme } from '../../../theme';
-import { DATE_PRESETS, DEFAULT_FILTERS, type EventFilters, hasActiveFilter, TICKET_OPTIONS } from '../utils/eventFilters';
+import {
+  DATE_PRESETS,
+  DEFAULT_FILTERS,
+  type EventFilters,
+  hasActiveFilter,
+  TICKET_OPTIONS,
+} from '../utils/eventFilters';
 import { EVENT_TYPE_STYLES } from '../utils/eventTypeStyles';
 import { DayRangePicker } from './DayRangePicker';
 
@@ -25,7 +41,9 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
     if (types.length === 0) {
       return t('filters.type');
     }
-    return types.length === 1 ? t(`types.${types[0]!}`) : t('filters.typeCount', { count: types.length });
+    return types.length === 1
+      ? t(`types.${types[0]!}`)
+      : t('filters.typeCount', { count: types.length });
   }
 
   function getDatesLabel(): string {
@@ -38,31 +56,77 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
 
   const typeOptions = EVENT_TYPES.map(type => {
     const { icon, colorType } = EVENT_TYPE_STYLES[type];
-    return { value: type, label: t(`types.${type}`), leading: <IconTile icon={icon} tone={theme.types[colorType]} size={32} /> };
+    return {
+      value: type,
+      label: t(`types.${type}`),
+      leading: <IconTile icon={icon} tone={theme.types[colorType]} size={32} />,
+    };
   });
-  const ticketOptions = TICKET_OPTIONS.map(value => ({ value, label: t(`filters.ticketOptions.${value}`) }));
+  const ticketOptions = TICKET_OPTIONS.map(value => ({
+    value,
+    label: t(`filters.ticketOptions.${value}`),
+  }));
 
   return (
     <>
       <ChipRow>
-        <Chip label={t('filters.all')} isSelected={!hasActiveFilter(filters)} onPress={() => onChange(DEFAULT_FILTERS)} />
-        <Chip isMenu label={getTypeLabel()} isSelected={types.length > 0} onPress={() => setOpenSheet('type')} />
-        <Chip isMenu label={ticket === 'any' ? t('filters.ticket') : t(`filters.ticketOptions.${ticket}`)} isSelected={ticket !== 'any'} onPress={() => setOpenSheet('ticket')} />
-        <Chip isMenu label={getDatesLabel()} isSelected={dates !== 'any'} onPress={() => setOpenSheet('dates')} />
+        <Chip
+          label={t('filters.all')}
+          isSelected={!hasActiveFilter(filters)}
+          onPress={() => onChange(DEFAULT_FILTERS)}
+        />
+        <Chip
+          isMenu
+          label={getTypeLabel()}
+          isSelected={types.length > 0}
+          onPress={() => setOpenSheet('type')}
+        />
+        <Chip
+          isMenu
+          label={ticket === 'any' ? t('filters.ticket') : t(`filters.ticketOptions.${ticket}`)}
+          isSelected={ticket !== 'any'}
+          onPress={() => setOpenSheet('ticket')}
+        />
+        <Chip
+          isMenu
+          label={getDatesLabel()}
+          isSelected={dates !== 'any'}
+          onPress={() => setOpenSheet('dates')}
+        />
       </ChipRow>
 
       <Sheet isOpen={openSheet === 'type'} title={t('filters.type')} onClose={closeSheet}>
-        <OptionList isMultiple options={typeOptions} selectedValues={types} onSelect={type => onChange({ types: toggleValue(types, type) })} />
+        <OptionList
+          isMultiple
+          options={typeOptions}
+          selectedValues={types}
+          onSelect={type => onChange({ types: toggleValue(types, type) })}
+        />
         <Button label={t('common:done')} onPress={closeSheet} />
       </Sheet>
-      <OptionSheet isOpen={openSheet === 'ticket'} title={t('filters.ticket')} options={ticketOptions} value={ticket} onChange={value => onChange({ ticket: value })} onClose={closeSheet} />
+      <OptionSheet
+        isOpen={openSheet === 'ticket'}
+        title={t('filters.ticket')}
+        options={ticketOptions}
+        value={ticket}
+        onChange={value => onChange({ ticket: value })}
+        onClose={closeSheet}
+      />
       <Sheet isOpen={openSheet === 'dates'} title={t('filters.dates')} onClose={closeSheet}>
         <Row wrap gap="xs">
           {DATE_PRESETS.map(preset => (
-            <Chip key={preset} label={t(`filters.dateOptions.${preset}`)} isSelected={dates === preset} onPress={() => onChange({ dates: preset })} />
+            <Chip
+              key={preset}
+              label={t(`filters.dateOptions.${preset}`)}
+              isSelected={dates === preset}
+              onPress={() => onChange({ dates: preset })}
+            />
           ))}
         </Row>
-        <DayRangePicker range={typeof dates === 'string' ? null : dates} onChange={range => onChange({ dates: range })} />
+        <DayRangePicker
+          range={typeof dates === 'string' ? null : dates}
+          onChange={range => onChange({ dates: range })}
+        />
         <Button label={t('common:done')} onPress={closeSheet} />
       </Sheet>
     </>

@@ -24,7 +24,14 @@ export interface EventListProps {
   onOpenEvent(eventId: string): void;
 }
 
-export function EventList({ content, items, filters, nowMs, onChangeFilters, onOpenEvent }: EventListProps) {
+export function EventList({
+  content,
+  items,
+  filters,
+  nowMs,
+  onChangeFilters,
+  onOpenEvent,
+}: EventListProps) {
   const { t } = useTranslation(['events', 'common']);
   const styles = useStyles();
   const listRef = useRef<FlashListRef<EventListItem>>(null);
@@ -39,11 +46,20 @@ export function EventList({ content, items, filters, nowMs, onChangeFilters, onO
   if (items.length === 0) {
     return isFiltered ? (
       <EmptyState icon={SearchX} title={t('noMatch.title')} message={t('noMatch.message')}>
-        <Button variant="secondary" label={t('noMatch.clear')} onPress={() => onChangeFilters(DEFAULT_FILTERS)} />
+        <Button
+          variant="secondary"
+          label={t('noMatch.clear')}
+          onPress={() => onChangeFilters(DEFAULT_FILTERS)}
+        />
       </EmptyState>
     ) : (
       <EmptyState icon={CalendarDays} title={t('none.title')} message={t('none.message')}>
-        <Button variant="secondary" label={t('none.refresh')} isLoading={content.isFetching} onPress={content.refresh} />
+        <Button
+          variant="secondary"
+          label={t('none.refresh')}
+          isLoading={content.isFetching}
+          onPress={content.refresh}
+        />
       </EmptyState>
     );
   }
@@ -51,7 +67,10 @@ export function EventList({ content, items, filters, nowMs, onChangeFilters, onO
   function renderItem({ item, index }: ListRenderItemInfo<EventListItem>) {
     return item.kind === 'header' ? (
       <View style={styles.groupHeader}>
-        <SectionHeader title={t(`groups.${item.group}`)} detail={index === 0 && !content.failure ? lastUpdatedText : undefined} />
+        <SectionHeader
+          title={t(`groups.${item.group}`)}
+          detail={index === 0 && !content.failure ? lastUpdatedText : undefined}
+        />
       </View>
     ) : (
       <View style={[styles.row, item.isLastInGroup && styles.lastRow]}>
@@ -88,8 +107,17 @@ export function EventList({ content, items, filters, nowMs, onChangeFilters, onO
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  groupHeader: { paddingHorizontal: spacing.l, paddingTop: spacing.l, paddingBottom: spacing.xs, backgroundColor: colors.section },
+  groupHeader: {
+    paddingHorizontal: spacing.l,
+    paddingTop: spacing.l,
+    paddingBottom: spacing.xs,
+    backgroundColor: colors.section,
+  },
   row: { paddingHorizontal: spacing.l, backgroundColor: colors.section },
-  lastRow: { paddingBottom: spacing.xs, borderBottomWidth: spacing.section, borderColor: colors.page },
+  lastRow: {
+    paddingBottom: spacing.xs,
+    borderBottomWidth: spacing.section,
+    borderColor: colors.page,
+  },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.l },
 }));

@@ -10,7 +10,12 @@ import { useEventTexts } from '../hooks/useEventTexts';
 import { EVENT_TYPE_STYLES } from '../utils/eventTypeStyles';
 import { EventTile } from './EventTile';
 
-const STATUS_TONES: Record<EventStatus, ToneName> = { live: 'success', upcoming: 'accent', ended: 'neutral', unannounced: 'neutral' };
+const STATUS_TONES: Record<EventStatus, ToneName> = {
+  live: 'success',
+  upcoming: 'accent',
+  ended: 'neutral',
+  unannounced: 'neutral',
+};
 
 interface EventRowProps {
   resolved: ResolvedEvent;
@@ -35,7 +40,14 @@ export const EventRow = memo(function EventRowContent({ resolved, nowMs, onOpen 
             <Text variant="label" style={[styles.shrink, { color: typeColor }]}>
               {t(`types.${event.type}`)}
             </Text>
-            {event.ticketed && <Icon icon={Ticket} size={14} color="secondary" label={t('filters.ticketOptions.ticketed')} />}
+            {event.ticketed && (
+              <Icon
+                icon={Ticket}
+                size={14}
+                color="secondary"
+                label={t('filters.ticketOptions.ticketed')}
+              />
+            )}
           </Row>
           <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />
         </Row>
@@ -51,7 +63,12 @@ export const EventRow = memo(function EventRowContent({ resolved, nowMs, onOpen 
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.m, paddingVertical: spacing.section },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.m,
+    paddingVertical: spacing.section,
+  },
   texts: { gap: 1 },
   shrink: { flexShrink: 1 },
 });

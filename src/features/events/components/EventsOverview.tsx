@@ -3,7 +3,13 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { buildWeekendPlan, buildWeeklyBrief, getWeekStart, type ResolvedEvent, selectHighlights } from '../../../../domain/src';
+import {
+  buildWeekendPlan,
+  buildWeeklyBrief,
+  getWeekStart,
+  type ResolvedEvent,
+  selectHighlights,
+} from '../../../../domain/src';
 import { Card, Column, type IconComponent, IconTile, Row, Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/types';
@@ -43,16 +49,34 @@ export function EventsOverview({ events, nowMs, onOpen }: EventsOverviewProps) {
   const navigation = useAppNavigation();
   const { timeZone, getLocalDay } = useFormat();
   const weekStartMs = getWeekStart(getLocalDay(nowMs));
-  const { counts } = useMemo(() => buildWeeklyBrief(events, weekStartMs, timeZone), [events, weekStartMs, timeZone]);
-  const { timedEventCount } = useMemo(() => buildWeekendPlan(events, weekStartMs, timeZone), [events, weekStartMs, timeZone]);
+  const { counts } = useMemo(
+    () => buildWeeklyBrief(events, weekStartMs, timeZone),
+    [events, weekStartMs, timeZone],
+  );
+  const { timedEventCount } = useMemo(
+    () => buildWeekendPlan(events, weekStartMs, timeZone),
+    [events, weekStartMs, timeZone],
+  );
   const highlights = selectHighlights(events, nowMs);
 
   return (
     <Column gap="m" style={styles.overview}>
-      {highlights.length > 0 && <HighlightCarousel events={highlights} nowMs={nowMs} onOpen={onOpen} />}
+      {highlights.length > 0 && (
+        <HighlightCarousel events={highlights} nowMs={nowMs} onOpen={onOpen} />
+      )}
       <Row wrap gap="section" align="stretch" style={styles.shortcuts}>
-        <Shortcut icon={Newspaper} title={t('brief.title')} summary={t('brief.summary', { newCount: counts.new, changedCount: counts.changed })} onPress={() => navigation.navigate('WeeklyBrief')} />
-        <Shortcut icon={CalendarRange} title={t('planner.shortTitle')} summary={t('planner.summary', { count: timedEventCount })} onPress={() => navigation.navigate('WeekendPlanner')} />
+        <Shortcut
+          icon={Newspaper}
+          title={t('brief.title')}
+          summary={t('brief.summary', { newCount: counts.new, changedCount: counts.changed })}
+          onPress={() => navigation.navigate('WeeklyBrief')}
+        />
+        <Shortcut
+          icon={CalendarRange}
+          title={t('planner.shortTitle')}
+          summary={t('planner.summary', { count: timedEventCount })}
+          onPress={() => navigation.navigate('WeekendPlanner')}
+        />
       </Row>
     </Column>
   );
@@ -61,6 +85,13 @@ export function EventsOverview({ events, nowMs, onOpen }: EventsOverviewProps) {
 const styles = StyleSheet.create({
   overview: { paddingVertical: spacing.m },
   shortcuts: { paddingHorizontal: spacing.l },
-  shortcut: { flexGrow: 1, minWidth: '46%', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.section },
+  shortcut: {
+    flexGrow: 1,
+    minWidth: '46%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.section,
+  },
   shortcutTexts: { flexShrink: 1 },
 });

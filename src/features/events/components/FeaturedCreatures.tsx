@@ -38,7 +38,14 @@ export function FeaturedCreatures({ entries }: { entries: FeaturedEntry[] }) {
   const { t } = useTranslation('events');
   return (
     <Section title={t('detail.featured')}>
-      <FlatList horizontal data={entries} renderItem={({ item }) => <FeaturedCard entry={item} />} showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.rowContent} />
+      <FlatList
+        horizontal
+        data={entries}
+        renderItem={({ item }) => <FeaturedCard entry={item} />}
+        showsHorizontalScrollIndicator={false}
+        style={styles.row}
+        contentContainerStyle={styles.rowContent}
+      />
     </Section>
   );
 }

@@ -19,7 +19,12 @@ interface HighlightProps {
   onOpen(eventId: string): void;
 }
 
-function HighlightCard({ resolved, width, nowMs, onOpen }: HighlightProps & { resolved: ResolvedEvent; width: number }) {
+function HighlightCard({
+  resolved,
+  width,
+  nowMs,
+  onOpen,
+}: HighlightProps & { resolved: ResolvedEvent; width: number }) {
   const styles = useStyles();
   const { localize } = useFormat();
   const { describeCountdown, describeSchedule } = useEventTexts();
@@ -28,9 +33,16 @@ function HighlightCard({ resolved, width, nowMs, onOpen }: HighlightProps & { re
 
   return (
     <Touchable onPress={() => onOpen(event.id)} style={[styles.card, { width }]}>
-      <HeroBackground gradient={useEventTone(event).gradient} ringInset={spacing.l + artworkSize / 2} />
+      <HeroBackground
+        gradient={useEventTone(event).gradient}
+        ringInset={spacing.l + artworkSize / 2}
+      />
       <Column fill justify="space-between" gap="m">
-        <HeroPill icon={Clock} isLive={getEventStatus(resolved, nowMs) === 'live'} label={describeCountdown(resolved, nowMs)} />
+        <HeroPill
+          icon={Clock}
+          isLive={getEventStatus(resolved, nowMs) === 'live'}
+          label={describeCountdown(resolved, nowMs)}
+        />
         <Column gap="xs">
           <Text variant="figure" color="onHero" numberOfLines={3}>
             {localize(event.name)}
@@ -47,10 +59,14 @@ function HighlightCard({ resolved, width, nowMs, onOpen }: HighlightProps & { re
   );
 }
 
-export function HighlightCarousel({ events, ...cardProps }: HighlightProps & { events: ResolvedEvent[] }) {
+export function HighlightCarousel({
+  events,
+  ...cardProps
+}: HighlightProps & { events: ResolvedEvent[] }) {
   const styles = useStyles();
   const [rowWidth, setRowWidth] = useState(useWindowDimensions().width);
-  const cardWidth = rowWidth - spacing.l - (events.length > 1 ? spacing.section + NEXT_CARD_PEEK : spacing.l);
+  const cardWidth =
+    rowWidth - spacing.l - (events.length > 1 ? spacing.section + NEXT_CARD_PEEK : spacing.l);
 
   return (
     <ScrollView
@@ -59,10 +75,17 @@ export function HighlightCarousel({ events, ...cardProps }: HighlightProps & { e
       snapToInterval={cardWidth + spacing.section}
       decelerationRate="fast"
       contentContainerStyle={styles.row}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setRowWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width > 0 && setRowWidth(nativeEvent.layout.width)
+      }
     >
       {events.map(resolved => (
-        <HighlightCard key={resolved.event.id} resolved={resolved} width={cardWidth} {...cardProps} />
+        <HighlightCard
+          key={resolved.event.id}
+          resolved={resolved}
+          width={cardWidth}
+          {...cardProps}
+        />
       ))}
     </ScrollView>
   );
@@ -70,6 +93,13 @@ export function HighlightCarousel({ events, ...cardProps }: HighlightProps & { e
 
 const useStyles = createStyles(({ radius }) => ({
   row: { gap: spacing.section, paddingHorizontal: spacing.l },
-  card: { minHeight: 176, flexDirection: 'row', gap: spacing.s, padding: spacing.l, borderRadius: radius.hero, overflow: 'hidden' },
+  card: {
+    minHeight: 176,
+    flexDirection: 'row',
+    gap: spacing.s,
+    padding: spacing.l,
+    borderRadius: radius.hero,
+    overflow: 'hidden',
+  },
   artwork: { alignSelf: 'flex-end' },
 }));

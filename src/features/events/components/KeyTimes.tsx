@@ -26,10 +26,18 @@ export function KeyTimes({ resolved, nowMs }: { resolved: ResolvedEvent; nowMs: 
 
   const previousText =
     previousSchedule &&
-    t('detail.previously', { schedule: describeFullSchedule({ event: { ...event, ...previousSchedule }, ...resolveSchedule(previousSchedule, timeZone) }) });
+    t('detail.previously', {
+      schedule: describeFullSchedule({
+        event: { ...event, ...previousSchedule },
+        ...resolveSchedule(previousSchedule, timeZone),
+      }),
+    });
 
   return (
-    <Section title={t('detail.keyTimes')} detail={t(event.localTime ? 'detail.sameEverywhere' : 'detail.yourZone')}>
+    <Section
+      title={t('detail.keyTimes')}
+      detail={t(event.localTime ? 'detail.sameEverywhere' : 'detail.yourZone')}
+    >
       <View>
         {rows.map(({ label, timeMs }, index) => (
           <View key={index} accessible style={styles.row}>
@@ -43,13 +51,22 @@ export function KeyTimes({ resolved, nowMs }: { resolved: ResolvedEvent; nowMs: 
                 {label}
               </Text>
               <Text variant="item" style={styles.time}>
-                {timeMs === null ? t('status.unannounced') : markLocal(formatDateTime(timeMs), event.localTime)}
+                {timeMs === null
+                  ? t('status.unannounced')
+                  : markLocal(formatDateTime(timeMs), event.localTime)}
               </Text>
             </View>
           </View>
         ))}
       </View>
-      {(changeNote || previousText) && <Notice tone="warning" icon={History} message={changeNote ? localize(changeNote) : t('detail.timesChanged')} detail={previousText ?? undefined} />}
+      {(changeNote || previousText) && (
+        <Notice
+          tone="warning"
+          icon={History}
+          message={changeNote ? localize(changeNote) : t('detail.timesChanged')}
+          detail={previousText ?? undefined}
+        />
+      )}
     </Section>
   );
 }
@@ -59,9 +76,22 @@ const useStyles = createStyles(({ colors, tones, radius }) => ({
   rail: { alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   hidden: { opacity: 0 },
-  dot: { width: 12, height: 12, borderRadius: radius.round, borderWidth: 2, borderColor: tones.accent.strong },
+  dot: {
+    width: 12,
+    height: 12,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: tones.accent.strong,
+  },
   passedDot: { backgroundColor: tones.accent.strong },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.s, paddingVertical: 6 },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.s,
+    paddingVertical: 6,
+  },
   label: { minWidth: 70 },
   time: { flexShrink: 1 },
 }));

@@ -1,5 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
-import { convertToWallClock, HOUR_MS, type TimelineBlock, type WeekendDay } from '../../../../domain/src';
+import {
+  convertToWallClock,
+  HOUR_MS,
+  type TimelineBlock,
+  type WeekendDay,
+} from '../../../../domain/src';
 import { CreatureArtwork } from '../../../components/creature';
 import { Text, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
@@ -29,7 +34,18 @@ function Block({ block, getOffset, onOpen }: BlockProps) {
   const top = getOffset(block.startMs);
 
   return (
-    <Touchable onPress={() => onOpen(event.id)} style={[styles.slot, { top, height: getOffset(block.endMs) - top, left: `${block.columnIndex * widthPercent}%`, width: `${widthPercent}%` }]}>
+    <Touchable
+      onPress={() => onOpen(event.id)}
+      style={[
+        styles.slot,
+        {
+          top,
+          height: getOffset(block.endMs) - top,
+          left: `${block.columnIndex * widthPercent}%`,
+          width: `${widthPercent}%`,
+        },
+      ]}
+    >
       <View style={[styles.block, { backgroundColor: tint }]}>
         <View style={[styles.stripe, { backgroundColor: strong }]} />
         <View style={styles.blockTexts}>
@@ -66,8 +82,12 @@ export function Timeline({ day, nowMs, onOpen }: TimelineProps) {
   const firstHour = Math.max(0, Math.floor(getHourIndex(day.blocks[0]!.startMs)) - 1);
   const latestEndMs = Math.max(...day.blocks.map(block => block.endMs));
   const lastHour = Math.ceil(Math.min(getHourIndex(day.endMs), getHourIndex(latestEndMs) + 1));
-  const hours = Array.from({ length: lastHour - firstHour + 1 }, (_, index) => day.startMs + (firstHour + index) * HOUR_MS);
-  const getOffset = (instantMs: number) => (getHourIndex(instantMs) - firstHour) * HOUR_HEIGHT * scale;
+  const hours = Array.from(
+    { length: lastHour - firstHour + 1 },
+    (_, index) => day.startMs + (firstHour + index) * HOUR_MS,
+  );
+  const getOffset = (instantMs: number) =>
+    (getHourIndex(instantMs) - firstHour) * HOUR_HEIGHT * scale;
   const height = getOffset(hours[hours.length - 1]!);
   const nowOffset = getOffset(nowMs);
 
@@ -75,7 +95,12 @@ export function Timeline({ day, nowMs, onOpen }: TimelineProps) {
     <View style={[styles.timeline, { height }]}>
       {hours.map(hourMs => (
         <View key={hourMs} aria-hidden style={[styles.hour, { top: getOffset(hourMs) }]}>
-          <Text variant="caption" color="secondary" numberOfLines={1} style={{ width: LABEL_WIDTH * scale }}>
+          <Text
+            variant="caption"
+            color="secondary"
+            numberOfLines={1}
+            style={{ width: LABEL_WIDTH * scale }}
+          >
             {formatWallClock(convertToWallClock(hourMs, timeZone), 'hour')}
           </Text>
           <View style={styles.hourLine} />
@@ -89,7 +114,12 @@ export function Timeline({ day, nowMs, onOpen }: TimelineProps) {
           </View>
         )}
         {day.blocks.map(block => (
-          <Block key={block.resolved.event.id} block={block} getOffset={getOffset} onOpen={onOpen} />
+          <Block
+            key={block.resolved.event.id}
+            block={block}
+            getOffset={getOffset}
+            onOpen={onOpen}
+          />
         ))}
       </View>
     </View>
@@ -98,15 +128,37 @@ export function Timeline({ day, nowMs, onOpen }: TimelineProps) {
 
 const useStyles = createStyles(({ colors, tones, radius, borderWidth }) => ({
   timeline: { marginVertical: spacing.m },
-  hour: { position: 'absolute', left: 0, right: 0, height: 40, marginTop: -20, flexDirection: 'row', alignItems: 'center' },
+  hour: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 40,
+    marginTop: -20,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   hourLine: { flex: 1, height: borderWidth, backgroundColor: colors.border },
   blocks: { position: 'absolute', top: 0, bottom: 0, right: -2 },
   slot: { position: 'absolute', minHeight: MIN_TOUCH_SIZE, padding: 2 },
-  block: { flex: 1, flexDirection: 'row', gap: spacing.s, padding: spacing.s, borderRadius: radius.control, overflow: 'hidden' },
+  block: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.s,
+    padding: spacing.s,
+    borderRadius: radius.control,
+    overflow: 'hidden',
+  },
   stripe: { width: 3, borderRadius: radius.round },
   blockTexts: { flex: 1 },
   artwork: { position: 'absolute', right: spacing.s, bottom: spacing.s },
-  now: { position: 'absolute', left: -spacing.s, right: 0, marginTop: -4, flexDirection: 'row', alignItems: 'center' },
+  now: {
+    position: 'absolute',
+    left: -spacing.s,
+    right: 0,
+    marginTop: -4,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   nowDot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: tones.danger.strong },
   nowLine: { flex: 1, height: 1, backgroundColor: tones.danger.strong },
 }));

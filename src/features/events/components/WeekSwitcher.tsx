@@ -10,13 +10,30 @@ export function WeekSwitcher({ week, label }: { week: SelectedWeek; label: strin
   const { t } = useTranslation('events');
   return (
     <Row style={styles.row}>
-      <IconButton icon={ChevronLeft} size={20} color="secondary" label={t('previousWeek')} isDisabled={!week.hasPrevious} onPress={week.selectPrevious} />
+      <IconButton
+        icon={ChevronLeft}
+        size={20}
+        color="secondary"
+        label={t('previousWeek')}
+        isDisabled={!week.hasPrevious}
+        onPress={week.selectPrevious}
+      />
       <Text variant="section" align="center" aria-live="polite" style={styles.label}>
         {label}
       </Text>
-      <IconButton icon={ChevronRight} size={20} color="secondary" label={t('nextWeek')} isDisabled={!week.hasNext} onPress={week.selectNext} />
+      <IconButton
+        icon={ChevronRight}
+        size={20}
+        color="secondary"
+        label={t('nextWeek')}
+        isDisabled={!week.hasNext}
+        onPress={week.selectNext}
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ row: { marginHorizontal: -spacing.section, marginVertical: -spacing.section }, label: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.section, marginVertical: -spacing.section },
+  label: { flex: 1 },
+});

@@ -19,8 +19,13 @@ export function useAddToCalendar() {
   async function saveEvent({ event, startMs, endMs }: ResolvedEvent): Promise<boolean> {
     const storageKey = `calendarEntry:v1:${event.id}`;
     const existingId = (await storage.getItem(storageKey)) ?? undefined;
-    const notes = [...event.bonuses.map(localize), getEventLink(network.apiUrl, event.id)].join('\n');
-    const entryId = await calendar.saveEntry({ title: localize(event.name), notes, startMs: startMs!, endMs: endMs! }, existingId);
+    const notes = [...event.bonuses.map(localize), getEventLink(network.apiUrl, event.id)].join(
+      '\n',
+    );
+    const entryId = await calendar.saveEntry(
+      { title: localize(event.name), notes, startMs: startMs!, endMs: endMs! },
+      existingId,
+    );
     await storage.setItem(storageKey, entryId).catch(crashReporter.reportError);
     return entryId === existingId;
   }
@@ -36,7 +41,10 @@ export function useAddToCalendar() {
       for (const resolved of events) {
         isUpdateOnly = (await saveEvent(resolved)) && isUpdateOnly;
       }
-      showToast({ message: t(isUpdateOnly ? 'calendar.updated' : 'calendar.added'), tone: 'success' });
+      showToast({
+        message: t(isUpdateOnly ? 'calendar.updated' : 'calendar.added'),
+        tone: 'success',
+      });
     } catch {
       showToast({ message: t('calendar.failed'), tone: 'danger' });
     }

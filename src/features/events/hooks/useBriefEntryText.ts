@@ -17,9 +17,13 @@ export function useBriefEntryText(nowMs: number): (entry: BriefEntry) => BriefEn
   function describeChange({ event, startMs, endMs, previous, timeMs }: BriefEntry): BriefEntryText {
     const isStartChanged = previous!.startMs !== startMs;
     const [oldMs, newMs] = isStartChanged ? [previous!.startMs, startMs] : [previous!.endMs, endMs];
-    const isSameDay = [oldMs, newMs].every(instantMs => instantMs === null || format.getLocalDay(instantMs) === format.getLocalDay(timeMs));
+    const isSameDay = [oldMs, newMs].every(
+      instantMs =>
+        instantMs === null || format.getLocalDay(instantMs) === format.getLocalDay(timeMs),
+    );
     const formatInstant = isSameDay ? format.formatTime : formatDateTime;
-    const newText = newMs === null ? t('status.unannounced') : markLocal(formatInstant(newMs), event.localTime);
+    const newText =
+      newMs === null ? t('status.unannounced') : markLocal(formatInstant(newMs), event.localTime);
     return {
       previousText: oldMs === null ? t('status.unannounced') : formatInstant(oldMs),
       text: isStartChanged ? newText : t('brief.newEnd', { time: newText }),
@@ -28,19 +32,26 @@ export function useBriefEntryText(nowMs: number): (entry: BriefEntry) => BriefEn
 
   return entry => {
     const { event, startMs, endMs } = entry;
-    const formatTime = (instantMs: number) => markLocal(format.formatTime(instantMs), event.localTime);
+    const formatTime = (instantMs: number) =>
+      markLocal(format.formatTime(instantMs), event.localTime);
     switch (entry.kind) {
       case 'changed':
         return describeChange(entry);
       case 'updated':
-        return { text: event.changeNote ? format.localize(event.changeNote) : describeFullSchedule(entry) };
+        return {
+          text: event.changeNote ? format.localize(event.changeNote) : describeFullSchedule(entry),
+        };
       case 'ended':
-        return { text: t(endMs! <= nowMs ? 'brief.endedAt' : 'brief.endsAt', { time: formatTime(endMs!) }) };
+        return {
+          text: t(endMs! <= nowMs ? 'brief.endedAt' : 'brief.endsAt', { time: formatTime(endMs!) }),
+        };
       case 'new':
         return {
           text: isShortEvent(entry)
             ? markLocal(format.formatTimeRange(startMs!, endMs!), event.localTime)
-            : t(startMs! <= nowMs ? 'brief.startedAt' : 'brief.startsAt', { time: formatTime(startMs!) }),
+            : t(startMs! <= nowMs ? 'brief.startedAt' : 'brief.startsAt', {
+                time: formatTime(startMs!),
+              }),
         };
     }
   };

@@ -8,6 +8,9 @@ export function useEvents(): CachedContent<ResolvedEvent[]> {
   const api = useApi();
   const { timeZone } = useFormat();
   const content = useCachedContent('events', () => readData(api.GET('/events')));
-  const value = useMemo(() => content.value && resolveEvents(content.value, timeZone), [content.value, timeZone]);
+  const value = useMemo(
+    () => content.value && resolveEvents(content.value, timeZone),
+    [content.value, timeZone],
+  );
   return { ...content, value };
 }

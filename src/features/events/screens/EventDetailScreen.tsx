@@ -2,7 +2,15 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContentPlaceholder } from '../../../components/content';
-import { Button, EmptyState, Screen, Section, SkeletonBlock, SkeletonRows, StackHeader } from '../../../components/ui';
+import {
+  Button,
+  EmptyState,
+  Screen,
+  Section,
+  SkeletonBlock,
+  SkeletonRows,
+  StackHeader,
+} from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useShareText } from '../../../hooks/useShareText';
 import { useFormat } from '../../../i18n';
@@ -54,7 +62,11 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
     );
   }
 
-  const sharedLines = [localize(resolved.event.name), describeFullSchedule(resolved), getEventLink(apiUrl, eventId)];
+  const sharedLines = [
+    localize(resolved.event.name),
+    describeFullSchedule(resolved),
+    getEventLink(apiUrl, eventId),
+  ];
   return (
     <EventDetailView
       key={eventId}

@@ -8,7 +8,18 @@ import { useTranslation } from 'react-i18next';
 import { getEventStatus, type ResolvedEvent } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { StaleNotice, useRefreshControl } from '../../../components/content';
-import { ActionButtons, HeroPill, HeroScreen, Icon, IconTile, ListRow, Row, RowGroup, Section, Text } from '../../../components/ui';
+import {
+  ActionButtons,
+  HeroPill,
+  HeroScreen,
+  Icon,
+  IconTile,
+  ListRow,
+  Row,
+  RowGroup,
+  Section,
+  Text,
+} from '../../../components/ui';
 import { isWebLink, useOpenLink } from '../../../hooks/useOpenLink';
 import { useFormat } from '../../../i18n';
 import { EventArtwork } from '../components/EventArtwork';
@@ -31,7 +42,14 @@ interface EventDetailViewProps {
   onShare(): void;
 }
 
-export function EventDetailView({ resolved, content, nowMs, isAddingToCalendar, onAddToCalendar, onShare }: EventDetailViewProps) {
+export function EventDetailView({
+  resolved,
+  content,
+  nowMs,
+  isAddingToCalendar,
+  onAddToCalendar,
+  onShare,
+}: EventDetailViewProps) {
   const { t } = useTranslation(['events', 'common']);
   const { localize } = useFormat();
   const { describeCountdown } = useEventTexts();
@@ -49,8 +67,16 @@ export function EventDetailView({ resolved, content, nowMs, isAddingToCalendar, 
       refreshControl={useRefreshControl(content.refresh)}
       heroContent={
         <>
-          <HeroPill icon={Clock} isLive={getEventStatus(resolved, nowMs) === 'live'} label={describeCountdown(resolved, nowMs)} />
-          <Text variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'} role="heading" color="onHero">
+          <HeroPill
+            icon={Clock}
+            isLive={getEventStatus(resolved, nowMs) === 'live'}
+            label={describeCountdown(resolved, nowMs)}
+          />
+          <Text
+            variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
+            role="heading"
+            color="onHero"
+          >
             {name}
           </Text>
           <Text variant="secondary" color="onHero">
@@ -61,7 +87,13 @@ export function EventDetailView({ resolved, content, nowMs, isAddingToCalendar, 
       actions={
         <ActionButtons
           secondary={{ label: t('common:share'), icon: Share, onPress: onShare }}
-          primary={{ label: t('calendar.add'), icon: CalendarPlus, isDisabled: !canAddToCalendar(resolved), isLoading: isAddingToCalendar, onPress: onAddToCalendar }}
+          primary={{
+            label: t('calendar.add'),
+            icon: CalendarPlus,
+            isDisabled: !canAddToCalendar(resolved),
+            isLoading: isAddingToCalendar,
+            onPress: onAddToCalendar,
+          }}
         />
       }
     >
@@ -80,9 +112,20 @@ export function EventDetailView({ resolved, content, nowMs, isAddingToCalendar, 
       )}
       <Section title={t('detail.details')}>
         <RowGroup>
-          <ListRow leading={<IconTile icon={Ticket} />} title={t(event.ticketed ? 'detail.ticketNeeded' : 'detail.freeToPlay')} subtitle={event.ticketText && localize(event.ticketText)} />
+          <ListRow
+            leading={<IconTile icon={Ticket} />}
+            title={t(event.ticketed ? 'detail.ticketNeeded' : 'detail.freeToPlay')}
+            subtitle={event.ticketText && localize(event.ticketText)}
+          />
           {links.map((url, index) => (
-            <ListRow key={index} role="link" leading={<IconTile icon={ExternalLink} />} title={t('detail.announcement')} subtitle={url.split('/')[2]} onPress={() => openLink(url)} />
+            <ListRow
+              key={index}
+              role="link"
+              leading={<IconTile icon={ExternalLink} />}
+              title={t('detail.announcement')}
+              subtitle={url.split('/')[2]}
+              onPress={() => openLink(url)}
+            />
           ))}
         </RowGroup>
       </Section>

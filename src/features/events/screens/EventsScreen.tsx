@@ -25,7 +25,10 @@ export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
     return buildEventListItems(groupEvents(matches, nowMs, timeZone), interval !== null);
   }, [content.value, appliedFilters, catalog, nowMs, timeZone]);
 
-  const openEvent = useCallback((eventId: string) => navigation.navigate('EventDetail', { eventId }), [navigation]);
+  const openEvent = useCallback(
+    (eventId: string) => navigation.navigate('EventDetail', { eventId }),
+    [navigation],
+  );
 
   return (
     <EventsView

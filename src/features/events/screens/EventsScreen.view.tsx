@@ -3,7 +3,15 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ContentPlaceholder } from '../../../components/content';
-import { IconButton, Screen, SearchField, Section, SkeletonBlock, SkeletonRows, TabHeader } from '../../../components/ui';
+import {
+  IconButton,
+  Screen,
+  SearchField,
+  Section,
+  SkeletonBlock,
+  SkeletonRows,
+  TabHeader,
+} from '../../../components/ui';
 import { EventFilterBar } from '../components/EventFilterBar';
 import { EventList, type EventListProps } from '../components/EventList';
 import { useStyles } from './EventsScreen.styles';
@@ -28,7 +36,11 @@ export function EventsView({ onOpenBrief, onOpenPlanner, ...listProps }: EventsV
         </>
       }
     >
-      <SearchField value={filters.query} placeholder={t('searchPlaceholder')} onChange={query => onChangeFilters({ query })} />
+      <SearchField
+        value={filters.query}
+        placeholder={t('searchPlaceholder')}
+        onChange={query => onChangeFilters({ query })}
+      />
       <EventFilterBar filters={filters} onChange={onChangeFilters} />
     </TabHeader>
   );

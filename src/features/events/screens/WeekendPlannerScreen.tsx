@@ -15,7 +15,12 @@ import { WeekendPlannerView } from './WeekendPlannerScreen.view';
 /** Returns the first day with a timed event still to come, else the first day that is not over. */
 function findInitialDayIndex({ days }: WeekendPlan, nowMs: number): number {
   const index = days.findIndex(day => day.blocks.some(block => block.endMs > nowMs));
-  return index === -1 ? Math.max(0, days.findIndex(day => day.endMs > nowMs)) : index;
+  return index === -1
+    ? Math.max(
+        0,
+        days.findIndex(day => day.endMs > nowMs),
+      )
+    : index;
 }
 
 export function WeekendPlannerScreen({ navigation }: ScreenProps<'WeekendPlanner'>) {
@@ -25,12 +30,22 @@ export function WeekendPlannerScreen({ navigation }: ScreenProps<'WeekendPlanner
   const addToCalendar = useAddToCalendar();
   const nowMs = useNow();
   const week = useSelectedWeek(nowMs);
-  const plan = useMemo(() => buildWeekendPlan(content.value ?? [], week.startMs, timeZone), [content.value, week.startMs, timeZone]);
+  const plan = useMemo(
+    () => buildWeekendPlan(content.value ?? [], week.startMs, timeZone),
+    [content.value, week.startMs, timeZone],
+  );
   const [selectedDayIndex, setSelectedDayIndex] = useState<number>();
-  const timedEvents = [...new Set(plan.days.flatMap(day => day.blocks.map(block => block.resolved)))];
+  const timedEvents = [
+    ...new Set(plan.days.flatMap(day => day.blocks.map(block => block.resolved))),
+  ];
 
   const calendarButton = (
-    <IconButton icon={CalendarPlus} label={t('planner.addToCalendar')} isDisabled={timedEvents.length === 0} onPress={() => addToCalendar.run(timedEvents)} />
+    <IconButton
+      icon={CalendarPlus}
+      label={t('planner.addToCalendar')}
+      isDisabled={timedEvents.length === 0}
+      onPress={() => addToCalendar.run(timedEvents)}
+    />
   );
   return (
     <Screen header={<StackHeader title={t('planner.title')} actions={calendarButton} />}>

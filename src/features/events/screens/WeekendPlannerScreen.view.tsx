@@ -23,14 +23,27 @@ interface WeekendPlannerViewProps {
   onOpenEvent(eventId: string): void;
 }
 
-export function WeekendPlannerView({ content, plan, week, dayIndex, nowMs, onSelectDay, onOpenEvent }: WeekendPlannerViewProps) {
+export function WeekendPlannerView({
+  content,
+  plan,
+  week,
+  dayIndex,
+  nowMs,
+  onSelectDay,
+  onOpenEvent,
+}: WeekendPlannerViewProps) {
   const { t } = useTranslation('events');
   const { localize, formatWallClock, formatTimeRange } = useFormat();
   const day = plan.days[dayIndex]!;
-  const weekendLabel = [plan.days[0]!, plan.days[2]!].map(({ dayStartMs }) => formatWallClock(dayStartMs, 'monthDay')).join(' – ');
+  const weekendLabel = [plan.days[0]!, plan.days[2]!]
+    .map(({ dayStartMs }) => formatWallClock(dayStartMs, 'monthDay'))
+    .join(' – ');
   const dayOptions = plan.days.map(({ dayStartMs }, index) => ({
     value: index,
-    label: t('planner.day', { weekday: formatWallClock(dayStartMs, 'weekday'), day: new Date(dayStartMs).getUTCDate() }),
+    label: t('planner.day', {
+      weekday: formatWallClock(dayStartMs, 'weekday'),
+      day: new Date(dayStartMs).getUTCDate(),
+    }),
   }));
 
   return (
@@ -40,28 +53,43 @@ export function WeekendPlannerView({ content, plan, week, dayIndex, nowMs, onSel
         <WeekSwitcher week={week} label={weekendLabel} />
       </Section>
       <UnderlineTabs options={dayOptions} value={dayIndex} onChange={onSelectDay} />
-      {plan.allWeekend.length > 0 && <AllWeekendEvents events={plan.allWeekend} nowMs={nowMs} onOpen={onOpenEvent} />}
+      {plan.allWeekend.length > 0 && (
+        <AllWeekendEvents events={plan.allWeekend} nowMs={nowMs} onOpen={onOpenEvent} />
+      )}
       <Section>
         {day.overlaps.map(({ startMs, endMs, events }) => (
           <Notice
             key={startMs}
             tone="warning"
             icon={Layers}
-            message={t('planner.overlap', { count: events.length, time: formatTimeRange(startMs, endMs) })}
+            message={t('planner.overlap', {
+              count: events.length,
+              time: formatTimeRange(startMs, endMs),
+            })}
             detail={events.map(({ event }) => localize(event.name)).join(' · ')}
           />
         ))}
         {day.blocks.length > 0 ? (
           <Timeline day={day} nowMs={nowMs} onOpen={onOpenEvent} />
         ) : (
-          <Notice tone="neutral" icon={Coffee} message={t('planner.freeDay.title')} detail={t('planner.freeDay.message')} />
+          <Notice
+            tone="neutral"
+            icon={Coffee}
+            message={t('planner.freeDay.title')}
+            detail={t('planner.freeDay.message')}
+          />
         )}
       </Section>
       {day.partialEvents.length > 0 && (
         <Section title={t('planner.alsoOn')}>
           <RowGroup>
             {day.partialEvents.map(resolved => (
-              <EventRow key={resolved.event.id} resolved={resolved} nowMs={nowMs} onOpen={onOpenEvent} />
+              <EventRow
+                key={resolved.event.id}
+                resolved={resolved}
+                nowMs={nowMs}
+                onOpen={onOpenEvent}
+              />
             ))}
           </RowGroup>
         </Section>

@@ -3,7 +3,18 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildWeeklyBrief, DAY_MS } from '../../../../domain/src';
 import { ContentPlaceholder, StaleNotice, useRefreshControl } from '../../../components/content';
-import { IconButton, Row, Screen, ScreenScrollView, Section, SkeletonBlock, SkeletonRows, StackHeader, StatTile, Text } from '../../../components/ui';
+import {
+  IconButton,
+  Row,
+  Screen,
+  ScreenScrollView,
+  Section,
+  SkeletonBlock,
+  SkeletonRows,
+  StackHeader,
+  StatTile,
+  Text,
+} from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useShareText } from '../../../hooks/useShareText';
 import { useFormat } from '../../../i18n';
@@ -25,18 +36,32 @@ export function WeeklyBriefScreen({ navigation }: ScreenProps<'WeeklyBrief'>) {
   const nowMs = useNow();
   const week = useSelectedWeek(nowMs);
   const getEntryText = useBriefEntryText(nowMs);
-  const brief = useMemo(() => buildWeeklyBrief(content.value ?? [], week.startMs, timeZone), [content.value, week.startMs, timeZone]);
-  const weekLabel = [0, 6].map(dayIndex => formatWallClock(week.startMs + dayIndex * DAY_MS, 'monthDay')).join(' – ');
+  const brief = useMemo(
+    () => buildWeeklyBrief(content.value ?? [], week.startMs, timeZone),
+    [content.value, week.startMs, timeZone],
+  );
+  const weekLabel = [0, 6]
+    .map(dayIndex => formatWallClock(week.startMs + dayIndex * DAY_MS, 'monthDay'))
+    .join(' – ');
 
   function shareBrief() {
     const paragraphs = brief.days.map(({ dayStartMs, entries }) => {
-      const lines = entries.map(entry => `• ${localize(entry.event.name)}: ${getEntryText(entry).text}`);
+      const lines = entries.map(
+        entry => `• ${localize(entry.event.name)}: ${getEntryText(entry).text}`,
+      );
       return [formatWallClock(dayStartMs, 'day'), ...lines].join('\n');
     });
     void shareText([`${t('brief.title')} · ${weekLabel}`, ...paragraphs].join('\n\n'));
   }
 
-  const shareButton = <IconButton icon={Share} label={t('common:share')} isDisabled={brief.days.length === 0} onPress={shareBrief} />;
+  const shareButton = (
+    <IconButton
+      icon={Share}
+      label={t('common:share')}
+      isDisabled={brief.days.length === 0}
+      onPress={shareBrief}
+    />
+  );
   return (
     <Screen header={<StackHeader title={t('brief.title')} actions={shareButton} />}>
       {content.value ? (
@@ -46,12 +71,21 @@ export function WeeklyBriefScreen({ navigation }: ScreenProps<'WeeklyBrief'>) {
             <WeekSwitcher week={week} label={weekLabel} />
             <Row wrap align="stretch">
               {COUNTED_KINDS.map(kind => (
-                <StatTile key={kind} label={t(`brief.counts.${kind}`)} value={formatNumber(brief.counts[kind])} />
+                <StatTile
+                  key={kind}
+                  label={t(`brief.counts.${kind}`)}
+                  value={formatNumber(brief.counts[kind])}
+                />
               ))}
             </Row>
           </Section>
           {brief.days.map(day => (
-            <BriefDay key={day.dayStartMs} {...day} nowMs={nowMs} onOpen={eventId => navigation.navigate('EventDetail', { eventId })} />
+            <BriefDay
+              key={day.dayStartMs}
+              {...day}
+              nowMs={nowMs}
+              onOpen={eventId => navigation.navigate('EventDetail', { eventId })}
+            />
           ))}
           {brief.days.length === 0 && (
             <Section title={t('brief.empty.title')}>

@@ -1,7 +1,23 @@
-import { convertToWallClock, type EventFilter, getDaysInterval, getDayStart, getWeekendInterval, getWeekStart, type Interval, WEEK_MS } from '../../../../domain/src';
+import {
+  convertToWallClock,
+  type EventFilter,
+  getDaysInterval,
+  getDayStart,
+  getWeekendInterval,
+  getWeekStart,
+  type Interval,
+  WEEK_MS,
+} from '../../../../domain/src';
 
 export const TICKET_OPTIONS = ['any', 'free', 'ticketed'] as const;
-export const DATE_PRESETS = ['any', 'today', 'weekend', 'thisWeek', 'nextWeek', 'next30Days'] as const;
+export const DATE_PRESETS = [
+  'any',
+  'today',
+  'weekend',
+  'thisWeek',
+  'nextWeek',
+  'next30Days',
+] as const;
 export type DatePreset = (typeof DATE_PRESETS)[number];
 
 /** Whole local days from the wall clock value `firstDayMs`. */
@@ -20,7 +36,11 @@ export function hasActiveFilter({ query, types, ticket, dates }: EventFilters): 
   return query.trim() !== '' || types.length > 0 || ticket !== 'any' || dates !== 'any';
 }
 
-export function getDatesInterval(dates: EventFilters['dates'], nowMs: number, timeZone: string): Interval | null {
+export function getDatesInterval(
+  dates: EventFilters['dates'],
+  nowMs: number,
+  timeZone: string,
+): Interval | null {
   const todayMs = getDayStart(convertToWallClock(nowMs, timeZone));
   const weekStartMs = getWeekStart(todayMs);
   switch (dates) {

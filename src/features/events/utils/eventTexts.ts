@@ -25,16 +25,25 @@ export function createEventTexts(translator: i18n, format: Format) {
     return format.formatDate(instantMs, dayOffset > 0 && dayOffset < 7 ? 'weekday' : 'monthDay');
   }
 
-  function describeWith({ event, startMs, endMs }: ResolvedEvent, formatDay: (instantMs: number) => string): string {
-    const formatInstant = (instantMs: number) => `${formatDay(instantMs)} ${format.formatTime(instantMs)}`;
+  function describeWith(
+    { event, startMs, endMs }: ResolvedEvent,
+    formatDay: (instantMs: number) => string,
+  ): string {
+    const joinDay = (instantMs: number, time: string) =>
+      t('time.dayAndTime', { day: formatDay(instantMs), time });
+    const formatInstant = (instantMs: number) => joinDay(instantMs, format.formatTime(instantMs));
     if (startMs === null) {
-      return endMs === null ? t('time.unannounced') : t('time.endOnly', { time: markLocal(formatInstant(endMs), event.localTime) });
+      return endMs === null
+        ? t('time.unannounced')
+        : t('time.endOnly', { time: markLocal(formatInstant(endMs), event.localTime) });
     }
     if (endMs === null) {
       return t('time.startOnly', { time: markLocal(formatInstant(startMs), event.localTime) });
     }
     const isOneDay = format.getLocalDay(startMs) === format.getLocalDay(endMs);
-    const range = isOneDay ? `${formatDay(startMs)} ${format.formatTimeRange(startMs, endMs)}` : `${formatInstant(startMs)} – ${formatInstant(endMs)}`;
+    const range = isOneDay
+      ? joinDay(startMs, format.formatTimeRange(startMs, endMs))
+      : `${formatInstant(startMs)} – ${formatInstant(endMs)}`;
     return markLocal(range, event.localTime);
   }
 
@@ -44,10 +53,15 @@ export function createEventTexts(translator: i18n, format: Format) {
 
     /** For a list: a short event says "Wed 6:00 – 7:00 PM local", and a longer one gives dates. */
     describeSchedule: (resolved: ResolvedEvent, nowMs: number) =>
-      describeWith(resolved, instantMs => (isShortEvent(resolved) ? formatNearDay(instantMs, nowMs) : format.formatDate(instantMs, 'monthDay'))),
+      describeWith(resolved, instantMs =>
+        isShortEvent(resolved)
+          ? formatNearDay(instantMs, nowMs)
+          : format.formatDate(instantMs, 'monthDay'),
+      ),
 
     /** For text that is read later or elsewhere, such as a shared message. */
-    describeFullSchedule: (resolved: ResolvedEvent) => describeWith(resolved, instantMs => format.formatDate(instantMs, 'day')),
+    describeFullSchedule: (resolved: ResolvedEvent) =>
+      describeWith(resolved, instantMs => format.formatDate(instantMs, 'day')),
 
     describeCountdown(resolved: ResolvedEvent, nowMs: number): string {
       const status = getEventStatus(resolved, nowMs);

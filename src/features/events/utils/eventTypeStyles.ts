@@ -12,7 +12,10 @@ import type { CreatureType, EventType } from '../../../../domain/src';
 import type { IconComponent } from '../../../components/ui';
 
 /** The icon of each event type, and the creature type whose colours it borrows. */
-export const EVENT_TYPE_STYLES: Record<EventType, { icon: IconComponent; colorType: CreatureType }> = {
+export const EVENT_TYPE_STYLES: Record<
+  EventType,
+  { icon: IconComponent; colorType: CreatureType }
+> = {
   community: { icon: Users, colorType: 'grass' },
   raid_hour: { icon: Clock, colorType: 'dragon' },
   spotlight: { icon: Spotlight, colorType: 'electric' },

@@ -8,12 +8,27 @@ export function ThemeRow() {
   const { t } = useTranslation('settings');
   const [theme, setTheme] = useSetting('theme');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const options = (['system', 'light', 'dark'] as const).map(value => ({ value, label: t(`theme.${value}`) }));
+  const options = (['system', 'light', 'dark'] as const).map(value => ({
+    value,
+    label: t(`theme.${value}`),
+  }));
 
   return (
     <>
-      <ListRow leading={<IconTile icon={Palette} />} title={t('theme.title')} subtitle={t(`theme.${theme}`)} onPress={() => setIsSheetOpen(true)} />
-      <OptionSheet isOpen={isSheetOpen} title={t('theme.title')} options={options} value={theme} onChange={setTheme} onClose={() => setIsSheetOpen(false)} />
+      <ListRow
+        leading={<IconTile icon={Palette} />}
+        title={t('theme.title')}
+        subtitle={t(`theme.${theme}`)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isSheetOpen}
+        title={t('theme.title')}
+        options={options}
+        value={theme}
+        onChange={setTheme}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

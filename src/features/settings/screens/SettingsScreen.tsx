@@ -1,5 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { RowGroup, Screen, ScreenScrollView, Section, TabHeader, Text } from '../../../components/ui';
+import {
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  Section,
+  TabHeader,
+  Text,
+} from '../../../components/ui';
 import { LanguageRow } from '../components/LanguageRow';
 import { ThemeRow } from '../components/ThemeRow';
 
