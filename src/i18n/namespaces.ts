@@ -1,3 +1,4 @@
 export { commonLocales as common } from './locales';
 export { eventsLocales as events } from '../features/events/locales';
 export { settingsLocales as settings } from '../features/settings/locales';
+export { assistantLocales as assistant } from '../features/assistant/locales';

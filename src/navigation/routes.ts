@@ -1,3 +1,4 @@
+import { assistantRoutes } from '../features/assistant/routes';
 import { collectionRoutes } from '../features/collection/routes';
 import { eventsRoutes } from '../features/events/routes';
 import { guidesRoutes } from '../features/guides/routes';
@@ -6,6 +7,7 @@ import { settingsRoutes } from '../features/settings/routes';
 import type { Route, ScreenName } from './types';
 
 export const ROUTES: { [Name in ScreenName]: Route<Name> } = {
+  ...assistantRoutes,
   ...collectionRoutes,
   ...eventsRoutes,
   ...guidesRoutes,
