@@ -6,6 +6,7 @@ import type { KeyValueStorage } from '../../src/services/storage';
 import { createFakeCalendar } from './calendar';
 import type { Device } from './device';
 import { createFakeNetwork } from './network';
+import { createFakePush } from './push';
 import { addStorageLimits, createMemoryStorage } from './storage';
 
 interface FakeServicesOptions {
@@ -38,6 +39,7 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
     locale: { getSettings: () => getState().locale, subscribe },
     network: createFakeNetwork(device, apiUrl, options.fetch ?? fetch),
     permissions: { isGranted, request: isGranted, openSettings: () => openUrl('app-settings:') },
+    push: createFakePush(device),
     randomIds: { generateUuid: () => v4() },
     sharing: {
       shareText: async text => setState({ sharedTexts: [...getState().sharedTexts, text] }),

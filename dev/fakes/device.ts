@@ -2,9 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CalendarEntry } from '../../src/services/calendar';
 import type { LocaleSettings } from '../../src/services/locale';
 import type { PermissionName } from '../../src/services/permissions';
+import { INITIAL_PUSH_STATE, type PushState } from './push';
 
 /** The simulated phone: what its owner can set, and what the app has done to it. */
-export interface DeviceState {
+export interface DeviceState extends PushState {
   isOnline: boolean;
   locale: LocaleSettings;
   /** Added to the real time. */
@@ -36,6 +37,7 @@ export function createDevice(state: Partial<DeviceState> = {}): Device {
     clipboardText: '',
     openedUrls: [],
     sharedTexts: [],
+    ...INITIAL_PUSH_STATE,
     ...state,
   }));
 }

@@ -7,6 +7,7 @@ import { keystore } from './keystore';
 import { createLocale } from './locale';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
+import { createPush } from './push';
 import { randomIds } from './randomIds';
 import { sharing } from './sharing';
 import { storage } from './storage';
@@ -27,6 +28,7 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     locale: createLocale(),
     network: createNetwork(apiUrl),
     permissions,
+    push: createPush(),
     randomIds,
     sharing,
     storage,

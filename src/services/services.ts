@@ -7,6 +7,7 @@ import type { Keystore } from './keystore';
 import type { DeviceLocale } from './locale';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
+import type { Push } from './push';
 import type { RandomIds } from './randomIds';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
@@ -22,6 +23,7 @@ export interface Services {
   locale: DeviceLocale;
   network: Network;
   permissions: Permissions;
+  push: Push;
   randomIds: RandomIds;
   sharing: Sharing;
   storage: KeyValueStorage;
