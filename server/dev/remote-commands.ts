@@ -1,3 +1,4 @@
+import { BossesRepository, type StoredBoss } from '../src/bosses/bosses.repository.ts';
 import { Database } from '../src/database/database.ts';
 import { EventsRepository, type StoredEvent } from '../src/events/events.repository.ts';
 import { resetDatabase } from './reset-database.ts';
@@ -10,6 +11,7 @@ export function createRemoteCommands({ app, adapters }: DevelopmentServer) {
     createUser: (options: TestUserOptions) => createTestUser(app, options),
     query: (text: string, values?: unknown[]) => app.get(Database).query(text, values),
     resetDatabase: () => resetDatabase(app),
+    saveBosses: (bosses: StoredBoss[]) => app.get(BossesRepository).upsert(bosses),
     saveEvents: (events: StoredEvent[]) => app.get(EventsRepository).upsert(events),
     setNow: (instant: string) => adapters.clock.setNow(instant),
   };

@@ -5,6 +5,7 @@ import { AccountModule } from './account/account.module.ts';
 import { type Adapters, createAdapterProviders } from './adapters.ts';
 import { ArtworkModule } from './artwork/artwork.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
+import { BossesModule } from './bosses/bosses.module.ts';
 import { CatalogModule } from './catalog/catalog.module.ts';
 import { CONFIG, type Config } from './config/config.ts';
 import { ContentCache } from './content/content-cache.ts';
@@ -21,6 +22,7 @@ import { createValidationPipe } from './http/validation.pipe.ts';
     AccountModule,
     ArtworkModule,
     AuthModule,
+    BossesModule,
     CatalogModule,
     EventsModule,
   ],

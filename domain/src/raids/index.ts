@@ -1,3 +1,4 @@
+export * from './bossSchedule.ts';
 export * from './catchCp.ts';
 export { listBossMoves, type BattleConditions } from './engine/opponent.ts';
 export type { AssumedField } from './engine/ownedCombatant.ts';

@@ -32,22 +32,28 @@ export interface BossDefinition extends SpeciesReference {
   moves: string[];
 }
 
-export interface RaidBoss extends BossDefinition {
-  id: string;
-  shiny: boolean;
-  activeFrom: string;
-  activeTo: string;
+export interface CounterList {
   counters: CounterEntry[];
   /** The length of the full list, which exceeds `counters.length` when entries are locked. */
   counterCount: number;
+}
+
+/** `activeFrom` is inclusive and `activeTo` is exclusive. */
+export interface BossSchedule {
+  activeFrom: string;
+  activeTo: string;
+  /** When true, the UTC fields of both times are a wall clock that applies in every zone. */
+  localTime: boolean;
+}
+
+export interface RaidBoss extends BossDefinition, BossSchedule, CounterList {
+  id: string;
+  shiny: boolean;
   isSample: boolean;
   updatedAt: string;
 }
 
-/** `activeFrom` is inclusive and `activeTo` is exclusive. */
-export function isBossActive(
-  boss: Pick<RaidBoss, 'activeFrom' | 'activeTo'>,
-  nowMs: number,
-): boolean {
-  return Date.parse(boss.activeFrom) <= nowMs && nowMs < Date.parse(boss.activeTo);
+/** Returns `list` without the entries that need an entitlement, unless `isSubscriber`. */
+export function limitCounters<List extends CounterList>(list: List, isSubscriber: boolean): List {
+  return isSubscriber ? list : { ...list, counters: list.counters.slice(0, FREE_COUNTER_COUNT) };
 }

@@ -1,10 +1,12 @@
 import type { INestApplication } from '@nestjs/common';
 import { Clock } from '../../src/clock/clock.ts';
 import { Database } from '../../src/database/database.ts';
+import { loadSampleBosses } from './bosses/load-sample-bosses.ts';
 import { loadSampleEvents } from './events/load-sample-events.ts';
 
 /** Each loader replaces the samples of one table with samples dated relative to `nowMs`. */
 const LOADERS_BY_TABLE: Record<string, (app: INestApplication, nowMs: number) => Promise<void>> = {
+  bosses: loadSampleBosses,
   events: loadSampleEvents,
 };
 

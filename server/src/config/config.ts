@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { artworkSettings } from '../artwork/artwork.config.ts';
 import { authSettings } from '../auth/auth.config.ts';
+import { bossesSettings } from '../bosses/bosses.config.ts';
 import { contentSettings } from '../content/content.config.ts';
 
 const configSchema = z.object({
@@ -13,6 +14,7 @@ const configSchema = z.object({
   TRUSTED_PROXIES: z.string().optional(),
   ...artworkSettings,
   ...authSettings,
+  ...bossesSettings,
   ...contentSettings,
 });
 

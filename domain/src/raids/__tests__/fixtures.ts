@@ -19,6 +19,7 @@ export function buildBoss(
     moves: [],
     activeFrom: '2027-01-13T06:00:00Z',
     activeTo: '2027-01-20T06:00:00Z',
+    localTime: false,
     counters: [],
     counterCount: 0,
     isSample: false,
