@@ -5,6 +5,7 @@ import type { PermissionName } from '../../src/services/permissions';
 import type { KeyValueStorage } from '../../src/services/storage';
 import { createFakeCalendar } from './calendar';
 import type { Device } from './device';
+import { createFakeFiles } from './files';
 import { createFakeNetwork } from './network';
 import { createFakePush } from './push';
 import { addStorageLimits, createMemoryStorage } from './storage';
@@ -31,6 +32,7 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
     },
     clock: { getNowMs: () => Date.now() + getState().clockOffsetMs },
     crashReporter: { reportError: error => console.warn(error) },
+    files: createFakeFiles(device),
     keystore: {
       readToken: async () => getState().token,
       writeToken: async token => setState({ token }),

@@ -16,6 +16,9 @@ export interface DeviceState extends PushState {
   textScale: number;
   token: string | null;
   calendarEntries: Record<string, CalendarEntry>;
+  /** The data URI of each permanent image, by file URI. */
+  imageFiles: Record<string, string>;
+  textFiles: Record<string, string>;
   clipboardText: string;
   openedUrls: string[];
   sharedTexts: string[];
@@ -34,6 +37,8 @@ export function createDevice(state: Partial<DeviceState> = {}): Device {
     textScale: 1,
     token: null,
     calendarEntries: {},
+    imageFiles: {},
+    textFiles: {},
     clipboardText: '',
     openedUrls: [],
     sharedTexts: [],

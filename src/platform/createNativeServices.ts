@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { createCrashReporter } from './crashReporter';
+import { files } from './files';
 import { keystore } from './keystore';
 import { createLocale } from './locale';
 import { createNetwork } from './network';
@@ -24,6 +25,7 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     clipboard,
     clock: { getNowMs: () => Date.now() },
     crashReporter: createCrashReporter(sentryDsn),
+    files,
     keystore,
     locale: createLocale(),
     network: createNetwork(apiUrl),

@@ -3,6 +3,7 @@ import type { Calendar } from './calendar';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { CrashReporter } from './crashReporter';
+import type { Files } from './files';
 import type { Keystore } from './keystore';
 import type { DeviceLocale } from './locale';
 import type { Network } from './network';
@@ -19,6 +20,7 @@ export interface Services {
   clipboard: Clipboard;
   clock: Clock;
   crashReporter: CrashReporter;
+  files: Files;
   keystore: Keystore;
   locale: DeviceLocale;
   network: Network;
