@@ -14,6 +14,7 @@ import { EventsModule } from './events/events.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { createValidationPipe } from './http/validation.pipe.ts';
+import { ShareModule } from './share/share.module.ts';
 
 @Module({
   // prettier-ignore
@@ -25,6 +26,7 @@ import { createValidationPipe } from './http/validation.pipe.ts';
     BossesModule,
     CatalogModule,
     EventsModule,
+    ShareModule,
   ],
   controllers: [HealthController],
   providers: [

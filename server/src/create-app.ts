@@ -5,8 +5,10 @@ import type { FastifyReply } from 'fastify';
 import type { Adapters } from './adapters.ts';
 import { AppModule } from './app.module.ts';
 import type { Config } from './config/config.ts';
+import { drainConnectionsOnClose } from './http/drain-connections.ts';
 import { sendError } from './http/error.filter.ts';
 import { createNestLogger } from './http/logger.ts';
+import { registerStaticFiles } from './http/static-files.ts';
 
 export async function createApp(
   config: Config,
@@ -28,6 +30,8 @@ export async function createApp(
       abortOnError: false,
     },
   );
+  drainConnectionsOnClose(httpAdapter.getInstance());
   await app.register(helmet);
+  await registerStaticFiles(app);
   return app;
 }

@@ -7,7 +7,8 @@ try {
   const config = parseConfig(process.env);
   await migrateDatabase(config.DATABASE_URL);
   const app = await createApp(config, createProductionAdapters(config));
-  app.enableShutdownHooks();
+  // Without useProcessExit the process signals itself, which has no effect on PID 1 of a container.
+  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
   await app.listen(config.PORT, config.HOST);
 } catch (error) {
   console.error(JSON.stringify({ level: 60, msg: `Start-up failed. ${String(error)}` }));

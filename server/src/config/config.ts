@@ -1,21 +1,25 @@
 import { z } from 'zod';
+import { adminSettings } from '../admin/admin.config.ts';
 import { artworkSettings } from '../artwork/artwork.config.ts';
 import { authSettings } from '../auth/auth.config.ts';
 import { bossesSettings } from '../bosses/bosses.config.ts';
 import { contentSettings } from '../content/content.config.ts';
+import { databaseSettings } from '../database/database.config.ts';
+import { shareSettings } from '../share/share.config.ts';
 
-const configSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: z.coerce.number().int().positive().default(10),
+export const configSchema = z.object({
+  ...databaseSettings,
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   MAX_BODY_BYTES: z.coerce.number().int().positive().default(1_048_576),
   TRUSTED_PROXIES: z.string().optional(),
+  ...adminSettings,
   ...artworkSettings,
   ...authSettings,
   ...bossesSettings,
   ...contentSettings,
+  ...shareSettings,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -1,6 +1,7 @@
 import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
-import { CONFIG, type Config } from '../config/config.ts';
+import { CONFIG } from '../config/config.ts';
+import type { DatabaseConfig } from './database.config.ts';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const { builtins } = pg.types;
@@ -23,7 +24,7 @@ export class Database implements Queryable, OnApplicationShutdown {
   private readonly logger = new Logger(Database.name);
   private readonly pool: pg.Pool;
 
-  constructor(@Inject(CONFIG) config: Config) {
+  constructor(@Inject(CONFIG) config: DatabaseConfig) {
     this.pool = new pg.Pool({
       connectionString: config.DATABASE_URL,
       max: config.DATABASE_POOL_SIZE,
