@@ -11,6 +11,7 @@ import { CONFIG, type Config } from './config/config.ts';
 import { ContentCache } from './content/content-cache.ts';
 import { Database } from './database/database.ts';
 import { EventsModule } from './events/events.module.ts';
+import { GuidesModule } from './guides/guides.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { createValidationPipe } from './http/validation.pipe.ts';
@@ -27,6 +28,7 @@ import { ShareModule } from './share/share.module.ts';
     CatalogModule,
     EventsModule,
     ShareModule,
+    GuidesModule,
   ],
   controllers: [HealthController],
   providers: [

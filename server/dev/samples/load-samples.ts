@@ -3,11 +3,13 @@ import { Clock } from '../../src/clock/clock.ts';
 import { Database } from '../../src/database/database.ts';
 import { loadSampleBosses } from './bosses/load-sample-bosses.ts';
 import { loadSampleEvents } from './events/load-sample-events.ts';
+import { loadSampleGuides } from './guides/load-sample-guides.ts';
 
 /** Each loader replaces the samples of one table with samples dated relative to `nowMs`. */
 const LOADERS_BY_TABLE: Record<string, (app: INestApplication, nowMs: number) => Promise<void>> = {
   bosses: loadSampleBosses,
   events: loadSampleEvents,
+  guides: loadSampleGuides,
 };
 
 /** Loads the sample content, unless the database holds a record that an editor wrote. */

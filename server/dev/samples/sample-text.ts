@@ -1,6 +1,6 @@
 import {
   getBundledCatalog,
-  getSpeciesName,
+  getLocalizedText,
   LANGUAGES,
   type LocalizedText,
   type SpeciesReference,
@@ -19,12 +19,16 @@ export function parseSpeciesKey(key: string): SpeciesReference {
   return { speciesId, form };
 }
 
-/** Replaces `{name}` in each language of `template` with the name of the species. */
-export function insertSpeciesName(template: LocalizedText, key: string): LocalizedText {
-  const species = getBundledCatalog().findSpecies(parseSpeciesKey(key))!;
+/** Replaces `{value}` in each language of `template`. */
+export function fillTemplate(template: LocalizedText, value: LocalizedText): LocalizedText {
   const entries = LANGUAGES.map(language => [
     language,
-    template[language]?.replace('{name}', getSpeciesName(species, language)),
+    template[language]?.replace('{value}', getLocalizedText(value, language)),
   ]);
   return Object.fromEntries(entries);
+}
+
+export function insertSpeciesName(template: LocalizedText, key: string): LocalizedText {
+  const species = getBundledCatalog().findSpecies(parseSpeciesKey(key))!;
+  return fillTemplate(template, species.displayName ?? species.name);
 }

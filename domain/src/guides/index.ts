@@ -1,0 +1,3 @@
+export * from './encounterCp.ts';
+export * from './guide.ts';
+export * from './searchGuides.ts';
