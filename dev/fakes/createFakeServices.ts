@@ -7,6 +7,7 @@ import { createFakeCalendar } from './calendar';
 import type { Device } from './device';
 import { createFakeFiles } from './files';
 import { createFakeNetwork } from './network';
+import { createFakeDatePicker, createFakeDocumentPicker, createFakeImagePicker } from './pickers';
 import { createFakePush } from './push';
 import { addStorageLimits, createMemoryStorage } from './storage';
 
@@ -33,6 +34,9 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
     clock: { getNowMs: () => Date.now() + getState().clockOffsetMs },
     crashReporter: { reportError: error => console.warn(error) },
     files: createFakeFiles(device),
+    datePicker: createFakeDatePicker(device),
+    documentPicker: createFakeDocumentPicker(device),
+    imagePicker: createFakeImagePicker(device),
     keystore: {
       readToken: async () => getState().token,
       writeToken: async token => setState({ token }),
@@ -45,6 +49,7 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
     randomIds: { generateUuid: () => v4() },
     sharing: {
       shareText: async text => setState({ sharedTexts: [...getState().sharedTexts, text] }),
+      shareFile: async file => setState({ sharedFiles: [...getState().sharedFiles, file] }),
     },
     storage: addStorageLimits(storage, device),
   };

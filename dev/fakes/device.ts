@@ -1,7 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CalendarEntry } from '../../src/services/calendar';
+import type { PickedDocument } from '../../src/services/documentPicker';
 import type { LocaleSettings } from '../../src/services/locale';
 import type { PermissionName } from '../../src/services/permissions';
+import type { SharedFile } from '../../src/services/sharing';
 import { INITIAL_PUSH_STATE, type PushState } from './push';
 
 /** The simulated phone: what its owner can set, and what the app has done to it. */
@@ -21,6 +23,11 @@ export interface DeviceState extends PushState {
   textFiles: Record<string, string>;
   clipboardText: string;
   openedUrls: string[];
+  /** What the owner chooses in each picker. Null or an empty array cancels it. */
+  pickedDate: string | null;
+  pickedDocument: PickedDocument | null;
+  pickedImageUris: string[];
+  sharedFiles: SharedFile[];
   sharedTexts: string[];
 }
 
@@ -41,6 +48,10 @@ export function createDevice(state: Partial<DeviceState> = {}): Device {
     textFiles: {},
     clipboardText: '',
     openedUrls: [],
+    pickedDate: null,
+    pickedDocument: null,
+    pickedImageUris: [],
+    sharedFiles: [],
     sharedTexts: [],
     ...INITIAL_PUSH_STATE,
     ...state,

@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import type { Services } from '../../src/services';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { browserDatePicker, browserDocumentPicker, browserImagePicker } from './browserPickers';
 import { ControlPanel } from './ControlPanel';
 import { createPreviewDevice } from './previewDevice';
 import { applyTextScale } from './textScale';
@@ -19,6 +20,9 @@ if (window.location.pathname === '/') {
       apiUrl: window.dexdayApiUrl,
       storage: createAsyncStorage('dexday'),
     }),
+    datePicker: browserDatePicker,
+    documentPicker: browserDocumentPicker,
+    imagePicker: browserImagePicker,
   };
   applyTextScale(device.getState().textScale);
   root.render(<App services={services} />);

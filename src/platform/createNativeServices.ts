@@ -4,6 +4,9 @@ import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { createCrashReporter } from './crashReporter';
 import { files } from './files';
+import { datePicker } from './datePicker';
+import { documentPicker } from './documentPicker';
+import { imagePicker } from './imagePicker';
 import { keystore } from './keystore';
 import { createLocale } from './locale';
 import { createNetwork } from './network';
@@ -26,6 +29,9 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     clock: { getNowMs: () => Date.now() },
     crashReporter: createCrashReporter(sentryDsn),
     files,
+    datePicker,
+    documentPicker,
+    imagePicker,
     keystore,
     locale: createLocale(),
     network: createNetwork(apiUrl),

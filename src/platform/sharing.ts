@@ -5,4 +5,7 @@ export const sharing: Sharing = {
   async shareText(message) {
     await Share.open({ message, failOnCancel: false });
   },
+  async shareFile({ uri, mimeType }) {
+    await Share.open({ url: uri, type: mimeType, failOnCancel: false });
+  },
 };
