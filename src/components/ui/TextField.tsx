@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native';
 import { createStyles, spacing, textVariants, useTheme } from '../../theme';
+import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
 
 export interface InputBoxProps extends TextInputProps {
@@ -54,22 +55,13 @@ interface TextFieldProps extends InputBoxProps {
 }
 
 export function TextField({ label, error, hint, ...props }: TextFieldProps) {
-  const message = error ?? hint;
   return (
     <View style={useStyles().field}>
       <Text variant="label" color="secondary">
         {label}
       </Text>
       <InputBox aria-label={label} isInvalid={error !== undefined} {...props} />
-      {message !== undefined && (
-        <Text
-          variant="caption"
-          color={error ? 'danger' : 'secondary'}
-          role={error ? 'alert' : undefined}
-        >
-          {message}
-        </Text>
-      )}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

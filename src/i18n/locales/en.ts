@@ -57,6 +57,11 @@ export const en = {
   },
   linkFailed: 'Couldn’t open that link',
   shareFailed: 'Couldn’t open the share sheet',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+  },
   duration: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',

@@ -60,6 +60,11 @@ export const es: Translation<typeof en> = {
   },
   linkFailed: 'No se pudo abrir el enlace',
   shareFailed: 'No se pudo compartir',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito no se ha guardado.',
+    confirm: 'Descartar',
+  },
   duration: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',

@@ -60,6 +60,11 @@ export const ja: Translation<typeof en> = {
   },
   linkFailed: 'リンクを開けませんでした',
   shareFailed: '共有できませんでした',
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容は保存されていません。',
+    confirm: '破棄',
+  },
   duration: {
     minutes: '{{minutes}}分',
     hours: '{{hours}}時間',

@@ -60,6 +60,11 @@ export const ptBr: Translation<typeof en> = {
   },
   linkFailed: 'Não foi possível abrir o link',
   shareFailed: 'Não foi possível compartilhar',
+  discard: {
+    title: 'Descartar as alterações?',
+    message: 'O que você digitou não foi salvo.',
+    confirm: 'Descartar',
+  },
   duration: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
