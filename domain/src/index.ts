@@ -1,3 +1,4 @@
+export * from './account/index.ts';
 export * from './appraisal/index.ts';
 export * from './catalog/index.ts';
 export * from './collection/index.ts';

@@ -13,6 +13,14 @@ export function readDevelopmentEnvironment(): Environment {
   return {
     HOST: '127.0.0.1',
     LOG_LEVEL: 'warn',
+    AUTH_SECRET: 'development-secret-not-for-production',
+    MAIL_FROM: 'Dexday <sign-in@dexday.test>',
+    // `startServer` replaces SMTP_URL with the address of its inbox.
+    SMTP_URL: 'smtp://127.0.0.1:1025',
+    INBOX_PORT: '8025',
+    // Every local client has the same address.
+    CODE_REQUESTS_PER_ADDRESS_PER_HOUR: '100000',
+    CODE_FAILURES_PER_ADDRESS_PER_HOUR: '100000',
     ...readEnvironmentFile('.env.example'),
     ...readEnvironmentFile('.env'),
     ...process.env,

@@ -2,6 +2,7 @@ import { createDatabaseIfMissing } from './databases.ts';
 import { readDevelopmentEnvironment } from './environment.ts';
 import { loadSamples } from './samples/load-samples.ts';
 import { startServer } from './start-server.ts';
+import { createTestLogins } from './users.ts';
 
 const environment = readDevelopmentEnvironment();
 
@@ -17,9 +18,12 @@ try {
 
 const server = await startServer(environment);
 await loadSamples(server.app);
+const testEmails = await createTestLogins(server.app);
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => void server.stop());
 }
 console.log(`API: ${server.url}`);
+console.log(`Inbox with the sign-in codes: ${server.inbox.url}`);
+console.log(`Test logins: ${testEmails.join(', ')}`);
 process.send?.({ url: server.url });
 process.channel?.unref();

@@ -5,6 +5,7 @@ import { createApp } from '../src/create-app.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { AdjustableClock } from './adjustable-clock.ts';
 import { createDatabaseIfMissing } from './databases.ts';
+import { type Inbox, startInbox } from './inbox/inbox.ts';
 import { PackageArtworkSource } from './package-artwork-source.ts';
 
 export function createDevelopmentAdapters() {
@@ -18,6 +19,7 @@ export interface DevelopmentServer {
   app: NestFastifyApplication;
   adapters: ReturnType<typeof createDevelopmentAdapters>;
   config: Config;
+  inbox: Inbox;
   url: string;
   stop(): Promise<void>;
 }
@@ -26,7 +28,8 @@ export interface DevelopmentServer {
 export async function startServer(
   environment: Record<string, string | undefined>,
 ): Promise<DevelopmentServer> {
-  const config = parseConfig(environment);
+  const inbox = await startInbox(Number(environment.INBOX_PORT));
+  const config = parseConfig({ ...environment, SMTP_URL: inbox.smtpUrl });
   await createDatabaseIfMissing(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL);
 
@@ -39,5 +42,15 @@ export async function startServer(
     exposedHeaders: ['etag'],
   });
   await app.listen(config.PORT, config.HOST);
-  return { app, adapters, config, url: await app.getUrl(), stop: () => app.close() };
+  return {
+    app,
+    adapters,
+    config,
+    inbox,
+    url: await app.getUrl(),
+    async stop() {
+      await app.close();
+      await inbox.stop();
+    },
+  };
 }

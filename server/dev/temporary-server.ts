@@ -13,6 +13,7 @@ export async function startTemporaryServer(
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
     PORT: '0',
+    INBOX_PORT: '0',
     LOG_LEVEL: 'error',
     CONTENT_CACHE_TTL_MS: '0',
     ...settings,

@@ -15,11 +15,13 @@ export interface TestUser {
   token: string;
 }
 
-/** Creates a user with a session, without the email code. */
-export async function createTestUser(
-  app: INestApplication,
-  options: TestUserOptions = {},
-): Promise<TestUser> {
+const TEST_LOGINS = [
+  { email: 'free@dexday.test' },
+  { email: 'plus@dexday.test', isSubscriber: true },
+  { email: 'editor@dexday.test', isEditor: true },
+];
+
+async function upsertUser(app: INestApplication, options: TestUserOptions) {
   const { email = `${randomUUID()}@example.com`, isSubscriber = false, isEditor = false } = options;
   const database = app.get(Database);
   const [user] = await database.query<{ id: string }>(
@@ -35,5 +37,20 @@ export async function createTestUser(
       [id],
     );
   }
-  return { id, email, token: await app.get(SessionsService).createSession(id) };
+  return { id, email };
+}
+
+/** Creates a user with a session, without the email code. */
+export async function createTestUser(
+  app: INestApplication,
+  options: TestUserOptions = {},
+): Promise<TestUser> {
+  const user = await upsertUser(app, options);
+  return { ...user, token: await app.get(SessionsService).createSession(user.id) };
+}
+
+/** Creates the accounts of `npm run dev`, which sign in through the inbox, and returns their emails. */
+export async function createTestLogins(app: INestApplication): Promise<string[]> {
+  await Promise.all(TEST_LOGINS.map(login => upsertUser(app, login)));
+  return TEST_LOGINS.map(({ email }) => email);
 }

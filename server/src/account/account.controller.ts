@@ -1,8 +1,8 @@
-import { Controller, Get } from '@nestjs/common';
+import { Controller, Delete, Get } from '@nestjs/common';
 import { CurrentUser } from '../auth/auth.decorators.ts';
 import type { SessionUser } from '../auth/sessions.repository.ts';
 import { ApiError } from '../http/api-error.ts';
-import { Returns } from '../http/returns.decorator.ts';
+import { Returns, ReturnsNoContent } from '../http/returns.decorator.ts';
 import { AccountRepository } from './account.repository.ts';
 import { type Account, accountSchema } from './account.schemas.ts';
 
@@ -18,5 +18,11 @@ export class AccountController {
       throw new ApiError('unauthorized', 'The account has been deleted.');
     }
     return account;
+  }
+
+  @Delete()
+  @ReturnsNoContent()
+  deleteAccount(@CurrentUser() user: SessionUser): Promise<void> {
+    return this.repository.delete(user.id);
   }
 }

@@ -15,4 +15,13 @@ export class AccountRepository {
     );
     return account;
   }
+
+  /** Every table with user data cascades from `users`, except the codes, which precede an account. */
+  async delete(userId: string): Promise<void> {
+    await this.database.query(
+      `WITH deleted_users AS (DELETE FROM users WHERE id = $1 RETURNING email)
+       DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM deleted_users)`,
+      [userId],
+    );
+  }
 }

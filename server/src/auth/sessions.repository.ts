@@ -31,4 +31,12 @@ export class SessionsRepository {
     );
     return user;
   }
+
+  async delete(tokenHash: Buffer): Promise<void> {
+    await this.database.query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash]);
+  }
+
+  async deleteExpired(now: Date): Promise<void> {
+    await this.database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+  }
 }

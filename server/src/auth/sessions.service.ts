@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { Cron, CronExpression } from '@nestjs/schedule';
 import { DAY_MS } from '../../../domain/src/index.ts';
 import { Clock } from '../clock/clock.ts';
 import { CONFIG, type Config } from '../config/config.ts';
@@ -23,5 +24,14 @@ export class SessionsService {
 
   findUser(token: string): Promise<SessionUser | undefined> {
     return this.repository.findUser(hashToken(token), this.clock.getNow());
+  }
+
+  revokeSession(token: string): Promise<void> {
+    return this.repository.delete(hashToken(token));
+  }
+
+  @Cron(CronExpression.EVERY_HOUR)
+  deleteExpiredSessions(): Promise<void> {
+    return this.repository.deleteExpired(this.clock.getNow());
   }
 }

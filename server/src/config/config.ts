@@ -6,6 +6,7 @@ import { bossesSettings } from '../bosses/bosses.config.ts';
 import { contentSettings } from '../content/content.config.ts';
 import { databaseSettings } from '../database/database.config.ts';
 import { shareSettings } from '../share/share.config.ts';
+import { mailSettings } from '../mail/mail.config.ts';
 
 export const configSchema = z.object({
   ...databaseSettings,
@@ -20,6 +21,7 @@ export const configSchema = z.object({
   ...bossesSettings,
   ...contentSettings,
   ...shareSettings,
+  ...mailSettings,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -2,6 +2,7 @@
 export const ERROR_STATUSES = {
   invalid_request: 400,
   unauthorized: 401,
+  invalid_code: 401,
   forbidden: 403,
   not_found: 404,
   conflict: 409,
@@ -9,6 +10,7 @@ export const ERROR_STATUSES = {
   unsupported_media_type: 415,
   rate_limited: 429,
   internal_error: 500,
+  mail_failed: 502,
   unavailable: 503,
 } as const;
 

@@ -31,7 +31,7 @@ export function setUpServer(settings = {}) {
 
   beforeAll(async () => {
     running = await startTemporaryServer(settings);
-    // Adds `app`, `adapters`, `config` and `url`.
+    // Adds `app`, `adapters`, `config`, `inbox` and `url`.
     Object.assign(server, running);
   });
   afterAll(() => running.stop());
