@@ -12,7 +12,9 @@ export type RemoteServer = Awaited<ReturnType<typeof startRemoteServer>>;
 /** Starts the real server on a temporary database. `settings` override its configuration. */
 export async function startRemoteServer(settings: Record<string, string> = {}) {
   const child = forkServer('dev/remote-main.ts', [JSON.stringify(settings)]);
-  const addresses = await waitForMessage<{ url: string; inboxUrl: string; databaseUrl: string }>(child);
+  const addresses = await waitForMessage<{ url: string; inboxUrl: string; databaseUrl: string }>(
+    child,
+  );
   const pendingCalls = new Map<number, (reply: CommandReply) => void>();
   let nextCallId = 0;
   child.on('message', (reply: CommandReply) => pendingCalls.get(reply.id)?.(reply));

@@ -22,4 +22,8 @@ process.on('message', async ({ id, name, parameters }: CommandMessage) => {
   }
 });
 process.once('disconnect', () => void server.stop());
-process.send?.({ url: server.url, inboxUrl: server.inbox.url, databaseUrl: server.config.DATABASE_URL });
+process.send?.({
+  url: server.url,
+  inboxUrl: server.inbox.url,
+  databaseUrl: server.config.DATABASE_URL,
+});

@@ -1,6 +1,6 @@
 import createClient, { type Middleware } from 'openapi-fetch';
 import { memoizeByServices, type Services, useServices } from '../services';
-import { endSession, getTokenStore } from '../store/session';
+import { expireSession, getTokenStore } from '../store/session';
 import { ApiError } from './ApiError';
 import { findResponseValidator } from './responseValidation';
 import type { ErrorBody, paths } from './schema.generated';
@@ -62,7 +62,7 @@ function createMiddleware(services: Services): Middleware {
           error.code === 'unauthorized' &&
           request.headers.get('authorization') === getAuthorization()
         ) {
-          await endSession(services);
+          await expireSession(services);
         }
         throw error;
       }

@@ -1,18 +1,22 @@
 import { assistantRoutes } from '../features/assistant/routes';
+import { accountRoutes } from '../features/account/routes';
 import { collectionRoutes } from '../features/collection/routes';
 import { eventsRoutes } from '../features/events/routes';
 import { guidesRoutes } from '../features/guides/routes';
 import { raidsRoutes } from '../features/raids/routes';
 import { settingsRoutes } from '../features/settings/routes';
+import { subscriptionRoutes } from '../features/subscription/routes';
 import type { Route, ScreenName } from './types';
 
 export const ROUTES: { [Name in ScreenName]: Route<Name> } = {
   ...assistantRoutes,
+  ...accountRoutes,
   ...collectionRoutes,
   ...eventsRoutes,
   ...guidesRoutes,
   ...raidsRoutes,
   ...settingsRoutes,
+  ...subscriptionRoutes,
 };
 
 export const SCREEN_NAMES = Object.keys(ROUTES) as ScreenName[];

@@ -6,7 +6,10 @@ import { createPersistedStore } from '../storage/createPersistedStore';
 
 /** The token is in memory and in the keystore only. */
 export const getTokenStore = memoizeByServices(() =>
-  createStore<{ token: string | null }>(() => ({ token: null })),
+  createStore<{ token: string | null; hasExpired: boolean }>(() => ({
+    token: null,
+    hasExpired: false,
+  })),
 );
 
 /** The latest reply of GET /account, kept so that Dexday Plus lasts offline. */
@@ -25,13 +28,23 @@ export async function loadSession(services: Services): Promise<void> {
 export async function startSession(services: Services, token: string): Promise<void> {
   await services.keystore.writeToken(token);
   getAccountStore(services).setState({ account: null });
-  getTokenStore(services).setState({ token });
+  getTokenStore(services).setState({ token, hasExpired: false });
 }
 
 export async function endSession(services: Services): Promise<void> {
   getTokenStore(services).setState({ token: null });
   getAccountStore(services).setState({ account: null });
   await services.keystore.deleteToken();
+}
+
+/** Ends a session whose token the server has refused. */
+export function expireSession(services: Services): Promise<void> {
+  getTokenStore(services).setState({ hasExpired: true });
+  return endSession(services);
+}
+
+export function useHasSessionExpired(): boolean {
+  return useStore(getTokenStore(useServices()), ({ hasExpired }) => hasExpired);
 }
 
 export function useIsSignedIn(): boolean {

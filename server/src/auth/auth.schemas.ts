@@ -17,7 +17,10 @@ export const codeRequestSchema = z
   .meta({ id: 'CodeRequest' });
 
 export const codeVerificationSchema = z
-  .object({ email: emailSchema, code: z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`)) })
+  .object({
+    email: emailSchema,
+    code: z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`)),
+  })
   .meta({ id: 'CodeVerification' });
 
 export const sessionSchema = z.object({ token: z.string() }).meta({ id: 'Session' });

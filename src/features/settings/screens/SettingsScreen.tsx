@@ -7,6 +7,7 @@ import {
   TabHeader,
   Text,
 } from '../../../components/ui';
+import { AccountSection } from '../../account';
 import { LanguageRow } from '../components/LanguageRow';
 import { ThemeRow } from '../components/ThemeRow';
 
@@ -15,6 +16,7 @@ export function SettingsScreen() {
   return (
     <Screen header={<TabHeader title={t('common:tabs.settings')} />}>
       <ScreenScrollView>
+        <AccountSection />
         <Section title={t('preferences')}>
           <RowGroup>
             <LanguageRow />

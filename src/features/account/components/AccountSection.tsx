@@ -1,0 +1,51 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile, ListRow, Notice, RowGroup, Section } from '../../../components/ui';
+import { useAppNavigation } from '../../../navigation/types';
+import { useAccount, useHasSessionExpired, useIsSignedIn } from '../../../store/session';
+import { useTheme } from '../../../theme';
+import { SignOutRow } from './SignOutRow';
+
+/** The account part of Settings. `children` are rows that follow the first one. */
+export function AccountSection({ children }: PropsWithChildren) {
+  const { t } = useTranslation(['account', 'common']);
+  const navigation = useAppNavigation();
+  const { tones } = useTheme();
+  const isSignedIn = useIsSignedIn();
+  const account = useAccount();
+
+  return (
+    <Section title={t('title')}>
+      {useHasSessionExpired() && <Notice tone="warning" icon={Info} message={t('expired')} />}
+      <RowGroup>
+        {isSignedIn ? (
+          <ListRow
+            leading={<IconTile icon={UserRound} />}
+            title={t('signedInTitle')}
+            subtitle={account?.email}
+          />
+        ) : (
+          <ListRow
+            leading={<IconTile icon={LogIn} />}
+            title={t('common:signIn')}
+            subtitle={t('benefits')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        )}
+        {children}
+        {isSignedIn && <SignOutRow />}
+        {isSignedIn && (
+          <ListRow
+            leading={<IconTile icon={Trash} tone={tones.danger} />}
+            title={t('deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { ApiError } from '../../../api';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useServices } from '../../../services';
+
+/** Runs one `request` at a time, and keeps the error of the latest run for the screen to show. */
+export function useAccountRequest<Parameters extends unknown[]>(
+  request: (...parameters: Parameters) => Promise<void>,
+) {
+  const { crashReporter } = useServices();
+  const [error, setError] = useState<unknown>();
+  const action = useExclusiveAction(async (...parameters: Parameters) => {
+    setError(undefined);
+    try {
+      await request(...parameters);
+    } catch (thrown) {
+      setError(thrown);
+      if (!(thrown instanceof ApiError)) {
+        crashReporter.reportError(thrown);
+      }
+    }
+  });
+  return { ...action, error };
+}

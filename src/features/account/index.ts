@@ -1,0 +1,3 @@
+export * from './components/AccountSection';
+export * from './components/SignInPrompt';
+export * from './hooks/useExpiredSessionNotice';
