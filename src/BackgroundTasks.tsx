@@ -1,10 +1,12 @@
 import { useAccountRefresh } from './api';
 import { useCatalogUpdates } from './catalog';
+import { useBossesRefresh } from './features/raids';
 import { useExpiredSessionNotice } from './features/account';
 
 /** Runs the work that belongs to no screen, for as long as the app is open. */
 export function BackgroundTasks() {
   useAccountRefresh();
+  useBossesRefresh();
   useCatalogUpdates();
   useExpiredSessionNotice();
   return null;

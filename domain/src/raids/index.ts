@@ -2,6 +2,7 @@ export * from './bossSchedule.ts';
 export * from './catchCp.ts';
 export { listBossMoves, type BattleConditions } from './engine/opponent.ts';
 export type { AssumedField } from './engine/ownedCombatant.ts';
+export * from './groupBosses.ts';
 export * from './ownedCounters.ts';
 export type { OwnedPick } from './ownedPick.ts';
 export * from './pickOwnedTeam.ts';

@@ -27,3 +27,14 @@ export function isCounterOwned(
     combatant => combatant.species.form === form && combatant.shadow === shadow,
   );
 }
+
+/** Returns the entries of `counters` that the player owns, with one pass over `creatures`. */
+export function listOwnedCounters<Counter extends RankedCounter>(
+  catalog: Catalog,
+  creatures: readonly Creature[],
+  counters: readonly Counter[],
+): Counter[] {
+  const speciesIds = new Set(counters.map(counter => counter.speciesId));
+  const candidates = creatures.filter(creature => speciesIds.has(creature.speciesId));
+  return counters.filter(counter => isCounterOwned(catalog, candidates, counter));
+}

@@ -1,7 +1,73 @@
+import Swords from 'lucide-react-native/icons/swords';
 import { useTranslation } from 'react-i18next';
-import { Screen, TabHeader } from '../../../components/ui';
+import { groupBosses } from '../../../../domain/src';
+import { ContentPlaceholder, StaleNotice } from '../../../components/content';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Row,
+  Screen,
+  Section,
+  SkeletonBlock,
+  TabHeader,
+} from '../../../components/ui';
+import { useNow } from '../../../hooks/useNow';
+import type { ScreenProps } from '../../../navigation/types';
+import { BossList } from '../components/BossList';
+import { useBosses } from '../hooks/useBosses';
 
-export function RaidsScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.raids')} />} />;
+function TierSkeleton() {
+  const card = (
+    <Column fill>
+      <SkeletonBlock height={168} radius="card" />
+    </Column>
+  );
+  return (
+    <Section>
+      <SkeletonBlock width={80} height={18} />
+      <Row gap="section">
+        {card}
+        {card}
+      </Row>
+    </Section>
+  );
+}
+
+export function RaidsScreen({ navigation }: ScreenProps<'Raids'>) {
+  const { t } = useTranslation(['raids', 'common']);
+  const content = useBosses();
+  const nowMs = useNow();
+  const groups = content.value && groupBosses(content.value, nowMs);
+
+  return (
+    <Screen header={<TabHeader title={t('common:tabs.raids')} />}>
+      {!groups ? (
+        <ContentPlaceholder content={content}>
+          <TierSkeleton />
+          <TierSkeleton />
+          <TierSkeleton />
+        </ContentPlaceholder>
+      ) : groups.current.length + groups.upcoming.length === 0 ? (
+        <>
+          <StaleNotice content={content} />
+          <EmptyState icon={Swords} title={t('none.title')} message={t('none.message')}>
+            <Button
+              variant="secondary"
+              label={t('common:retry')}
+              isLoading={content.isFetching}
+              onPress={content.refresh}
+            />
+          </EmptyState>
+        </>
+      ) : (
+        <BossList
+          {...groups}
+          content={content}
+          nowMs={nowMs}
+          onOpen={bossId => navigation.navigate('BossDetail', { bossId })}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { BossGroups } from '../../../../domain/src';
+import type { ContentState } from '../../../api';
+import { StaleNotice, useLastUpdatedText, useRefreshControl } from '../../../components/content';
+import { CreatureTile } from '../../../components/creature';
+import { ListRow, RowGroup, ScreenScrollView, Section, Text } from '../../../components/ui';
+import { spacing } from '../../../theme';
+import { useBossTexts } from '../hooks/useBossTexts';
+import { BossTypes } from './BossTypes';
+import { TierSection } from './TierSection';
+
+interface BossListProps extends BossGroups {
+  content: ContentState;
+  nowMs: number;
+  onOpen(bossId: string): void;
+}
+
+export function BossList({ current, upcoming, content, nowMs, onOpen }: BossListProps) {
+  const { t } = useTranslation('raids');
+  const { getBossName, getTierLabel, describeAvailability } = useBossTexts();
+  const lastUpdatedText = useLastUpdatedText(content);
+  const hasSamples = current.some(group => group.bosses.some(boss => boss.isSample));
+  const notes = [!content.failure && lastUpdatedText, hasSamples && t('sampleNote')];
+
+  return (
+    <ScreenScrollView refreshControl={useRefreshControl(content.refresh)}>
+      <StaleNotice content={content} />
+      {current.map(group => (
+        <TierSection key={group.tier} {...group} nowMs={nowMs} onOpen={onOpen} />
+      ))}
+      {upcoming.length > 0 && (
+        <Section title={t('upcoming')}>
+          <RowGroup>
+            {upcoming.map(boss => (
+              <ListRow
+                key={boss.id}
+                leading={<CreatureTile species={boss} size={52} canBeShiny={boss.shiny} />}
+                title={getBossName(boss)}
+                subtitle={`${getTierLabel(boss.tier)} · ${describeAvailability(boss, nowMs)}`}
+                trailing={<BossTypes boss={boss} />}
+                onPress={() => onOpen(boss.id)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Text variant="caption" color="secondary" align="center" style={styles.notes}>
+        {notes.filter(Boolean).join('\n')}
+      </Text>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ notes: { padding: spacing.l, paddingTop: spacing.xs } });

@@ -1,0 +1,109 @@
+import Swords from 'lucide-react-native/icons/swords';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+import {
+  type BossDefinition,
+  isMaxBattle,
+  type OwnedPick,
+  type OwnedTeam,
+} from '../../../../domain/src';
+import {
+  IconTile,
+  ListRow,
+  Notice,
+  Section,
+  Skeleton,
+  SkeletonRows,
+  Text,
+} from '../../../components/ui';
+import { useFormat } from '../../../i18n';
+import { useCreature, useCreatures } from '../../../store/collection';
+import { useCopySearch } from '../hooks/useCopySearch';
+import { useOwnedTeam } from '../hooks/useOwnedTeam';
+import { useTrainerCountText } from '../hooks/useTrainerCountText';
+import type { CounterConditions } from '../utils/counterConditions';
+import { CounterGroups } from './CounterGroups';
+import { COUNTER_TILE_SIZE, CounterRow } from './CounterRow';
+import { ImprovementNotice } from './ImprovementNotice';
+
+function ImportInvitation() {
+  const { t } = useTranslation('raids');
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon={Swords} size={COUNTER_TILE_SIZE} />}
+        title={t('team.empty.title')}
+        subtitle={t('team.empty.message')}
+      />
+    </>
+  );
+}
+
+function PickRow({ pick, rank }: { pick: OwnedPick; rank: number }) {
+  const { t } = useTranslation('raids');
+  const { formatNumber } = useFormat();
+  const cp = useCreature(pick.creatureId)?.cp;
+  return (
+    <CounterRow
+      rank={rank}
+      counter={pick}
+      share={pick.shareOfBest}
+      detail={cp ? t('cp', { value: formatNumber(cp) }) : undefined}
+      isEstimate={pick.isEstimate}
+    />
+  );
+}
+
+function TeamDetails({ team, isMax }: { team: OwnedTeam; isMax: boolean }) {
+  const { t } = useTranslation('raids');
+  const getTrainerCountText = useTrainerCountText();
+  const { picks, trainerCount, improvement } = team;
+  if (picks.length === 0) {
+    return <Text color="secondary">{t(isMax ? 'team.noMaxCreatures' : 'team.noPicks')}</Text>;
+  }
+  const raidDetail = (trainerCount ?? 0) > 1 ? t('team.sameTeam') : undefined;
+  return (
+    <>
+      <Notice
+        icon={Users}
+        tone={trainerCount === null ? 'warning' : 'success'}
+        message={getTrainerCountText(trainerCount)}
+        detail={isMax ? t('team.maxParty') : raidDetail}
+      />
+      <CounterGroups
+        counters={picks}
+        renderRow={(pick, rank) => <PickRow key={pick.creatureId} pick={pick} rank={rank} />}
+      />
+      {improvement && <ImprovementNotice improvement={improvement} />}
+      {picks.some(pick => pick.isEstimate) && (
+        <Text variant="caption" color="secondary">
+          {t('team.estimateNote')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface OwnedTeamSectionProps {
+  boss: BossDefinition;
+  conditions: CounterConditions;
+}
+
+export function OwnedTeamSection({ boss, conditions }: OwnedTeamSectionProps) {
+  const { t } = useTranslation('raids');
+  const isCollectionEmpty = useCreatures()?.length === 0;
+  const team = useOwnedTeam(boss, conditions);
+  return (
+    <Section title={t('team.title')} action={useCopySearch(team?.picks)}>
+      {isCollectionEmpty ? (
+        <ImportInvitation />
+      ) : team ? (
+        <TeamDetails team={team} isMax={isMaxBattle(boss.tier)} />
+      ) : (
+        <Skeleton>
+          <SkeletonRows rowCount={6} tileSize={COUNTER_TILE_SIZE} />
+        </Skeleton>
+      )}
+    </Section>
+  );
+}

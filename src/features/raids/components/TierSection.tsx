@@ -1,0 +1,36 @@
+import { useWindowDimensions } from 'react-native';
+import type { TierGroup } from '../../../../domain/src';
+import { Row, Section } from '../../../components/ui';
+import { useBossTexts } from '../hooks/useBossTexts';
+import { BossCard } from './BossCard';
+
+const MAX_GRID_FONT_SCALE = 1.3;
+
+interface TierSectionProps extends TierGroup {
+  nowMs: number;
+  onOpen(bossId: string): void;
+}
+
+export function TierSection({ tier, bosses, nowMs, onOpen }: TierSectionProps) {
+  const { getTierLabel, describeAvailability } = useBossTexts();
+  const { fontScale } = useWindowDimensions();
+  const availabilities = bosses.map(boss => describeAvailability(boss, nowMs));
+  const hasSharedEnd = new Set(availabilities).size === 1;
+  // Cards come in pairs, and an unpaired one fills its row.
+  const pairedCount = fontScale > MAX_GRID_FONT_SCALE ? 0 : bosses.length - (bosses.length % 2);
+  return (
+    <Section title={getTierLabel(tier)} detail={hasSharedEnd ? availabilities[0] : undefined}>
+      <Row wrap align="stretch" gap="section">
+        {bosses.map((boss, index) => (
+          <BossCard
+            key={boss.id}
+            boss={boss}
+            isWide={index >= pairedCount}
+            availability={hasSharedEnd ? undefined : availabilities[index]}
+            onPress={() => onOpen(boss.id)}
+          />
+        ))}
+      </Row>
+    </Section>
+  );
+}

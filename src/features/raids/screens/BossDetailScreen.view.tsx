@@ -1,0 +1,95 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Share from 'lucide-react-native/icons/share-2';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { canRankCounters, type ResolvedBoss } from '../../../../domain/src';
+import type { ContentState } from '../../../api';
+import { useCatalog } from '../../../catalog';
+import { StaleNotice, useRefreshControl } from '../../../components/content';
+import { CreatureArtwork, TypeChip, usePrimaryType } from '../../../components/creature';
+import {
+  HeroPill,
+  HeroScreen,
+  IconButton,
+  Notice,
+  Row,
+  Section,
+  Text,
+} from '../../../components/ui';
+import { spacing, useTheme } from '../../../theme';
+import { BossBattle } from '../components/BossBattle';
+import { BossFacts } from '../components/BossFacts';
+import { useBossTexts } from '../hooks/useBossTexts';
+
+const MAX_ARTWORK_SIZE = 148;
+const ARTWORK_WIDTH_SHARE = 0.37;
+
+interface BossDetailViewProps {
+  boss: ResolvedBoss;
+  content: ContentState;
+  nowMs: number;
+  onShare(): void;
+}
+
+export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailViewProps) {
+  const { t } = useTranslation(['raids', 'common']);
+  const catalog = useCatalog();
+  const { width, fontScale } = useWindowDimensions();
+  const { getBossName, getTierLabel, describeAvailability } = useBossTexts();
+  const species = catalog.findSpecies(boss);
+  const name = getBossName(boss);
+  const tier = getTierLabel(boss.tier);
+  const artworkSize = Math.min(MAX_ARTWORK_SIZE, (width * ARTWORK_WIDTH_SHARE) / fontScale);
+
+  return (
+    <HeroScreen
+      title={name}
+      gradient={useTheme().types[usePrimaryType(boss)].gradient}
+      artwork={<CreatureArtwork species={boss} size={artworkSize} isOnHero />}
+      refreshControl={useRefreshControl(content.refresh)}
+      renderHeaderActions={color => (
+        <IconButton icon={Share} label={t('common:share')} color={color} onPress={onShare} />
+      )}
+      heroContent={
+        <>
+          <HeroPill
+            icon={boss.shiny ? Sparkles : undefined}
+            label={boss.shiny ? t('detail.canBeShiny', { tier }) : tier}
+          />
+          <Text variant="title" role="heading" color="onHero">
+            {name}
+          </Text>
+          <Row wrap gap="xs">
+            {species?.types.map(type => (
+              <TypeChip key={type} type={type} />
+            ))}
+          </Row>
+          <Text variant="secondary" color="onHero">
+            {describeAvailability(boss, nowMs)}
+          </Text>
+        </>
+      }
+    >
+      <StaleNotice content={content} />
+      {species && <BossFacts boss={boss} species={species} />}
+      {canRankCounters(catalog, boss) ? (
+        // An edit or a new catalog can remove a move that the conditions name, so both reset them.
+        <BossBattle key={`${boss.updatedAt}/${catalog.version}`} boss={boss} />
+      ) : (
+        <Section>
+          <Notice tone="neutral" icon={CircleQuestionMark} message={t('detail.unknownSpecies')} />
+        </Section>
+      )}
+      {boss.isSample && (
+        <Text variant="caption" color="secondary" align="center" style={styles.note}>
+          {t('sampleNote')}
+        </Text>
+      )}
+    </HeroScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.xl, paddingBottom: spacing.l },
+});
