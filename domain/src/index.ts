@@ -6,6 +6,7 @@ export * from './events/index.ts';
 export * from './guides/index.ts';
 export * from './leagues/index.ts';
 export * from './raids/index.ts';
+export * from './rooms/index.ts';
 export * from './stats/index.ts';
 export * from './text/index.ts';
 export * from './time/index.ts';

@@ -1,0 +1,24 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.ts';
+import { DeadlinesRepository } from './deadlines.repository.ts';
+import { QueuePositions } from './queue-positions.ts';
+import { QueueSweeper } from './queue-sweeper.ts';
+import { QueueTransactions } from './queue-transactions.ts';
+import { QueueController } from './queue.controller.ts';
+import { QueueService } from './queue.service.ts';
+import { TicketsRepository } from './tickets.repository.ts';
+
+@Module({
+  imports: [AuthModule],
+  controllers: [QueueController],
+  providers: [
+    DeadlinesRepository,
+    QueuePositions,
+    QueueService,
+    QueueSweeper,
+    QueueTransactions,
+    TicketsRepository,
+  ],
+  exports: [QueueService, QueueTransactions],
+})
+export class QueueModule {}
