@@ -16,6 +16,8 @@ export async function startTemporaryServer(
     INBOX_PORT: '0',
     LOG_LEVEL: 'error',
     CONTENT_CACHE_TTL_MS: '0',
+    // A test sweeps when it needs to, since a timed sweep can deadlock with its TRUNCATE.
+    QUEUE_SWEEP_INTERVAL_MS: '3600000',
     ...settings,
   });
   return {

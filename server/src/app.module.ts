@@ -15,6 +15,8 @@ import { GuidesModule } from './guides/guides.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { createValidationPipe } from './http/validation.pipe.ts';
+import { QueueModule } from './queue/queue.module.ts';
+import { RoomsModule } from './rooms/rooms.module.ts';
 import { ShareModule } from './share/share.module.ts';
 
 @Module({
@@ -27,6 +29,8 @@ import { ShareModule } from './share/share.module.ts';
     BossesModule,
     CatalogModule,
     EventsModule,
+    QueueModule,
+    RoomsModule,
     ShareModule,
     GuidesModule,
   ],

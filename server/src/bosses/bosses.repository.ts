@@ -21,11 +21,10 @@ export class BossesRepository {
     );
   }
 
-  async find(id: string): Promise<BossRow | undefined> {
-    const [boss] = await this.database.query<BossRow>(
-      `SELECT ${COLUMNS} FROM bosses WHERE id = $1`,
-      [id],
-    );
+  async find(id: string, transaction: Queryable = this.database): Promise<BossRow | undefined> {
+    const [boss] = await transaction.query<BossRow>(`SELECT ${COLUMNS} FROM bosses WHERE id = $1`, [
+      id,
+    ]);
     return boss;
   }
 

@@ -5,6 +5,7 @@ import { authSettings } from '../auth/auth.config.ts';
 import { bossesSettings } from '../bosses/bosses.config.ts';
 import { contentSettings } from '../content/content.config.ts';
 import { databaseSettings } from '../database/database.config.ts';
+import { queueSettings } from '../queue/queue.config.ts';
 import { shareSettings } from '../share/share.config.ts';
 import { mailSettings } from '../mail/mail.config.ts';
 
@@ -20,6 +21,7 @@ export const configSchema = z.object({
   ...authSettings,
   ...bossesSettings,
   ...contentSettings,
+  ...queueSettings,
   ...shareSettings,
   ...mailSettings,
 });

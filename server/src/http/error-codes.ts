@@ -6,6 +6,8 @@ export const ERROR_STATUSES = {
   forbidden: 403,
   not_found: 404,
   conflict: 409,
+  boss_unavailable: 409,
+  ticket_exists: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

@@ -47,7 +47,7 @@ export class BossQueue {
       ...request,
       userId: user.id,
       priority: user.isSubscriber,
-      expiresAt: addSeconds(this.now, this.config.TICKET_LIFETIME_SECONDS),
+      expiresAt: this.getTicketExpiry(),
       hostedRoomId,
     });
     if (id === undefined) {
@@ -62,7 +62,7 @@ export class BossQueue {
   }
 
   async applyDeadlines(): Promise<void> {
-    await this.tickets.pauseUnreceived();
+    await this.tickets.pauseUnreceived(this.getTicketExpiry());
     await this.tickets.endUnready();
     for (const room of await this.rooms.listDue()) {
       await this.closeRoom(room, room.isTimedOut ? 'host_timeout' : 'host_left');
@@ -78,7 +78,7 @@ export class BossQueue {
   }
 
   async fillRooms(): Promise<void> {
-    for (let room; (room = await this.rooms.findFillable()); ) {
+    for (let room; (room = await this.rooms.findFillable());) {
       await this.tickets.offer(room.id, room.freeSlotCount, this.getReceiptDeadline());
     }
   }
@@ -134,8 +134,11 @@ export class BossQueue {
   }
 
   private requeue(guests: RoomMember[], reason: TicketReason): Promise<void> {
-    const expiresAt = addSeconds(this.now, this.config.TICKET_LIFETIME_SECONDS);
-    return this.tickets.requeue(getIds(guests), reason, expiresAt);
+    return this.tickets.requeue(getIds(guests), reason, this.getTicketExpiry());
+  }
+
+  private getTicketExpiry(): Date {
+    return addSeconds(this.now, this.config.TICKET_LIFETIME_SECONDS);
   }
 
   private getReceiptDeadline(): Date {

@@ -1,21 +1,12 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { isBossActive, type RaidBoss } from '../../../domain/src/index.ts';
+import { isBossActive } from '../../../domain/src/index.ts';
+import { BossesRepository } from '../bosses/bosses.repository.ts';
 import { Clock } from '../clock/clock.ts';
 import { CONFIG, type Config } from '../config/config.ts';
-import { Database, type Queryable } from '../database/database.ts';
+import { Database } from '../database/database.ts';
 import { BossQueue } from './boss-queue.ts';
 
 type QueueWork<Result> = (queue: BossQueue) => Promise<Result>;
-
-/** Reads the table, not the content cache, so that all processes agree on whether a boss exists. */
-async function findCurrentTier(transaction: Queryable, bossId: string, now: Date) {
-  const [boss] = await transaction.query<Pick<RaidBoss, 'tier' | 'activeFrom' | 'activeTo'>>(
-    `SELECT tier, active_from AS "activeFrom", active_to AS "activeTo" FROM bosses
-     WHERE id = $1 AND is_published`,
-    [bossId],
-  );
-  return boss && isBossActive(boss, now.getTime()) ? boss.tier : undefined;
-}
 
 /**
  * Serializes the changes to one boss's queue across processes with an advisory lock. Row locks
@@ -28,6 +19,7 @@ export class QueueTransactions {
   constructor(
     @Inject(CONFIG) private readonly config: Config,
     private readonly database: Database,
+    private readonly bosses: BossesRepository,
     private readonly clock: Clock,
   ) {}
 
@@ -57,7 +49,9 @@ export class QueueTransactions {
         bossId,
       ]);
       const now = this.clock.getNow();
-      const tier = await findCurrentTier(transaction, bossId, now);
+      // The table, not the content cache, so that all processes agree on whether the boss exists.
+      const boss = await this.bosses.find(bossId, transaction);
+      const tier = boss?.isPublished && isBossActive(boss, now.getTime()) ? boss.tier : undefined;
       const queue = new BossQueue(transaction, this.config, now, { id: bossId, tier });
       await queue.applyDeadlines();
       const result = await work(queue);

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.ts';
+import { BossesModule } from '../bosses/bosses.module.ts';
 import { DeadlinesRepository } from './deadlines.repository.ts';
 import { QueuePositions } from './queue-positions.ts';
 import { QueueSweeper } from './queue-sweeper.ts';
@@ -9,7 +10,7 @@ import { QueueService } from './queue.service.ts';
 import { TicketsRepository } from './tickets.repository.ts';
 
 @Module({
-  imports: [AuthModule],
+  imports: [AuthModule, BossesModule],
   controllers: [QueueController],
   providers: [
     DeadlinesRepository,

@@ -6,10 +6,10 @@ import { Clock } from '../clock/clock.ts';
 import { CONFIG, type Config } from '../config/config.ts';
 import { ApiError } from '../http/api-error.ts';
 import { addSeconds } from './add-seconds.ts';
+import type { BossQueue } from './boss-queue.ts';
 import { DeadlinesRepository } from './deadlines.repository.ts';
 import { type QueuePosition, QueuePositions } from './queue-positions.ts';
 import { QueueTransactions } from './queue-transactions.ts';
-import type { BossQueue } from './boss-queue.ts';
 import type { JoinRequest, QueueTicket } from './queue.schemas.ts';
 import { type StoredTicket, TicketsRepository } from './tickets.repository.ts';
 

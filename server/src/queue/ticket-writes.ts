@@ -100,11 +100,12 @@ export class TicketWrites {
     );
   }
 
-  async pauseUnreceived(): Promise<void> {
+  async pauseUnreceived(expiresAt: Date): Promise<void> {
     await this.transaction.query(
-      `UPDATE tickets SET ${RELEASE_ASSIGNMENTS}, state = 'paused', reason = 'match_missed'
+      `UPDATE tickets
+       SET ${RELEASE_ASSIGNMENTS}, state = 'paused', reason = 'match_missed', expires_at = $3
        WHERE boss_id = $2 AND state = 'offered' AND due_at <= $1`,
-      [this.now, this.bossId],
+      [this.now, this.bossId, expiresAt],
     );
   }
 

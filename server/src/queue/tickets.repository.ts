@@ -4,13 +4,7 @@ import type { TicketReason } from './queue.schemas.ts';
 
 /** docs/rooms.md describes the states and their transitions. */
 export type TicketState =
-  | 'waiting'
-  | 'paused'
-  | 'offered'
-  | 'pending'
-  | 'preparing'
-  | 'ready'
-  | 'ended';
+  'waiting' | 'paused' | 'offered' | 'pending' | 'preparing' | 'ready' | 'ended';
 
 export interface StoredTicket {
   id: string;
