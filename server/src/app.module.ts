@@ -9,6 +9,7 @@ import { BossesModule } from './bosses/bosses.module.ts';
 import { CatalogModule } from './catalog/catalog.module.ts';
 import { CONFIG, type Config } from './config/config.ts';
 import { ContentCache } from './content/content-cache.ts';
+import { CreaturesModule } from './creatures/creatures.module.ts';
 import { Database } from './database/database.ts';
 import { EventsModule } from './events/events.module.ts';
 import { GuidesModule } from './guides/guides.module.ts';
@@ -17,6 +18,7 @@ import { ErrorFilter } from './http/error.filter.ts';
 import { createValidationPipe } from './http/validation.pipe.ts';
 import { QueueModule } from './queue/queue.module.ts';
 import { RoomsModule } from './rooms/rooms.module.ts';
+import { MediaModule } from './media/media.module.ts';
 import { ShareModule } from './share/share.module.ts';
 
 @Module({
@@ -28,9 +30,11 @@ import { ShareModule } from './share/share.module.ts';
     AuthModule,
     BossesModule,
     CatalogModule,
+    CreaturesModule,
     EventsModule,
     QueueModule,
     RoomsModule,
+    MediaModule,
     ShareModule,
     GuidesModule,
   ],

@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyReply } from 'fastify';
@@ -9,6 +10,8 @@ import { drainConnectionsOnClose } from './http/drain-connections.ts';
 import { sendError } from './http/error.filter.ts';
 import { createNestLogger } from './http/logger.ts';
 import { registerStaticFiles } from './http/static-files.ts';
+
+const MAX_MULTIPART_PART_COUNT = 4;
 
 export async function createApp(
   config: Config,
@@ -32,6 +35,9 @@ export async function createApp(
   );
   drainConnectionsOnClose(httpAdapter.getInstance());
   await app.register(helmet);
+  await app.register(multipart, {
+    limits: { fileSize: config.MAX_MEDIA_BYTES, files: 1, parts: MAX_MULTIPART_PART_COUNT },
+  });
   await registerStaticFiles(app);
   return app;
 }

@@ -5,5 +5,7 @@ export * from './creatureRecord.ts';
 export * from './creatureStatus.ts';
 export * from './creatureValues.ts';
 export * from './filterCollection.ts';
+export * from './mediaPath.ts';
+export * from './screenshotUris.ts';
 export * from './sortCollection.ts';
 export * from './validateCreature.ts';

@@ -4,6 +4,8 @@ import { artworkSettings } from '../artwork/artwork.config.ts';
 import { authSettings } from '../auth/auth.config.ts';
 import { bossesSettings } from '../bosses/bosses.config.ts';
 import { contentSettings } from '../content/content.config.ts';
+import { creaturesSettings } from '../creatures/creatures.config.ts';
+import { mediaSettings } from '../media/media.config.ts';
 import { databaseSettings } from '../database/database.config.ts';
 import { queueSettings } from '../queue/queue.config.ts';
 import { shareSettings } from '../share/share.config.ts';
@@ -22,6 +24,8 @@ export const configSchema = z.object({
   ...bossesSettings,
   ...contentSettings,
   ...queueSettings,
+  ...creaturesSettings,
+  ...mediaSettings,
   ...shareSettings,
   ...mailSettings,
 });

@@ -8,6 +8,7 @@ export const ERROR_STATUSES = {
   conflict: 409,
   boss_unavailable: 409,
   ticket_exists: 409,
+  quota_exceeded: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import {
+  CREATURE_STATUSES,
+  MEDIA_PATH_PATTERN,
+  MEGA_KINDS,
+  validateCreature,
+} from '../../../domain/src/index.ts';
+import { instantSchema } from '../content/content.schemas.ts';
+
+/** PostgreSQL has no year 0, and its JSON cannot hold half of a surrogate pair. */
+const MIN_INSTANT = '1900';
+const LONE_SURROGATE = /\p{Surrogate}/u;
+
+/** Lower case only, because devices compare ids as text. */
+export const creatureIdSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+const timestampSchema = instantSchema.max(40).refine(instant => instant >= MIN_INSTANT);
+const statSchema = z.number().nullable();
+const optionalTextSchema = z.string().nullable().default(null);
+
+const creatureSchema = z.object({
+  id: creatureIdSchema,
+  speciesId: z.string(),
+  form: z.string(),
+  nickname: optionalTextSchema,
+  cp: statSchema,
+  hp: statSchema,
+  level: statSchema,
+  ivAtk: statSchema,
+  ivDef: statSchema,
+  ivSta: statSchema,
+  fast: optionalTextSchema,
+  charged: z.array(z.string()),
+  status: z.array(z.enum(CREATURE_STATUSES)),
+  caughtDate: optionalTextSchema,
+  isBuddy: z.boolean(),
+  megaForms: z.array(
+    z.object({
+      kind: z.enum(MEGA_KINDS),
+      megaLevel: z.number(),
+      screenshotUri: z.string().regex(MEDIA_PATH_PATTERN).nullable().default(null),
+    }),
+  ),
+  needsDetails: z.boolean(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export const storedCreatureSchema = creatureSchema.meta({ id: 'StoredCreature' });
+
+export const creatureInputSchema = creatureSchema
+  .superRefine((creature, context) => {
+    const errors = validateCreature(creature);
+    if (LONE_SURROGATE.test(creature.nickname ?? '')) {
+      errors.nickname = 'invalid_character';
+    }
+    for (const [field, message] of Object.entries(errors)) {
+      context.addIssue({ code: 'custom', path: [field], message });
+    }
+  })
+  .meta({ id: 'CreatureInput' });
+
+const deletionSchema = z.object({ id: creatureIdSchema, updatedAt: timestampSchema });
+
+const invalidRecordSchema = z
+  .object({ id: z.string() })
+  .describe('Any other record is reported in `rejections`, and the rest are stored.');
+
+const ownerIdSchema = z
+  .uuid()
+  .optional()
+  .describe("The account that the device expects; another account's token gives 409.");
+
+export const uploadSchema = z
+  .object({
+    ownerId: ownerIdSchema,
+    creatures: z.array(z.union([creatureInputSchema, invalidRecordSchema])).default([]),
+    deletions: z.array(z.union([deletionSchema, invalidRecordSchema])).default([]),
+  })
+  .meta({ id: 'CreatureUpload' });
+
+export const downloadQuerySchema = z.object({
+  ownerId: ownerIdSchema,
+  cursor: z.coerce.number().int().min(0).default(0),
+});
+
+const changesSchema = z.object({
+  creatures: z.array(storedCreatureSchema),
+  deletions: z.array(deletionSchema),
+  cursor: z.number(),
+});
+
+export const downloadPageSchema = changesSchema
+  .extend({ hasMore: z.boolean() })
+  .meta({ id: 'CreaturePage' });
+
+export const uploadResultSchema = changesSchema
+  .extend({
+    previousCursor: z.number(),
+    rejections: z.array(
+      z.object({ id: z.string(), code: z.enum(['invalid_request', 'quota_exceeded']) }),
+    ),
+  })
+  .meta({
+    id: 'CreatureUploadResult',
+    description:
+      'Lists only the records whose stored version is not the one that was sent. ' +
+      'A device at `previousCursor` can advance to `cursor` without a download.',
+  });
+
+export type Upload = z.infer<typeof uploadSchema>;
+export type UploadResult = z.infer<typeof uploadResultSchema>;
+export type DownloadQuery = z.infer<typeof downloadQuerySchema>;
+export type DownloadPage = z.infer<typeof downloadPageSchema>;
