@@ -2,6 +2,8 @@ import { useAccountRefresh } from './api';
 import { useCatalogUpdates } from './catalog';
 import { useBossesRefresh } from './features/raids';
 import { useExpiredSessionNotice } from './features/account';
+import { useNotificationSetup, useReminderScheduling } from './features/reminders';
+import { useWidgetUpdates } from './features/widgets';
 
 /** Runs the work that belongs to no screen, for as long as the app is open. */
 export function BackgroundTasks() {
@@ -9,5 +11,8 @@ export function BackgroundTasks() {
   useBossesRefresh();
   useCatalogUpdates();
   useExpiredSessionNotice();
+  useNotificationSetup();
+  useReminderScheduling();
+  useWidgetUpdates();
   return null;
 }

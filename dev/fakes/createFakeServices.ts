@@ -10,6 +10,7 @@ import { createFakeNetwork } from './network';
 import { createFakeDatePicker, createFakeDocumentPicker, createFakeImagePicker } from './pickers';
 import { createFakePush } from './push';
 import { addStorageLimits, createMemoryStorage } from './storage';
+import { createFakeWidgets } from './widgets';
 
 interface FakeServicesOptions {
   apiUrl?: string;
@@ -52,5 +53,6 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
       shareFile: async file => setState({ sharedFiles: [...getState().sharedFiles, file] }),
     },
     storage: addStorageLimits(storage, device),
+    widgets: createFakeWidgets(device),
   };
 }

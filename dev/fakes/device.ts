@@ -5,9 +5,10 @@ import type { LocaleSettings } from '../../src/services/locale';
 import type { PermissionName } from '../../src/services/permissions';
 import type { SharedFile } from '../../src/services/sharing';
 import { INITIAL_PUSH_STATE, type PushState } from './push';
+import { INITIAL_WIDGETS_STATE, type WidgetsState } from './widgets';
 
 /** The simulated phone: what its owner can set, and what the app has done to it. */
-export interface DeviceState extends PushState {
+export interface DeviceState extends PushState, WidgetsState {
   isOnline: boolean;
   locale: LocaleSettings;
   /** Added to the real time. */
@@ -54,6 +55,7 @@ export function createDevice(state: Partial<DeviceState> = {}): Device {
     sharedFiles: [],
     sharedTexts: [],
     ...INITIAL_PUSH_STATE,
+    ...INITIAL_WIDGETS_STATE,
     ...state,
   }));
 }

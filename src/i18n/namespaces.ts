@@ -6,3 +6,5 @@ export { settingsLocales as settings } from '../features/settings/locales';
 export { assistantLocales as assistant } from '../features/assistant/locales';
 export { accountLocales as account } from '../features/account/locales';
 export { subscriptionLocales as subscription } from '../features/subscription/locales';
+export { remindersLocales as reminders } from '../features/reminders/locales';
+export { widgetsLocales as widgets } from '../features/widgets/locales';

@@ -1,9 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { LINK_SCHEME } from './linkScheme';
 import { ROUTES, SCREEN_NAMES } from './routes';
 import { TAB_NAMES, TABS } from './tabs';
 import type { TabName, TabParamList } from './types';
-
-export const LINK_SCHEME = 'dexday://';
 
 function getTabConfig(tab: TabName) {
   const paths = SCREEN_NAMES.flatMap(name => {

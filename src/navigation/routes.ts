@@ -4,8 +4,10 @@ import { collectionRoutes } from '../features/collection/routes';
 import { eventsRoutes } from '../features/events/routes';
 import { guidesRoutes } from '../features/guides/routes';
 import { raidsRoutes } from '../features/raids/routes';
+import { remindersRoutes } from '../features/reminders/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { subscriptionRoutes } from '../features/subscription/routes';
+import { widgetsRoutes } from '../features/widgets/routes';
 import type { Route, ScreenName } from './types';
 
 export const ROUTES: { [Name in ScreenName]: Route<Name> } = {
@@ -15,8 +17,10 @@ export const ROUTES: { [Name in ScreenName]: Route<Name> } = {
   ...eventsRoutes,
   ...guidesRoutes,
   ...raidsRoutes,
+  ...remindersRoutes,
   ...settingsRoutes,
   ...subscriptionRoutes,
+  ...widgetsRoutes,
 };
 
 export const SCREEN_NAMES = Object.keys(ROUTES) as ScreenName[];

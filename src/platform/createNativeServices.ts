@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Services } from '../services';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
@@ -15,6 +15,8 @@ import { createPush } from './push';
 import { randomIds } from './randomIds';
 import { sharing } from './sharing';
 import { storage } from './storage';
+import { createAndroidWidgets } from './widgets/androidWidgets';
+import { iosWidgets } from './widgets/iosWidgets';
 
 export interface BuildSettings {
   apiUrl: string;
@@ -40,5 +42,6 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     randomIds,
     sharing,
     storage,
+    widgets: Platform.OS === 'android' ? createAndroidWidgets(storage) : iosWidgets,
   };
 }

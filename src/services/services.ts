@@ -15,6 +15,7 @@ import type { Push } from './push';
 import type { RandomIds } from './randomIds';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
+import type { Widgets } from './widgets';
 
 /** Every device capability. An entry point passes native adapters or fakes to `App`. */
 export interface Services {
@@ -35,4 +36,5 @@ export interface Services {
   randomIds: RandomIds;
   sharing: Sharing;
   storage: KeyValueStorage;
+  widgets: Widgets;
 }

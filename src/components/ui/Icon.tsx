@@ -4,7 +4,12 @@ import { useTheme } from '../../theme';
 import { getTextColor, type TextColor } from './Text';
 
 /** A lucide icon, imported as `lucide-react-native/icons/<name>`. */
-export type IconComponent = ComponentType<{ size?: number; color?: string; strokeWidth?: number }>;
+export type IconComponent = ComponentType<{
+  size?: number;
+  color?: string;
+  strokeWidth?: number;
+  fill?: string;
+}>;
 
 interface IconProps {
   icon: IconComponent;
@@ -13,6 +18,7 @@ interface IconProps {
   /** A theme colour that `color` cannot name, such as that of a creature type. */
   tintColor?: string;
   isBold?: boolean;
+  isFilled?: boolean;
   /** Makes the icon an image for screen readers. Without it the icon is decoration. */
   label?: string;
 }
@@ -23,9 +29,11 @@ export function Icon({
   color = 'primary',
   tintColor,
   isBold,
+  isFilled,
   label,
 }: IconProps) {
   const theme = useTheme();
+  const glyphColor = tintColor ?? getTextColor(theme, color);
   return (
     <View
       {...(label
@@ -34,7 +42,8 @@ export function Icon({
     >
       <Glyph
         size={size}
-        color={tintColor ?? getTextColor(theme, color)}
+        color={glyphColor}
+        fill={isFilled ? glyphColor : 'none'}
         strokeWidth={isBold ? 2.3 : 1.8}
       />
     </View>

@@ -11,6 +11,7 @@ interface IconButtonProps {
   color?: TextColor;
   size?: number;
   isDisabled?: boolean;
+  isFilled?: boolean;
 }
 
 export function IconButton({
@@ -20,10 +21,11 @@ export function IconButton({
   color,
   size = 24,
   isDisabled,
+  isFilled,
 }: IconButtonProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
-      <Icon icon={icon} size={size} color={color} />
+      <Icon icon={icon} size={size} color={color} isFilled={isFilled} />
     </Touchable>
   );
 }

@@ -22,6 +22,7 @@ import {
 } from '../../../components/ui';
 import { isWebLink, useOpenLink } from '../../../hooks/useOpenLink';
 import { useFormat } from '../../../i18n';
+import { ReminderButton } from '../../reminders';
 import { EventArtwork } from '../components/EventArtwork';
 import { FeaturedCreatures } from '../components/FeaturedCreatures';
 import { KeyTimes } from '../components/KeyTimes';
@@ -65,6 +66,7 @@ export function EventDetailView({
       gradient={useEventTone(event).gradient}
       artwork={<EventArtwork event={event} size={140} />}
       refreshControl={useRefreshControl(content.refresh)}
+      renderHeaderActions={color => <ReminderButton resolved={resolved} color={color} />}
       heroContent={
         <>
           <HeroPill

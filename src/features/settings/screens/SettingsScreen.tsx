@@ -8,6 +8,8 @@ import {
   Text,
 } from '../../../components/ui';
 import { AccountSection } from '../../account';
+import { RemindersRow } from '../../reminders';
+import { WidgetsRow } from '../../widgets';
 import { LanguageRow } from '../components/LanguageRow';
 import { ThemeRow } from '../components/ThemeRow';
 
@@ -21,6 +23,8 @@ export function SettingsScreen() {
           <RowGroup>
             <LanguageRow />
             <ThemeRow />
+            <RemindersRow />
+            <WidgetsRow />
           </RowGroup>
         </Section>
         <Section title={t('disclaimer.title')}>

@@ -1,0 +1,50 @@
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile, ListRow, RowGroup, Section } from '../../../components/ui';
+import { useFormat } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/types';
+import { EventTile, useEventTexts } from '../../events';
+import { useRemindedEvents } from '../hooks/useRemindedEvents';
+
+const COLLAPSED_ROW_COUNT = 5;
+
+export function NextReminders() {
+  const { t } = useTranslation(['reminders', 'events']);
+  const navigation = useAppNavigation();
+  const { localize } = useFormat();
+  const { formatDateTime } = useEventTexts();
+  const { events } = useRemindedEvents();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleEvents = isExpanded ? events : events.slice(0, COLLAPSED_ROW_COUNT);
+  const expandAction = {
+    label: t('showAll', { count: events.length }),
+    onPress: () => setIsExpanded(true),
+  };
+
+  return (
+    <Section
+      title={t('next')}
+      action={visibleEvents.length < events.length ? expandAction : undefined}
+    >
+      <RowGroup>
+        {events.length === 0 && (
+          <ListRow
+            leading={<IconTile icon={BellPlus} />}
+            title={t('none.title')}
+            subtitle={t('none.detail')}
+          />
+        )}
+        {visibleEvents.map(({ event, startMs }) => (
+          <ListRow
+            key={event.id}
+            leading={<EventTile event={event} size={40} />}
+            title={localize(event.name)}
+            subtitle={startMs === null ? t('events:time.unannounced') : formatDateTime(startMs)}
+            onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,2 @@
+export { WidgetsRow } from './components/WidgetsRow';
+export { useWidgetUpdates } from './hooks/useWidgetUpdates';
