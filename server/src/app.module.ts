@@ -3,6 +3,7 @@ import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
 import { AccountModule } from './account/account.module.ts';
 import { type Adapters, createAdapterProviders } from './adapters.ts';
+import { AdminModule } from './admin/admin.module.ts';
 import { ArtworkModule } from './artwork/artwork.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BossesModule } from './bosses/bosses.module.ts';
@@ -26,6 +27,7 @@ import { ShareModule } from './share/share.module.ts';
   imports: [
     ScheduleModule.forRoot(),
     AccountModule,
+    AdminModule,
     ArtworkModule,
     AuthModule,
     BossesModule,

@@ -12,8 +12,12 @@ const LOADERS_BY_TABLE: Record<string, (app: INestApplication, nowMs: number) =>
   guides: loadSampleGuides,
 };
 
-/** Loads the sample content, unless the database holds a record that an editor wrote. */
+/** Loads the sample content, unless an editor has written or deleted a record. */
 export async function loadSamples(app: INestApplication): Promise<void> {
+  const changes = await app.get(Database).query('SELECT FROM content_changes LIMIT 1');
+  if (changes.length > 0) {
+    return;
+  }
   for (const tableName of Object.keys(LOADERS_BY_TABLE)) {
     const rows = await app
       .get(Database)

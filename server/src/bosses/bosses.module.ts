@@ -9,6 +9,6 @@ import { CounterRanker } from './counter-ranker.ts';
   imports: [CatalogModule],
   controllers: [BossesController],
   providers: [BossesRepository, BossesService, CounterRanker],
-  exports: [BossesRepository, BossesService],
+  exports: [BossesRepository, BossesService, CounterRanker],
 })
 export class BossesModule {}

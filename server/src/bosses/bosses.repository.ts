@@ -48,8 +48,12 @@ export class BossesRepository {
     );
   }
 
-  async setVerifiedFingerprint(id: string, fingerprint: string | null): Promise<void> {
-    await this.database.query('UPDATE bosses SET verified_fingerprint = $2 WHERE id = $1', [
+  async setVerifiedFingerprint(
+    id: string,
+    fingerprint: string | null,
+    transaction: Queryable = this.database,
+  ): Promise<void> {
+    await transaction.query('UPDATE bosses SET verified_fingerprint = $2 WHERE id = $1', [
       id,
       fingerprint,
     ]);

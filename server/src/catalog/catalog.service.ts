@@ -1,19 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import { type Catalog, createCatalog, getBundledCatalog } from '../../../domain/src/index.ts';
+import { type Catalog, createCatalog } from '../../../domain/src/index.ts';
 import { ContentCache } from '../content/content-cache.ts';
 import { type PreparedResponse, prepareResponse } from '../content/prepared-response.ts';
+import { applyReleases } from './apply-releases.ts';
 import { CatalogRepository } from './catalog.repository.ts';
 
-/** Serves the later of the bundled snapshot and the snapshots in the database. */
+/** Serves the latest snapshot, with the release status that editors have set. */
 @Injectable()
 export class CatalogService {
   private readonly getCurrent: () => Promise<{ catalog: Catalog; response: PreparedResponse }>;
 
   constructor(repository: CatalogRepository, cache: ContentCache) {
-    this.getCurrent = cache.createGetter(['catalog_snapshots'], async () => {
-      const bundledCatalog = getBundledCatalog();
-      const snapshot = await repository.findLatestAfter(bundledCatalog.version);
-      const catalog = snapshot ? createCatalog(snapshot) : bundledCatalog;
+    this.getCurrent = cache.createGetter(['catalog_snapshots', 'form_releases'], async () => {
+      const snapshot = await repository.getLatestSnapshot();
+      const catalog = createCatalog(applyReleases(snapshot, await repository.getReleases()));
       // The version is the ETag, so an app can revalidate the snapshot that it was bundled with.
       return { catalog, response: prepareResponse(catalog, catalog.version) };
     });

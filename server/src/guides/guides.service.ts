@@ -18,6 +18,14 @@ interface GuideList {
   response: PreparedResponse;
 }
 
+/** What is derived from one version of the rows and the catalog. */
+interface GuideLists {
+  rows: Guide[];
+  catalog: Catalog;
+  free: GuideList;
+  subscriber: GuideList;
+}
+
 function addCounterTeam(guide: Guide, catalog: Catalog): Guide {
   if (guide.kind !== 'rocket' || !listGuideEncounters(guide).every(catalog.findSpecies)) {
     return guide;
@@ -38,22 +46,16 @@ function prepareList(storedGuides: Guide[]): GuideList {
 
 @Injectable()
 export class GuidesService {
-  private readonly getLists: () => Promise<Record<'free' | 'subscriber', GuideList>>;
+  private readonly getRows: () => Promise<Guide[]>;
+  private lists: GuideLists | undefined;
 
   constructor(
     repository: GuidesRepository,
-    catalogService: CatalogService,
+    private readonly catalogService: CatalogService,
     cache: ContentCache,
     private readonly clock: Clock,
   ) {
-    this.getLists = cache.createGetter(['guides', 'catalog_snapshots'], async () => {
-      const guides = await repository.listPublished(clock.getNow());
-      const catalog = await catalogService.getCatalog();
-      return {
-        free: prepareList(guides),
-        subscriber: prepareList(guides.map(guide => addCounterTeam(guide, catalog))),
-      };
-    });
+    this.getRows = cache.createGetter(['guides'], () => repository.listPublished(clock.getNow()));
   }
 
   /** Returns the published guides that are valid now. Only a subscriber's have counter teams. */
@@ -66,5 +68,14 @@ export class GuidesService {
       lists[tier] = prepareList(validGuides);
     }
     return lists[tier];
+  }
+
+  private async getLists(): Promise<GuideLists> {
+    const [rows, catalog] = await Promise.all([this.getRows(), this.catalogService.getCatalog()]);
+    if (this.lists?.rows !== rows || this.lists.catalog !== catalog) {
+      const subscriber = prepareList(rows.map(guide => addCounterTeam(guide, catalog)));
+      this.lists = { rows, catalog, free: prepareList(rows), subscriber };
+    }
+    return this.lists;
   }
 }

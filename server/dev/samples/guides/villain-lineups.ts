@@ -50,12 +50,10 @@ function createLineup(
   quote: LocalizedText | null = null,
 ): VillainLineup {
   const catchableIndex = rank === 'boss' ? 2 : 0;
-  const slots = slotKeys
-    .split('/')
-    .map((keys, index) => ({
-      options: parseEncounters(keys),
-      isCatchable: index === catchableIndex,
-    }));
+  const slots = slotKeys.split('/').map((keys, index) => ({
+    options: parseEncounters(keys),
+    isCatchable: index === catchableIndex,
+  }));
   return { rank, name, quote, type: null, slots };
 }
 
