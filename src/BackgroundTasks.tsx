@@ -1,5 +1,6 @@
 import { useAccountRefresh } from './api';
 import { useCatalogUpdates } from './catalog';
+import { SyncTasks } from './features/sync';
 import { useBossesRefresh } from './features/raids';
 import { useExpiredSessionNotice } from './features/account';
 import { useNotificationSetup, useReminderScheduling } from './features/reminders';
@@ -15,4 +16,5 @@ export function BackgroundTasks() {
   useReminderScheduling();
   useWidgetUpdates();
   return null;
+  return <SyncTasks />;
 }

@@ -8,3 +8,4 @@ export { accountLocales as account } from '../features/account/locales';
 export { subscriptionLocales as subscription } from '../features/subscription/locales';
 export { remindersLocales as reminders } from '../features/reminders/locales';
 export { widgetsLocales as widgets } from '../features/widgets/locales';
+export { syncLocales as sync } from '../features/sync/locales';

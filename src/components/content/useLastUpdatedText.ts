@@ -3,7 +3,9 @@ import type { ContentState } from '../../api';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n';
 
-export function useLastUpdatedText({ updatedAtMs }: ContentState): string | undefined {
+export function useLastUpdatedText({
+  updatedAtMs,
+}: Pick<ContentState, 'updatedAtMs'>): string | undefined {
   const { t } = useTranslation();
   const format = useFormat();
   const nowMs = useNow();

@@ -1,4 +1,4 @@
-import type { Creature } from '../../../domain/src';
+import { type Creature, listScreenshotUris } from '../../../domain/src';
 import {
   INITIAL_METADATA,
   type CollectionChanges,
@@ -41,6 +41,12 @@ export class CollectionIndex {
       this.creatures = creatures;
     }
     return this.creatures;
+  }
+
+  /** Returns each distinct screenshot URI, local or uploaded. */
+  listScreenshotUris(): string[] {
+    const uris = [...this.screenshotIds].flatMap(id => listScreenshotUris(this.findCreature(id)!));
+    return [...new Set(uris)];
   }
 
   applyChanges({ records = [], removedIds = [], metadata }: CollectionChanges): void {

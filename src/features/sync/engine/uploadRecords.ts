@@ -1,0 +1,71 @@
+import { type Creature, isMediaPath, replaceScreenshotUris } from '../../../../domain/src';
+import { getErrorCode } from '../../../api/ApiError';
+import { readData } from '../../../api/client';
+import type { CreatureUploadResult } from '../../../api/schema.generated';
+import type {
+  CollectionChanges,
+  CollectionIndex,
+  CollectionRecord,
+} from '../../../store/collection';
+import { hasNewerLocalEdit, listRemoteRecords } from './remoteRecords';
+import type { SyncSession } from './syncSession';
+
+/** About 200 kB, which a slow mobile connection sends within the request timeout. */
+const BATCH_LENGTH = 500;
+
+function omitLocalScreenshots(creature: Creature): Creature {
+  return replaceScreenshotUris(creature, ({ screenshotUri }) =>
+    screenshotUri !== null && isMediaPath(screenshotUri) ? screenshotUri : null,
+  );
+}
+
+function planAcknowledgement(
+  index: CollectionIndex,
+  batch: CollectionRecord[],
+  result: CreatureUploadResult,
+): CollectionChanges {
+  const rejectedIds = new Set(result.rejections.map(({ id }) => id));
+  const records = new Map<string, CollectionRecord>();
+  // A record that was edited during the request stays pending.
+  for (const record of batch.filter(sent => index.records.get(sent.id) === sent)) {
+    const syncState = rejectedIds.has(record.id) ? 'rejected' : 'synced';
+    records.set(record.id, { ...record, syncState });
+  }
+  for (const correction of listRemoteRecords(index, result)) {
+    const isAcknowledged = records.get(correction.id)?.syncState === 'synced';
+    if (isAcknowledged || !hasNewerLocalEdit(index, correction)) {
+      records.set(correction.id, correction);
+    }
+  }
+  const { metadata } = index;
+  const cursor = metadata.cursor === result.previousCursor ? result.cursor : metadata.cursor;
+  return { records: [...records.values()], metadata: { ...metadata, cursor } };
+}
+
+async function uploadBatch(session: SyncSession, batch: CollectionRecord[]): Promise<void> {
+  const { api, headers, ownerId, index } = session;
+  const body = {
+    ownerId,
+    creatures: batch.flatMap(({ creature }) => (creature ? omitLocalScreenshots(creature) : [])),
+    deletions: batch.flatMap(({ id, updatedAt, creature }) => (creature ? [] : { id, updatedAt })),
+  };
+  const result = await readData(api.POST('/creatures/batch', { headers, body }));
+  await session.commit(() => planAcknowledgement(index, batch, result));
+}
+
+/** Empties the outbox. A record leaves it only with the server's reply, so a repeat is harmless. */
+export async function uploadRecords(session: SyncSession): Promise<void> {
+  const { pendingIds, records } = session.index;
+  let batchLength = BATCH_LENGTH;
+  while (pendingIds.size > 0) {
+    const batch = [...pendingIds].slice(0, batchLength).map(id => records.get(id)!);
+    try {
+      await uploadBatch(session, batch);
+    } catch (error) {
+      if (getErrorCode(error) !== 'payload_too_large' || batch.length === 1) {
+        throw error;
+      }
+      batchLength = Math.ceil(batch.length / 2);
+    }
+  }
+}
