@@ -1,9 +1,10 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, IconTile, ListRow, showToast } from '../../../components/ui';
+import { IconTile, ListRow, showToast } from '../../../components/ui';
 import { useServices } from '../../../services';
 import { useTheme } from '../../../theme';
+import { SignOutSheet } from '../../sync';
 import { signOut } from '../utils/signOut';
 
 export function SignOutRow() {
@@ -23,12 +24,10 @@ export function SignOutRow() {
         title={t('signOut.title')}
         onPress={() => setIsSheetOpen(true)}
       />
-      <ConfirmSheet
+      <SignOutSheet
         isOpen={isSheetOpen}
         title={t('signOut.question')}
-        message={t('signOut.message')}
-        confirmLabel={t('signOut.title')}
-        onConfirm={confirmSignOut}
+        onSignOut={confirmSignOut}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

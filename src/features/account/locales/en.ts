@@ -37,7 +37,6 @@ export const en = {
   signOut: {
     title: 'Sign out',
     question: 'Sign out?',
-    message: 'You can sign in again with your email at any time.',
     done: 'Signed out',
   },
   deletion: {

@@ -40,7 +40,6 @@ export const es: Translation<typeof en> = {
   signOut: {
     title: 'Cerrar sesión',
     question: '¿Cerrar sesión?',
-    message: 'Puedes volver a entrar con tu correo cuando quieras.',
     done: 'Sesión cerrada',
   },
   deletion: {

@@ -41,7 +41,6 @@ export const ja: Translation<typeof en> = {
   signOut: {
     title: 'ログアウト',
     question: 'ログアウトしますか？',
-    message: 'メールアドレスでいつでも再ログインできます。',
     done: 'ログアウトしました',
   },
   deletion: {

@@ -40,7 +40,6 @@ export const ptBr: Translation<typeof en> = {
   signOut: {
     title: 'Sair',
     question: 'Sair da conta?',
-    message: 'Você pode entrar de novo com seu e-mail quando quiser.',
     done: 'Você saiu da conta',
   },
   deletion: {
