@@ -1,6 +1,6 @@
 import createClient, { type Middleware } from 'openapi-fetch';
 import { memoizeByServices, type Services, useServices } from '../services';
-import { expireSession, getTokenStore } from '../store/session';
+import { expireSession, getTokenStore } from '../store/sessionState';
 import { ApiError } from './ApiError';
 import { findResponseValidator } from './responseValidation';
 import type { ErrorBody, paths } from './schema.generated';

@@ -1,47 +1,10 @@
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import type { Account } from '../api/schema.generated';
 import { useNow } from '../hooks/useNow';
-import { memoizeByServices, type Services, useServices } from '../services';
-import { createPersistedStore } from '../storage/createPersistedStore';
+import { useServices } from '../services';
+import { getAccountStore, getTokenStore } from './sessionState';
 
-/** The token is in memory and in the keystore only. */
-export const getTokenStore = memoizeByServices(() =>
-  createStore<{ token: string | null; hasExpired: boolean }>(() => ({
-    token: null,
-    hasExpired: false,
-  })),
-);
-
-/** The latest reply of GET /account, kept so that Dexday Plus lasts offline. */
-export const getAccountStore = memoizeByServices(services =>
-  createPersistedStore<{ account: Account | null }>(services, 'account', { account: null }),
-);
-
-export async function loadSession(services: Services): Promise<void> {
-  const [token] = await Promise.all([
-    services.keystore.readToken(),
-    getAccountStore(services).loaded,
-  ]);
-  getTokenStore(services).setState({ token });
-}
-
-export async function startSession(services: Services, token: string): Promise<void> {
-  await services.keystore.writeToken(token);
-  getAccountStore(services).setState({ account: null });
-  getTokenStore(services).setState({ token, hasExpired: false });
-}
-
-export async function endSession(services: Services): Promise<void> {
-  getTokenStore(services).setState({ token: null });
-  getAccountStore(services).setState({ account: null });
-  await services.keystore.deleteToken();
-}
-
-/** Ends a session whose token the server has refused. */
-export function expireSession(services: Services): Promise<void> {
-  getTokenStore(services).setState({ hasExpired: true });
-  return endSession(services);
-}
+export * from './sessionState';
 
 export function useHasSessionExpired(): boolean {
   return useStore(getTokenStore(useServices()), ({ hasExpired }) => hasExpired);

@@ -4,7 +4,7 @@ import { ApiError, isConnectionError } from '../../../api/ApiError';
 import { getApi, readData } from '../../../api/client';
 import { memoizeByServices, type Services } from '../../../services';
 import { type CollectionStore, getCollectionStore } from '../../../store/collection';
-import { getAccountStore, getTokenStore } from '../../../store/session';
+import { getAccountStore, getTokenStore } from '../../../store/sessionState';
 import { deleteUnusedScreenshots } from './deleteUnusedScreenshots';
 import { downloadRecords } from './downloadRecords';
 import { hasOtherOwner, planOwnerChange, planRemoval } from './ownership';

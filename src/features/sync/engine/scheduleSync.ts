@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../../../domain/src';
 import type { Services } from '../../../services';
 import { getCollectionStore } from '../../../store/collection';
-import { getAccountStore, getTokenStore } from '../../../store/session';
+import { getAccountStore, getTokenStore } from '../../../store/sessionState';
 import { getSyncEngine, type SyncEngineState } from './SyncEngine';
 
 /** Collects the edits of a quick series into one request. */

@@ -5,7 +5,7 @@ import {
   type CollectionIndex,
   getCollectionStore,
 } from '../../../store/collection';
-import { getTokenStore } from '../../../store/session';
+import { getTokenStore } from '../../../store/sessionState';
 
 export class SessionEndedError extends Error {}
 
