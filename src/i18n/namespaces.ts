@@ -9,3 +9,4 @@ export { subscriptionLocales as subscription } from '../features/subscription/lo
 export { remindersLocales as reminders } from '../features/reminders/locales';
 export { widgetsLocales as widgets } from '../features/widgets/locales';
 export { syncLocales as sync } from '../features/sync/locales';
+export { guidesLocales as guides } from '../features/guides/locales';

@@ -1,0 +1,30 @@
+import { defineCapture } from '../support/capture';
+
+defineCapture('guides', async ({ page, phone, capture, t }) => {
+  await phone.launch('/guides');
+  await page.getByText('SAMPLEBALLS').waitFor();
+  await capture('guides');
+
+  for (const kind of ['egg', 'research', 'rocket', 'promo']) {
+    await page.getByRole('button', { name: t(`guides:${kind}.title`) }).click();
+    await capture(`guides-${kind}`);
+    await page.getByRole('button', { name: t('back'), exact: true }).click();
+  }
+
+  await phone.launch('/eggs?query=zzz');
+  await page.getByText(t('guides:noMatch.title')).waitFor();
+  await capture('guides-no-match');
+});
+
+defineCapture('villain lineup', async ({ page, phone, server, capture, t }) => {
+  await phone.launch('/villains/sample-rocket-02');
+  await page.getByText(t('guides:rocket.catchable')).waitFor();
+  await capture('guides-lineup');
+  await page.getByText(t('guides:rocket.unlock')).scrollIntoViewIfNeeded();
+  await capture('guides-lineup-locked');
+
+  const { token } = await server.call('createUser', { isSubscriber: true });
+  await phone.launch('/villains/sample-rocket-02', { token });
+  await page.getByText(t('guides:rocket.noOwnedTeam')).scrollIntoViewIfNeeded();
+  await capture('guides-lineup-team');
+});

@@ -1,0 +1,152 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  listGuideEncounters,
+  type OwnedPick,
+  pickOwnedVillainTeam,
+  type RankedCounter,
+  type VillainGuide,
+} from '../../../../domain/src';
+import type { ContentState } from '../../../api';
+import { useCatalog, useGameNames } from '../../../catalog';
+import { CreatureTile } from '../../../components/creature';
+import {
+  Badge,
+  Button,
+  Column,
+  IconTile,
+  ListRow,
+  Row,
+  RowGroup,
+  Section,
+  Skeleton,
+  SkeletonBlock,
+  SkeletonRows,
+  Text,
+} from '../../../components/ui';
+import { useAppNavigation } from '../../../navigation/types';
+import { useCreatures } from '../../../store/collection';
+import { useIsSubscriber } from '../../../store/session';
+import { useTheme } from '../../../theme';
+
+const TILE_SIZE = 44;
+
+function TeamRows({ team }: { team: (RankedCounter & Partial<OwnedPick>)[] }) {
+  const { t } = useTranslation(['guides', 'common']);
+  const navigation = useAppNavigation();
+  const { getSpeciesName, getMoveName } = useGameNames();
+  return (
+    <RowGroup>
+      {team.map(({ creatureId, ...counter }, index) => (
+        <ListRow
+          key={index}
+          leading={<CreatureTile species={counter} size={TILE_SIZE} />}
+          title={getSpeciesName(counter)}
+          titleAccessory={
+            <>
+              {counter.shadow && <Badge tone="shadow" label={t('common:status.shadow')} />}
+              {counter.isEstimate && <Badge label={t('rocket.estimate')} />}
+            </>
+          }
+          subtitle={[counter.fast, counter.charged].map(getMoveName).join(' · ')}
+          trailing={
+            <Text variant="caption" color="secondary">
+              {t('rocket.slot', { number: index + 1 })}
+            </Text>
+          }
+          onPress={
+            creatureId === undefined
+              ? undefined
+              : () => navigation.navigate('CreatureDetail', { creatureId })
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function LockedTeam({ slotCount }: { slotCount: number }) {
+  const { t } = useTranslation('guides');
+  const navigation = useAppNavigation();
+  const { neutral } = useTheme().tones;
+  return (
+    <Section title={t('rocket.team')}>
+      {Array.from({ length: slotCount }, (_, index) => (
+        <Row key={index} gap="m">
+          <IconTile icon={Lock} tone={neutral} size={TILE_SIZE} />
+          <Column fill gap="s">
+            <SkeletonBlock width="45%" height={12} />
+            <SkeletonBlock width="65%" height={9} />
+          </Column>
+        </Row>
+      ))}
+      <Button
+        variant="secondary"
+        icon={LockOpen}
+        label={t('rocket.unlock')}
+        onPress={() => navigation.navigate('Paywall')}
+      />
+    </Section>
+  );
+}
+
+function TeamSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonRows rowCount={3} tileSize={TILE_SIZE} />
+    </Skeleton>
+  );
+}
+
+function OwnedTeam({ guide }: { guide: VillainGuide }) {
+  const { t } = useTranslation('guides');
+  const catalog = useCatalog();
+  // Ranking a large collection waits for the first render.
+  const creatures = useDeferredValue(useCreatures(), null);
+  const team = useMemo(() => {
+    const isKnownLineup = listGuideEncounters(guide).every(catalog.findSpecies);
+    const slots = guide.payload.slots.map(slot => slot.options);
+    return creatures && (isKnownLineup ? pickOwnedVillainTeam(catalog, slots, creatures) : []);
+  }, [catalog, creatures, guide]);
+
+  return (
+    <Section title={t('rocket.ownedTeam')}>
+      {team ? <TeamRows team={team} /> : <TeamSkeleton />}
+      {team?.length === 0 && <Text color="secondary">{t('rocket.noOwnedTeam')}</Text>}
+    </Section>
+  );
+}
+
+export function CounterTeams({ guide, content }: { guide: VillainGuide; content: ContentState }) {
+  const { t } = useTranslation(['guides', 'common']);
+  const isSubscriber = useIsSubscriber();
+
+  // A copy saved before the purchase has no teams.
+  const { refresh } = content;
+  const isTeamMissing = isSubscriber && !guide.counterTeam;
+  useEffect(() => {
+    if (isTeamMissing) {
+      void refresh();
+    }
+  }, [isTeamMissing, refresh]);
+
+  if (!isSubscriber) {
+    return <LockedTeam slotCount={guide.payload.slots.length} />;
+  }
+  return (
+    <>
+      <Section title={t('rocket.team')}>
+        {guide.counterTeam && <TeamRows team={guide.counterTeam} />}
+        {isTeamMissing &&
+          (content.isFetching ? (
+            <TeamSkeleton />
+          ) : (
+            <Text color="secondary">{t('common:needsConnection.title')}</Text>
+          ))}
+      </Section>
+      <OwnedTeam guide={guide} />
+    </>
+  );
+}

@@ -1,0 +1,162 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Catalog, GuideKind, GuideOfKind } from '../../../../domain/src';
+import { useCatalog } from '../../../catalog';
+import {
+  ContentPlaceholder,
+  StaleNotice,
+  useLastUpdatedText,
+  useRefreshControl,
+} from '../../../components/content';
+import {
+  Button,
+  Divider,
+  EmptyState,
+  Screen,
+  SearchField,
+  Section,
+  SectionHeader,
+  SkeletonRows,
+  StackHeader,
+  Text,
+} from '../../../components/ui';
+import { createStyles, spacing } from '../../../theme';
+import { useGuidesOfKind } from '../hooks/useGuides';
+import { GUIDE_STYLES } from '../utils/guideStyles';
+
+export interface GuideGroup<Row> {
+  title: string;
+  rows: Row[];
+}
+
+type ListItem<Row> = { title: string } | { row: Row; isLast: boolean };
+
+interface GuideListScreenProps<Kind extends GuideKind, Row> {
+  kind: Kind;
+  initialQuery?: string;
+  /** Returns the rows that match `query`, under their headings. */
+  buildGroups(guides: GuideOfKind<Kind>[], query: string, catalog: Catalog): GuideGroup<Row>[];
+  renderRow(row: Row): ReactElement;
+}
+
+/** What the four guides share: search, grouped rows, the saved copy and every state. */
+export function GuideListScreen<Kind extends GuideKind, Row>({
+  kind,
+  initialQuery = '',
+  buildGroups,
+  renderRow,
+}: GuideListScreenProps<Kind, Row>) {
+  const { t } = useTranslation(['guides', 'common']);
+  const styles = useStyles();
+  const catalog = useCatalog();
+  const content = useGuidesOfKind(kind);
+  const refreshControl = useRefreshControl(content.refresh);
+  const lastUpdatedText = useLastUpdatedText(content);
+  const [query, setQuery] = useState(initialQuery);
+  const appliedQuery = useDeferredValue(query);
+  const guides = content.value;
+  const textKey: GuideKind = kind;
+
+  const items = buildGroups(guides ?? [], appliedQuery, catalog)
+    .filter(({ rows }) => rows.length > 0)
+    .flatMap(({ title, rows }): ListItem<Row>[] => [
+      { title },
+      ...rows.map((row, index) => ({ row, isLast: index === rows.length - 1 })),
+    ]);
+
+  function renderItem({ item, index }: { item: ListItem<Row>; index: number }) {
+    return 'title' in item ? (
+      <View style={styles.groupHeader}>
+        <SectionHeader
+          title={item.title}
+          detail={index === 0 && !content.failure ? lastUpdatedText : undefined}
+        />
+      </View>
+    ) : (
+      <View style={[styles.row, item.isLast && styles.lastRow]}>
+        {renderRow(item.row)}
+        {!item.isLast && <Divider />}
+      </View>
+    );
+  }
+
+  function renderBody() {
+    if (!guides) {
+      return (
+        <ContentPlaceholder content={content}>
+          <Section>
+            <SkeletonRows rowCount={9} />
+          </Section>
+        </ContentPlaceholder>
+      );
+    }
+    if (guides.length === 0) {
+      return (
+        <EmptyState
+          icon={GUIDE_STYLES[kind].icon}
+          title={t(`${textKey}.empty`)}
+          message={t('emptyMessage')}
+        />
+      );
+    }
+    if (items.length === 0) {
+      return (
+        <EmptyState icon={SearchX} title={t('noMatch.title')} message={t('noMatch.message')}>
+          <Button variant="secondary" label={t('noMatch.showAll')} onPress={() => setQuery('')} />
+        </EmptyState>
+      );
+    }
+    return (
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        getItemType={item => ('title' in item ? 'header' : 'row')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        tabIndex={0}
+        refreshControl={refreshControl}
+        ListHeaderComponent={<StaleNotice content={content} />}
+        ListFooterComponent={
+          <Text variant="caption" color="secondary" align="center" style={styles.footer}>
+            {t(`${textKey}.note`)} {guides.some(guide => guide.isSample) && t('sampleNote')}
+          </Text>
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen header={<StackHeader title={t(`${textKey}.title`)} />}>
+      <View style={styles.search}>
+        <SearchField value={query} placeholder={t(`${textKey}.search`)} onChange={setQuery} />
+      </View>
+      {renderBody()}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  search: {
+    paddingHorizontal: spacing.l,
+    paddingTop: spacing.m,
+    paddingBottom: spacing.xs,
+    backgroundColor: colors.section,
+  },
+  groupHeader: {
+    paddingHorizontal: spacing.l,
+    paddingTop: spacing.l,
+    paddingBottom: spacing.xs,
+    backgroundColor: colors.section,
+  },
+  row: { paddingHorizontal: spacing.l, backgroundColor: colors.section },
+  lastRow: {
+    paddingBottom: spacing.xs,
+    borderBottomWidth: spacing.section,
+    borderColor: colors.page,
+  },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.l },
+}));

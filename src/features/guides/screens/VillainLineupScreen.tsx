@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import type { VillainGuide } from '../../../../domain/src';
+import type { ContentState } from '../../../api';
+import { ContentPlaceholder, StaleNotice, useRefreshControl } from '../../../components/content';
+import { CreatureArtwork } from '../../../components/creature';
+import {
+  Button,
+  EmptyState,
+  HeroPill,
+  HeroScreen,
+  Screen,
+  Section,
+  SkeletonRows,
+  StackHeader,
+  Text,
+} from '../../../components/ui';
+import { useFormat } from '../../../i18n';
+import type { ScreenProps } from '../../../navigation/types';
+import { useTheme } from '../../../theme';
+import { CounterTeams } from '../components/CounterTeams';
+import { LineupSlot } from '../components/LineupSlot';
+import { useGuidesOfKind } from '../hooks/useGuides';
+import { GUIDE_STYLES } from '../utils/guideStyles';
+
+const { icon } = GUIDE_STYLES.rocket;
+
+function VillainLineupView({ guide, content }: { guide: VillainGuide; content: ContentState }) {
+  const { t } = useTranslation('guides');
+  const { localize } = useFormat();
+  const { name, quote, rank, type, slots } = guide.payload;
+  const prizeSlot = slots.find(slot => slot.isCatchable) ?? slots[0]!;
+
+  return (
+    <HeroScreen
+      title={localize(name)}
+      gradient={useTheme().types[type ?? 'dark'].gradient}
+      artwork={<CreatureArtwork species={prizeSlot.options[0]!} size={130} isOnHero />}
+      refreshControl={useRefreshControl(content.refresh)}
+      heroContent={
+        <>
+          <HeroPill icon={icon} label={t(`rocket.ranks.${rank}`)} />
+          <Text variant="title" role="heading" color="onHero">
+            {localize(name)}
+          </Text>
+          {quote && (
+            <Text variant="secondary" color="onHero">
+              {t('rocket.quote', { quote: localize(quote) })}
+            </Text>
+          )}
+        </>
+      }
+    >
+      <StaleNotice content={content} />
+      {slots.map((slot, index) => (
+        <LineupSlot key={index} slot={slot} index={index} />
+      ))}
+      <CounterTeams guide={guide} content={content} />
+    </HeroScreen>
+  );
+}
+
+export function VillainLineupScreen({ route, navigation }: ScreenProps<'VillainLineup'>) {
+  const { t } = useTranslation('guides');
+  const content = useGuidesOfKind('rocket');
+  const guide = content.value?.find(({ id }) => id === route.params.guideId);
+  if (guide) {
+    return <VillainLineupView key={guide.id} guide={guide} content={content} />;
+  }
+  return (
+    <Screen header={<StackHeader title={t('rocket.title')} />}>
+      {content.value ? (
+        <EmptyState icon={icon} title={t('rocket.gone')}>
+          <Button label={t('rocket.seeCurrent')} onPress={() => navigation.popTo('VillainGuide')} />
+        </EmptyState>
+      ) : (
+        <ContentPlaceholder content={content}>
+          <Section>
+            <SkeletonRows rowCount={7} />
+          </Section>
+        </ContentPlaceholder>
+      )}
+    </Screen>
+  );
+}
