@@ -4,6 +4,7 @@ import type { PickedDocument } from '../../src/services/documentPicker';
 import type { LocaleSettings } from '../../src/services/locale';
 import type { PermissionName } from '../../src/services/permissions';
 import type { SharedFile } from '../../src/services/sharing';
+import type { ThemeName } from '../../src/theme';
 import { INITIAL_PUSH_STATE, type PushState } from './push';
 import { INITIAL_WIDGETS_STATE, type WidgetsState } from './widgets';
 
@@ -17,6 +18,8 @@ export interface DeviceState extends PushState, WidgetsState {
   isCalendarFailing: boolean;
   isStorageFull: boolean;
   textScale: number;
+  /** Shows every screen in this theme, also the screens that a subscriber never sees. */
+  themeName?: ThemeName;
   token: string | null;
   calendarEntries: Record<string, CalendarEntry>;
   /** The data URI of each permanent image, by file URI. */

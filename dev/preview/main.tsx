@@ -3,6 +3,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import type { Services } from '../../src/services';
+import { THEMES } from '../../src/theme';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { browserDatePicker, browserDocumentPicker, browserImagePicker } from './browserPickers';
 import { ControlPanel } from './ControlPanel';
@@ -24,6 +25,10 @@ if (window.location.pathname === '/') {
     documentPicker: browserDocumentPicker,
     imagePicker: browserImagePicker,
   };
-  applyTextScale(device.getState().textScale);
+  const { textScale, themeName } = device.getState();
+  applyTextScale(textScale);
+  if (themeName) {
+    THEMES.light = THEMES[themeName];
+  }
   root.render(<App services={services} />);
 }

@@ -8,6 +8,9 @@ const ANIMATION_SETTLE_MS = 500;
 const VARIANTS = {
   light: {},
   dark: { colorScheme: 'dark' },
+  retro: { themeName: 'retro' },
+  midnight: { themeName: 'midnight' },
+  blossom: { themeName: 'blossom' },
   es: { language: 'es', width: 320, height: 640 },
   pt: { language: 'pt-BR' },
   ja: { language: 'ja' },
@@ -31,6 +34,7 @@ export function defineCapture(title, run) {
       language = 'en',
       colorScheme = 'light',
       textScale = 1,
+      themeName,
     } = VARIANTS[variantName];
     base.describe(variantName, () => {
       base.use({
@@ -38,6 +42,7 @@ export function defineCapture(title, run) {
         colorScheme,
         launchDefaults: {
           textScale,
+          themeName,
           locale: { languageTags: [language], uses24HourClock: language !== 'en' },
         },
       });

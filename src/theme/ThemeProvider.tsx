@@ -1,14 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import { useSetting } from '../store/settings';
 import { ThemeContext } from './ThemeContext';
 import { THEMES } from './themes';
+import { useThemeChoice } from './useThemeChoice';
 
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const [setting] = useSetting('theme');
+  const { choice } = useThemeChoice();
   const systemThemeName = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <ThemeContext value={THEMES[setting === 'system' ? systemThemeName : setting]}>
+    <ThemeContext value={THEMES[choice === 'system' ? systemThemeName : choice]}>
       {children}
     </ThemeContext>
   );

@@ -1,7 +1,16 @@
 import type { StatusBarStyle } from 'react-native';
-import type { CreatureType } from '../../domain/src';
+import type { ArtworkStyle, CreatureType } from '../../domain/src';
 
-export const spacing = { xs: 4, s: 8, section: 10, m: 12, l: 16, xl: 24, xxl: 32 } as const;
+export const spacing = {
+  none: 0,
+  xs: 4,
+  s: 8,
+  section: 10,
+  m: 12,
+  l: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
 export const MIN_TOUCH_SIZE = 44;
 export const MOTION_DURATION_MS = 200;
 export const WIDE_LAYOUT_MIN_WIDTH = 720;
@@ -37,11 +46,15 @@ export interface GradientTone extends Tone {
 
 export interface Theme {
   statusBarStyle: StatusBarStyle;
+  /** `retro` draws artwork in pixels, icons with square ends and heroes with a dot matrix. */
+  artworkStyle: ArtworkStyle;
   colors: {
     page: string;
     section: string;
     inset: string;
     border: string;
+    /** The empty part of a bar or ring, and the blocks of a skeleton. */
+    track: string;
     /** The outline of an unselected control, and the track of a switch. */
     outline: string;
     text: string;

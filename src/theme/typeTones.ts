@@ -40,7 +40,7 @@ export function createTypeTones(
         tint: mixColors(vivid, sectionColor, 0.18),
         gradient: [
           mixColors(deep, BLACK, 0.6),
-          mixColors(deep, vivid, scheme === 'light' ? 0.85 : 1),
+          mixColors(deep, vivid, scheme === 'light' ? 0.9 : 1),
         ],
       },
     ];

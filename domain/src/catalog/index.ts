@@ -1,3 +1,4 @@
+export * from './artworkStyle.ts';
 export * from './bundledCatalog.ts';
 export * from './createCatalog.ts';
 export * from './evolutions.ts';

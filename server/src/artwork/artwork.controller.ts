@@ -2,11 +2,13 @@ import { Controller, Get, Param, Query, Res } from '@nestjs/common';
 import { ApiOkResponse } from '@nestjs/swagger';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import { ARTWORK_STYLES, type ArtworkStyle } from '../../../domain/src/index.ts';
 import { Public } from '../auth/auth.decorators.ts';
 import { identifierSchema } from '../content/content.schemas.ts';
 import { ArtworkService } from './artwork.service.ts';
 
 const sizeSchema = z.enum(['192', '512']).default('192');
+const styleSchema = z.enum(ARTWORK_STYLES).default('color');
 
 @Controller('artwork')
 export class ArtworkController {
@@ -19,9 +21,10 @@ export class ArtworkController {
     @Param('speciesId', { schema: identifierSchema }) speciesId: string,
     @Param('form', { schema: identifierSchema }) form: string,
     @Query('size', { schema: sizeSchema }) size: string,
+    @Query('style', { schema: styleSchema }) style: ArtworkStyle,
     @Res() reply: FastifyReply,
   ): Promise<void> {
-    const image = await this.service.getImage({ speciesId, form }, Number(size));
+    const image = await this.service.getImage({ speciesId, form }, Number(size), style);
     reply
       .type('image/png')
       .headers({

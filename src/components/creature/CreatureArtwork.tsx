@@ -22,7 +22,7 @@ export function CreatureArtwork({ species, size, isOnHero }: CreatureArtworkProp
   const theme = useTheme();
   const type = usePrimaryType(species);
   const isOnline = useIsOnline();
-  const uri = `${apiUrl}/artwork/${species.speciesId}/${species.form}?size=${size > MAX_SMALL_IMAGE_SIZE ? 512 : 192}`;
+  const uri = `${apiUrl}/artwork/${species.speciesId}/${species.form}?size=${size > MAX_SMALL_IMAGE_SIZE ? 512 : 192}&style=${theme.artworkStyle}`;
   // A list reuses this component for other creatures, so the state names the image that it is for.
   const [loadedUri, setLoadedUri] = useState<string>();
   const isLoaded = loadedUri === uri;

@@ -1,15 +1,16 @@
-import type { ComponentType } from 'react';
+import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useTheme } from '../../theme';
 import { getTextColor, type TextColor } from './Text';
 
 /** A lucide icon, imported as `lucide-react-native/icons/<name>`. */
-export type IconComponent = ComponentType<{
-  size?: number;
-  color?: string;
-  strokeWidth?: number;
-  fill?: string;
-}>;
+export type IconComponent = LucideIcon;
+
+const SQUARE_STROKE = {
+  strokeWidth: 2.3,
+  strokeLinecap: 'square',
+  strokeLinejoin: 'miter',
+} as const;
 
 interface IconProps {
   icon: IconComponent;
@@ -45,6 +46,7 @@ export function Icon({
         color={glyphColor}
         fill={isFilled ? glyphColor : 'none'}
         strokeWidth={isBold ? 2.3 : 1.8}
+        {...(theme.artworkStyle === 'retro' && SQUARE_STROKE)}
       />
     </View>
   );

@@ -28,6 +28,6 @@ export function ProgressBar({ fraction, label, style }: ProgressBarProps) {
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
-  track: { height: 5, borderRadius: radius.round, backgroundColor: colors.border },
+  track: { height: 5, borderRadius: radius.round, backgroundColor: colors.track },
   fill: { height: '100%', borderRadius: radius.round, backgroundColor: colors.accentFill },
 }));

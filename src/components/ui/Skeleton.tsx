@@ -47,7 +47,7 @@ export function SkeletonBlock({ width = '100%', height, radius = 'badge' }: Skel
         width,
         height,
         borderRadius: theme.radius[radius],
-        backgroundColor: theme.colors.border,
+        backgroundColor: theme.colors.track,
       }}
     />
   );

@@ -13,6 +13,7 @@ export const darkTheme: Theme = {
     section: SECTION_COLOR,
     inset: '#20242D',
     border: '#2B303B',
+    track: '#2B303B',
     outline: '#6B7485',
     text: '#F3F4F6',
     textSecondary: '#A3ABB8',

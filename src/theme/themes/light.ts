@@ -5,11 +5,13 @@ const SECTION_COLOR = '#FFFFFF';
 
 export const lightTheme: Theme = {
   statusBarStyle: 'dark-content',
+  artworkStyle: 'color',
   colors: {
     page: '#F1F3F5',
     section: SECTION_COLOR,
     inset: '#F6F7F9',
     border: '#E5E7EB',
+    track: '#E5E7EB',
     outline: '#8B94A3',
     text: '#1A1A1A',
     textSecondary: '#5B6472',

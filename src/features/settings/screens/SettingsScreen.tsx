@@ -10,6 +10,7 @@ import {
 import { AccountSection } from '../../account';
 import { RemindersRow } from '../../reminders';
 import { WidgetsRow } from '../../widgets';
+import { AboutSection } from '../components/AboutSection';
 import { LanguageRow } from '../components/LanguageRow';
 import { ThemeRow } from '../components/ThemeRow';
 
@@ -27,11 +28,7 @@ export function SettingsScreen() {
             <WidgetsRow />
           </RowGroup>
         </Section>
-        <Section title={t('disclaimer.title')}>
-          <Text variant="secondary" color="secondary">
-            {t('disclaimer.text')}
-          </Text>
-        </Section>
+        <AboutSection />
       </ScreenScrollView>
     </Screen>
   );

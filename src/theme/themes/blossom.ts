@@ -1,0 +1,30 @@
+import type { Theme } from '../tokens';
+import { createTypeTones } from '../typeTones';
+import { lightTheme } from './light';
+
+const SECTION_COLOR = '#FFFBFB';
+
+export const blossomTheme: Theme = {
+  ...lightTheme,
+  colors: {
+    ...lightTheme.colors,
+    page: '#FCE9EE',
+    section: SECTION_COLOR,
+    inset: '#FDF0F3',
+    border: '#F3D9E0',
+    track: '#F3D9E0',
+    outline: '#AD8491',
+    text: '#33141F',
+    textSecondary: '#75525F',
+    accentFill: '#C2185B',
+    toast: '#451B2A',
+  },
+  tones: {
+    ...lightTheme.tones,
+    accent: { strong: '#B81556', tint: '#FDE6EE' },
+    neutral: { strong: '#75525F', tint: '#F8EBEF' },
+  },
+  accentGradient: ['#86103F', '#CF2568'],
+  types: createTypeTones('light', SECTION_COLOR),
+  radius: { badge: 10, control: 18, card: 22, hero: 28, round: 999 },
+};
