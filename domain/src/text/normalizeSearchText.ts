@@ -1,8 +1,9 @@
 const LATIN_DIACRITICS = /[\u0300-\u036f]/g;
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
-// Keeps Latin letters, digits, gender signs, kana with voicing and length marks, and kanji.
-const IGNORED_CHARACTERS = /[^a-z0-9♀♂\u3041-\u3096\u3099\u309a\u30fc\u3400-\u9fff]/g;
+// White space and ASCII, Latin-1, general and Japanese punctuation, with the katakana middle dot.
+const IGNORED_CHARACTERS =
+  /[\s!-/:-@[-`{-\u00bf\u00d7\u2000-\u206f\u3000-\u3004\u3008-\u303f\u30fb]/g;
 
 /** Removes case, accents, character width, kana script, punctuation and spaces from `text`. */
 export function normalizeSearchText(text: string): string {

@@ -44,6 +44,7 @@ export async function renderArtwork(
   size: number,
   style: ArtworkStyle,
 ): Promise<Buffer> {
-  const drawing = style === 'retro' ? await drawRetro(image, size) : fitSquare(image, size);
-  return drawing.png({ palette: true, effort: 1 }).toBuffer();
+  return style === 'retro'
+    ? (await drawRetro(image, size)).png().toBuffer()
+    : fitSquare(image, size).png({ palette: true, effort: 1 }).toBuffer();
 }

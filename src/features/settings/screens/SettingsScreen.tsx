@@ -1,12 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  RowGroup,
-  Screen,
-  ScreenScrollView,
-  Section,
-  TabHeader,
-  Text,
-} from '../../../components/ui';
+import { RowGroup, Screen, ScreenScrollView, Section, TabHeader } from '../../../components/ui';
 import { AccountSection } from '../../account';
 import { RemindersRow } from '../../reminders';
 import { WidgetsRow } from '../../widgets';
