@@ -51,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => selectTab(key, name)}
-            style={[styles.tab, !isWide && styles.barTab]}
+            style={[styles.tab, !isWide && styles.barTab, isSelected && styles.selectedTab]}
           >
             <Icon icon={TABS[name as TabName].icon} size={22} color={color} isBold={isSelected} />
             <Text
@@ -71,7 +71,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, borderWidth }) => ({
+const useStyles = createStyles(({ colors, tones, borderWidth, artworkStyle }) => ({
   bar: {
     flexDirection: 'row',
     borderTopWidth: borderWidth,
@@ -91,5 +91,7 @@ const useStyles = createStyles(({ colors, borderWidth }) => ({
     gap: 3,
     paddingHorizontal: 2,
   },
+  // Retro has no accent colour to mark the selection with.
+  selectedTab: artworkStyle === 'retro' ? { backgroundColor: tones.accent.tint } : {},
   barTab: { flexGrow: 1, flexShrink: 1, minWidth: '16%' },
 }));

@@ -10,14 +10,11 @@ import {
   type VillainGuide,
 } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
-import { useCatalog, useGameNames } from '../../../catalog';
-import { CreatureTile } from '../../../components/creature';
+import { useCatalog } from '../../../catalog';
 import {
-  Badge,
   Button,
   Column,
   IconTile,
-  ListRow,
   Row,
   RowGroup,
   Section,
@@ -30,38 +27,15 @@ import { useAppNavigation } from '../../../navigation/types';
 import { useCreatures } from '../../../store/collection';
 import { useIsSubscriber } from '../../../store/session';
 import { useTheme } from '../../../theme';
+import { CounterRow } from '../../raids';
 
 const TILE_SIZE = 44;
 
 function TeamRows({ team }: { team: (RankedCounter & Partial<OwnedPick>)[] }) {
-  const { t } = useTranslation(['guides', 'common']);
-  const navigation = useAppNavigation();
-  const { getSpeciesName, getMoveName } = useGameNames();
   return (
     <RowGroup>
-      {team.map(({ creatureId, ...counter }, index) => (
-        <ListRow
-          key={index}
-          leading={<CreatureTile species={counter} size={TILE_SIZE} />}
-          title={getSpeciesName(counter)}
-          titleAccessory={
-            <>
-              {counter.shadow && <Badge tone="shadow" label={t('common:status.shadow')} />}
-              {counter.isEstimate && <Badge label={t('rocket.estimate')} />}
-            </>
-          }
-          subtitle={[counter.fast, counter.charged].map(getMoveName).join(' · ')}
-          trailing={
-            <Text variant="caption" color="secondary">
-              {t('rocket.slot', { number: index + 1 })}
-            </Text>
-          }
-          onPress={
-            creatureId === undefined
-              ? undefined
-              : () => navigation.navigate('CreatureDetail', { creatureId })
-          }
-        />
+      {team.map(({ isEstimate, ...counter }, index) => (
+        <CounterRow key={index} rank={index + 1} counter={counter} isEstimate={isEstimate} />
       ))}
     </RowGroup>
   );
@@ -137,7 +111,7 @@ export function CounterTeams({ guide, content }: { guide: VillainGuide; content:
   }
   return (
     <>
-      <Section title={t('rocket.team')}>
+      <Section title={t('rocket.team')} detail={t('rocket.teamOrder')}>
         {guide.counterTeam && <TeamRows team={guide.counterTeam} />}
         {isTeamMissing &&
           (content.isFetching ? (

@@ -71,7 +71,7 @@ export const en = {
     team: 'Counter team',
     ownedTeam: 'From your collection',
     noOwnedTeam: 'Add creatures to My Collection to get a team of your own.',
-    estimate: 'Estimate',
+    teamOrder: 'One for each slot',
     unlock: 'See teams with Dexday Plus',
     gone: 'This lineup is no longer in use',
     seeCurrent: 'See current lineups',

@@ -74,7 +74,7 @@ export const es: Translation<typeof en> = {
     team: 'Equipo de counters',
     ownedTeam: 'De tu colección',
     noOwnedTeam: 'Añade criaturas a tu colección para tener tu propio equipo.',
-    estimate: 'Estimación',
+    teamOrder: 'Uno por puesto',
     unlock: 'Ver equipos con Dexday Plus',
     gone: 'Este equipo ya no está activo',
     seeCurrent: 'Ver equipos actuales',

@@ -71,7 +71,7 @@ export const ja: Translation<typeof en> = {
     team: '対策パーティ',
     ownedTeam: 'あなたのコレクションから',
     noOwnedTeam: 'コレクションにポケモンを追加すると、あなた専用のパーティを表示します。',
-    estimate: '推定',
+    teamOrder: '各枠に1匹',
     unlock: 'Dexday Plusでパーティを見る',
     gone: 'この手持ちは現在使われていません',
     seeCurrent: '現在の手持ちを見る',

@@ -74,7 +74,7 @@ export const ptBr: Translation<typeof en> = {
     team: 'Equipe de counters',
     ownedTeam: 'Da sua coleção',
     noOwnedTeam: 'Adicione criaturas à sua coleção para ter sua própria equipe.',
-    estimate: 'Estimativa',
+    teamOrder: 'Um por posição',
     unlock: 'Ver equipes com o Dexday Plus',
     gone: 'Esta equipe não está mais ativa',
     seeCurrent: 'Ver equipes atuais',
