@@ -5,6 +5,7 @@ import { createApp } from '../src/create-app.ts';
 import { migrateDatabase } from '../src/database/migrate.ts';
 import { AdjustableClock } from './adjustable-clock.ts';
 import { createDatabaseIfMissing } from './databases.ts';
+import { FakeStoreVerifier } from './fake-store-verifier.ts';
 import { type Inbox, startInbox } from './inbox/inbox.ts';
 import { PackageArtworkSource } from './package-artwork-source.ts';
 
@@ -12,6 +13,7 @@ export function createDevelopmentAdapters() {
   return {
     artworkSource: new PackageArtworkSource(),
     clock: new AdjustableClock(),
+    storeVerifiers: { apple: new FakeStoreVerifier() },
   } satisfies Adapters;
 }
 

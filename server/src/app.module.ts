@@ -17,6 +17,7 @@ import { GuidesModule } from './guides/guides.module.ts';
 import { HealthController } from './health/health.controller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
 import { createValidationPipe } from './http/validation.pipe.ts';
+import { PurchasesModule } from './purchases/purchases.module.ts';
 import { QueueModule } from './queue/queue.module.ts';
 import { RoomsModule } from './rooms/rooms.module.ts';
 import { MediaModule } from './media/media.module.ts';
@@ -34,6 +35,7 @@ import { ShareModule } from './share/share.module.ts';
     CatalogModule,
     CreaturesModule,
     EventsModule,
+    PurchasesModule,
     QueueModule,
     RoomsModule,
     MediaModule,

@@ -10,6 +10,7 @@ import { databaseSettings } from '../database/database.config.ts';
 import { queueSettings } from '../queue/queue.config.ts';
 import { shareSettings } from '../share/share.config.ts';
 import { mailSettings } from '../mail/mail.config.ts';
+import { purchaseSettings } from '../purchases/purchases.config.ts';
 
 export const configSchema = z.object({
   ...databaseSettings,
@@ -28,6 +29,7 @@ export const configSchema = z.object({
   ...mediaSettings,
   ...shareSettings,
   ...mailSettings,
+  ...purchaseSettings,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -1,6 +1,7 @@
 /** The HTTP status of each stable error code. The app translates the codes. */
 export const ERROR_STATUSES = {
   invalid_request: 400,
+  invalid_purchase: 400,
   unauthorized: 401,
   invalid_code: 401,
   forbidden: 403,
@@ -8,6 +9,8 @@ export const ERROR_STATUSES = {
   conflict: 409,
   boss_unavailable: 409,
   ticket_exists: 409,
+  purchase_expired: 409,
+  purchase_in_use: 409,
   quota_exceeded: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
