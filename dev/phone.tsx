@@ -5,11 +5,14 @@ import appSettings from '../app.json';
 import { App } from '../src/App';
 import { createNativeServices } from '../src/platform/createNativeServices';
 import type { Services } from '../src/services';
+import { createFakeBilling } from './fakes/billing';
+import { createDevice } from './fakes/device';
 
 // The iOS simulator shares the computer's loopback, and `adb reverse` forwards it on Android.
 const apiUrl = 'http://localhost:3000';
 const services: Services = {
   ...createNativeServices({ apiUrl, sentryDsn: '' }),
+  billing: createFakeBilling(createDevice()),
   crashReporter: { reportError: console.error },
 };
 

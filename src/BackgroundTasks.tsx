@@ -5,6 +5,7 @@ import { useBossesRefresh } from './features/raids';
 import { useExpiredSessionNotice } from './features/account';
 import { useNotificationSetup, useReminderScheduling } from './features/reminders';
 import { useWidgetUpdates } from './features/widgets';
+import { usePurchaseUpdates } from './features/subscription';
 
 /** Runs the work that belongs to no screen, for as long as the app is open. */
 export function BackgroundTasks() {
@@ -15,6 +16,7 @@ export function BackgroundTasks() {
   useNotificationSetup();
   useReminderScheduling();
   useWidgetUpdates();
+  usePurchaseUpdates();
   return null;
   return <SyncTasks />;
 }

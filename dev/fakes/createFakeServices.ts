@@ -3,6 +3,7 @@ import type { Services } from '../../src/services';
 import type { Network } from '../../src/services/network';
 import type { PermissionName } from '../../src/services/permissions';
 import type { KeyValueStorage } from '../../src/services/storage';
+import { createFakeBilling } from './billing';
 import { createFakeCalendar } from './calendar';
 import type { Device } from './device';
 import { createFakeFiles } from './files';
@@ -26,6 +27,7 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
   const openUrl = async (url: string) => setState({ openedUrls: [...getState().openedUrls, url] });
 
   return {
+    billing: createFakeBilling(device),
     browser: { openUrl },
     calendar: createFakeCalendar(device),
     clipboard: {

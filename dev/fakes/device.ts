@@ -5,6 +5,7 @@ import type { LocaleSettings } from '../../src/services/locale';
 import type { PermissionName } from '../../src/services/permissions';
 import type { SharedFile } from '../../src/services/sharing';
 import type { ThemeName } from '../../src/theme';
+import type { FakeSubscription, StoreMode } from './billing';
 import { INITIAL_PUSH_STATE, type PushState } from './push';
 import { INITIAL_WIDGETS_STATE, type WidgetsState } from './widgets';
 
@@ -21,6 +22,9 @@ export interface DeviceState extends PushState, WidgetsState {
   /** Shows every screen in this theme, also the screens that a subscriber never sees. */
   themeName?: ThemeName;
   token: string | null;
+  storeMode: StoreMode;
+  storeSubscription: FakeSubscription | null;
+  finishedTransactionId: string | null;
   calendarEntries: Record<string, CalendarEntry>;
   /** The data URI of each permanent image, by file URI. */
   imageFiles: Record<string, string>;
@@ -47,6 +51,9 @@ export function createDevice(state: Partial<DeviceState> = {}): Device {
     isStorageFull: false,
     textScale: 1,
     token: null,
+    storeMode: 'available',
+    storeSubscription: null,
+    finishedTransactionId: null,
     calendarEntries: {},
     imageFiles: {},
     textFiles: {},

@@ -4,6 +4,7 @@ import { toggleValue } from '../../src/components/ui';
 import { PERMISSION_NAMES } from '../../src/services/permissions';
 import type { Device } from '../fakes/device';
 import { Checkbox, Select } from './controls';
+import { StoreControls } from './StoreControls';
 
 const SCREEN_SIZES = ['390 × 844', '320 × 568', '430 × 932', '840 × 900', '1180 × 820'];
 const LANGUAGE_TAGS = ['en-US', 'en-GB', 'es-ES', 'pt-BR', 'ja-JP'];
@@ -55,6 +56,7 @@ export function ControlPanel({ device }: { device: Device }) {
           isChecked={state.isStorageFull}
           onChange={isStorageFull => device.setState({ isStorageFull })}
         />
+        <StoreControls device={device} />
         <h2>Permissions</h2>
         {PERMISSION_NAMES.map(name => (
           <Checkbox

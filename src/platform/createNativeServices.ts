@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import type { Services } from '../services';
+import { billing } from './billing';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { createCrashReporter } from './crashReporter';
@@ -25,6 +26,7 @@ export interface BuildSettings {
 
 export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Services {
   return {
+    billing,
     browser: { openUrl: url => Linking.openURL(url) },
     calendar,
     clipboard,

@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { Browser } from './browser';
 import type { Calendar } from './calendar';
 import type { Clipboard } from './clipboard';
@@ -19,6 +20,7 @@ import type { Widgets } from './widgets';
 
 /** Every device capability. An entry point passes native adapters or fakes to `App`. */
 export interface Services {
+  billing: Billing;
   browser: Browser;
   calendar: Calendar;
   clipboard: Clipboard;

@@ -25,6 +25,7 @@ interface HeroScreenProps {
   renderHeaderActions?(color: TextColor): ReactNode;
   actions?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
+  isPlain?: boolean;
 }
 
 /** A detail screen that opens with a gradient hero under the status bar. */
@@ -36,6 +37,7 @@ export function HeroScreen({
   renderHeaderActions,
   actions,
   refreshControl,
+  isPlain,
   children,
 }: PropsWithChildren<HeroScreenProps>) {
   const styles = useStyles();
@@ -62,7 +64,11 @@ export function HeroScreen({
   );
 
   return (
-    <Screen actions={actions} statusBarStyle={hasHeroStatusBar ? 'light-content' : undefined}>
+    <Screen
+      isPlain={isPlain}
+      actions={actions}
+      statusBarStyle={hasHeroStatusBar ? 'light-content' : undefined}
+    >
       {header}
       <ScreenScrollView
         onScroll={updateIsScrolled}

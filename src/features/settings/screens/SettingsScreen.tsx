@@ -4,6 +4,7 @@ import { AccountSection } from '../../account';
 import { RemindersRow } from '../../reminders';
 import { WidgetsRow } from '../../widgets';
 import { AboutSection } from '../components/AboutSection';
+import { SubscriptionSection } from '../../subscription';
 import { LanguageRow } from '../components/LanguageRow';
 import { ThemeRow } from '../components/ThemeRow';
 
@@ -13,6 +14,7 @@ export function SettingsScreen() {
     <Screen header={<TabHeader title={t('common:tabs.settings')} />}>
       <ScreenScrollView>
         <AccountSection />
+        <SubscriptionSection />
         <Section title={t('preferences')}>
           <RowGroup>
             <LanguageRow />

@@ -58,7 +58,6 @@ export const en = {
     rejected: 'We couldn’t verify that purchase with the store.',
     unconfirmed:
       'Your purchase is safe, but we couldn’t confirm it yet. We’ll try again when you’re connected.',
-    offline: 'Needs connection',
     storeUnavailable: 'The store isn’t available right now.',
   },
 };

@@ -61,7 +61,6 @@ export const es: Translation<typeof en> = {
     rejected: 'No pudimos verificar esa compra con la tienda.',
     unconfirmed:
       'Tu compra está a salvo, pero aún no pudimos confirmarla. Lo intentaremos de nuevo cuando haya conexión.',
-    offline: 'Requiere conexión',
     storeUnavailable: 'La tienda no está disponible ahora.',
   },
 };

@@ -61,7 +61,6 @@ export const ja: Translation<typeof en> = {
       'このサブスクリプションは別のDexdayアカウントのものです。そのアカウントでログインしてください。',
     rejected: 'ストアで購入を確認できませんでした。',
     unconfirmed: '購入は保存されていますが、まだ確認できていません。接続が戻り次第、再試行します。',
-    offline: '接続が必要です',
     storeUnavailable: '現在ストアを利用できません。',
   },
 };

@@ -61,7 +61,6 @@ export const ptBr: Translation<typeof en> = {
     rejected: 'Não conseguimos verificar essa compra com a loja.',
     unconfirmed:
       'Sua compra está segura, mas ainda não conseguimos confirmá-la. Tentaremos de novo quando houver conexão.',
-    offline: 'Precisa de conexão',
     storeUnavailable: 'A loja não está disponível agora.',
   },
 };

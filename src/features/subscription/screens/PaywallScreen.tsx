@@ -1,25 +1,78 @@
-import Gem from 'lucide-react-native/icons/gem';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeroScreen, Icon, Section, Text } from '../../../components/ui';
-import { useTheme } from '../../../theme';
-import { BenefitList } from '../components/BenefitList';
+import type { PlusPeriod } from '../../../../domain/src';
+import { Button, type ButtonProps, Column, Notice, Text } from '../../../components/ui';
+import { useIsSignedIn, useIsSubscriber } from '../../../store/session';
+import { PaywallLayout } from '../components/PaywallLayout';
+import { PlanPicker, PlanPickerSkeleton } from '../components/PlanPicker';
+import { useEntitlementText } from '../hooks/useEntitlementText';
+import { usePlans } from '../hooks/usePlans';
+import { usePurchaseActions } from '../hooks/usePurchaseActions';
+
+function StatusNotice({ isSubscriber, text }: { isSubscriber: boolean; text: string }) {
+  const { t } = useTranslation('subscription');
+  return isSubscriber ? (
+    <Notice icon={BadgeCheck} message={t('youHavePlus')} detail={text} />
+  ) : (
+    <Notice icon={CalendarX} tone="warning" message={text} detail={t('subscribeAgain')} />
+  );
+}
 
 export function PaywallScreen() {
-  const { t } = useTranslation('subscription');
+  const { t } = useTranslation(['subscription', 'common']);
+  const isSignedIn = useIsSignedIn();
+  const isSubscriber = useIsSubscriber();
+  const entitlementText = useEntitlementText();
+  const { plans, status, reload } = usePlans();
+  const { outcome, runningAction, buy, restore, manage } = usePurchaseActions();
+  const [period, setPeriod] = useState<PlusPeriod>('yearly');
+  const plan = plans.find(candidate => candidate.period === period) ?? plans[0];
+  const plansFailure =
+    isSubscriber || status === 'ready' || status === 'loading' ? undefined : status;
+
+  function getMainAction(): ButtonProps {
+    if (isSubscriber) {
+      return { label: t('manage'), variant: 'secondary', onPress: manage };
+    }
+    if (plansFailure) {
+      return { label: t('common:retry'), variant: 'secondary', onPress: reload };
+    }
+    return {
+      label: t(isSignedIn ? 'subscribe' : 'signInToSubscribe'),
+      isDisabled: plan === undefined,
+      isLoading: runningAction === 'buy',
+      onPress: () => plan && buy(plan.id),
+    };
+  }
+
   return (
-    <HeroScreen
-      title={t('title')}
-      gradient={useTheme().accentGradient}
-      artwork={<Icon icon={Gem} size={60} color="onHero" />}
-      heroContent={
-        <Text variant="title" role="heading" color="onHero">
-          {t('title')}
-        </Text>
+    <PaywallLayout
+      statusNotice={
+        entitlementText && <StatusNotice isSubscriber={isSubscriber} text={entitlementText} />
       }
+      outcome={outcome ?? plansFailure}
+      action={getMainAction()}
+      isRestoring={runningAction === 'restore'}
+      onRestore={restore}
     >
-      <Section>
-        <BenefitList />
-      </Section>
-    </HeroScreen>
+      {!isSubscriber && status === 'loading' && <PlanPickerSkeleton />}
+      {!isSubscriber && plan && (
+        <Column gap="m">
+          <PlanPicker
+            plans={plans}
+            selectedPlan={plan}
+            onSelect={selection => setPeriod(selection.period)}
+          />
+          <Text variant="caption" color="secondary" align="center">
+            {t(`renewal.${plan.period}`, { price: plan.displayPrice })}
+          </Text>
+        </Column>
+      )}
+      {!isSubscriber && entitlementText && (
+        <Button isCompact variant="text" label={t('manage')} onPress={manage} />
+      )}
+    </PaywallLayout>
   );
 }

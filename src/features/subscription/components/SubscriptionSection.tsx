@@ -1,0 +1,46 @@
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Gem from 'lucide-react-native/icons/gem';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Badge, IconTile, ListRow, RowGroup, Section } from '../../../components/ui';
+import { useAppNavigation } from '../../../navigation/types';
+import { useIsSubscriber } from '../../../store/session';
+import { useTheme } from '../../../theme';
+import { useEntitlementText } from '../hooks/useEntitlementText';
+import { usePurchaseActions } from '../hooks/usePurchaseActions';
+import { OutcomeNotice } from './OutcomeNotice';
+
+/** The Dexday Plus part of Settings. */
+export function SubscriptionSection() {
+  const { t } = useTranslation('subscription');
+  const navigation = useAppNavigation();
+  const { tones } = useTheme();
+  const isSubscriber = useIsSubscriber();
+  const entitlementText = useEntitlementText();
+  const { outcome, runningAction, restore, manage } = usePurchaseActions();
+
+  return (
+    <Section title={t('section')}>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={Gem} tone={tones.shadow} />}
+          title={t('title')}
+          titleAccessory={isSubscriber && <Badge tone="success" label={t('active')} />}
+          subtitle={entitlementText ?? t('tagline')}
+          onPress={() => navigation.navigate('Paywall')}
+        />
+        {entitlementText !== undefined && (
+          <ListRow leading={<IconTile icon={CreditCard} />} title={t('manage')} onPress={manage} />
+        )}
+        <ListRow
+          leading={<IconTile icon={RotateCcw} />}
+          title={t('restorePurchases')}
+          trailing={runningAction ? <ActivityIndicator color={tones.accent.strong} /> : null}
+          onPress={restore}
+        />
+      </RowGroup>
+      {outcome && <OutcomeNotice outcome={outcome} />}
+    </Section>
+  );
+}

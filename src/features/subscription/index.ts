@@ -1,0 +1,2 @@
+export * from './components/SubscriptionSection';
+export * from './hooks/usePurchaseUpdates';
