@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/src/index.ts';
+import { createProductionAdapters } from '../src/adapters.ts';
+import { calculateNextCheck } from '../src/purchases/check-schedule.ts';
+import { setUpAppStore } from './support/stores/app-store.ts';
+import { createPurchaseClient } from './support/stores/purchase-client.ts';
+import { setUpServer } from './support/test-server.ts';
+
+const server = setUpServer({
+  LOG_LEVEL: 'silent',
+  STORE_TIMEOUT_MS: '200',
+  PURCHASE_REQUESTS_PER_USER_PER_HOUR: '1',
+});
+const { mock, buySubscription } = setUpAppStore(server);
+const { redeemProof } = createPurchaseClient(server);
+
+test.each(['apple', 'google'])('production without %s credentials grants nothing', async store => {
+  const { storeVerifiers } = createProductionAdapters(server.config);
+  Object.assign(server.adapters.storeVerifiers, storeVerifiers);
+
+  const proof = { ...buySubscription().proof, store };
+
+  expect(await redeemProof(await server.createUser(), proof)).toBe('unavailable');
+});
+
+test('incomplete App Store settings stop the start-up and name what is missing', () => {
+  const config = { ...server.config, APPLE_KEY_ID: 'key' };
+
+  expect(() => createProductionAdapters(config)).toThrow('APPLE_PRIVATE_KEY_FILE');
+});
+
+test('a store that does not reply within STORE_TIMEOUT_MS is unavailable', async () => {
+  mock.failure = 'timeout';
+
+  expect(await redeemProof(await server.createUser(), buySubscription().proof)).toBe('unavailable');
+});
+
+test('purchase requests are limited per user', async () => {
+  const user = await server.createUser();
+  await redeemProof(user, buySubscription().proof);
+
+  expect(await redeemProof(user, buySubscription().proof)).toBe('rate_limited');
+});
+
+test.each([
+  ['an active subscription is checked after the interval', DAY_MS, 6 * HOUR_MS],
+  ['a subscription is checked at its expiry', HOUR_MS, HOUR_MS],
+  ['a subscription that just expired is checked after a minute', 0, MINUTE_MS],
+  ['the delay grows with the time since the expiry', -HOUR_MS, HOUR_MS],
+  ['the delay is at most a day', -30 * DAY_MS, DAY_MS],
+  ['checks stop 60 days after the expiry', -61 * DAY_MS, undefined],
+])('%s', (_title, expiresAtMs, expectedDelayMs) => {
+  expect(calculateNextCheck(expiresAtMs, 0, 6 * HOUR_MS)?.getTime()).toBe(expectedDelayMs);
+});
