@@ -1,6 +1,8 @@
+import type { Creature } from '../../domain/src/index.ts';
 import { BossesRepository, type StoredBoss } from '../src/bosses/bosses.repository.ts';
 import { Database } from '../src/database/database.ts';
 import { EventsRepository, type StoredEvent } from '../src/events/events.repository.ts';
+import { measureBareInsertMs } from './measure-bare-insert.ts';
 import { resetDatabase } from './reset-database.ts';
 import type { DevelopmentServer } from './start-server.ts';
 import { createTestUser, type TestUserOptions } from './users.ts';
@@ -9,6 +11,7 @@ import { createTestUser, type TestUserOptions } from './users.ts';
 export function createRemoteCommands({ app, adapters }: DevelopmentServer) {
   return {
     createUser: (options: TestUserOptions) => createTestUser(app, options),
+    measureBareInsertMs: (creatures: Creature[]) => measureBareInsertMs(app, creatures),
     query: (text: string, values?: unknown[]) => app.get(Database).query(text, values),
     resetDatabase: () => resetDatabase(app),
     saveBosses: (bosses: StoredBoss[]) => app.get(BossesRepository).upsert(bosses),

@@ -41,13 +41,12 @@ export class CreaturesRepository {
 
   /** Returns the records with `ids`, and the buddy. */
   listForMerge(transaction: Queryable, userId: string, ids: string[]): Promise<CreatureRecord[]> {
-    // LIMIT forces one key lookup per id. Before the table's statistics include a new collection,
-    // the planner otherwise scans all of it for each batch.
+    // MATERIALIZED makes the lookup use the ids. Until the statistics include a new collection,
+    // the planner expects user_id to match one row, and would scan the collection for each batch.
     return transaction.query<CreatureRecord>(
-      `SELECT record.* FROM unnest($2::uuid[]) AS uploaded (id), LATERAL (
-         SELECT ${RECORD_COLUMNS} FROM creatures WHERE id = uploaded.id AND user_id = $1 LIMIT 1
-       ) AS record
-       UNION
+      `WITH matches AS MATERIALIZED (SELECT * FROM creatures WHERE id = ANY ($2))
+       SELECT ${RECORD_COLUMNS} FROM matches WHERE user_id = $1 AND NOT is_buddy
+       UNION ALL
        SELECT ${RECORD_COLUMNS} FROM creatures WHERE user_id = $1 AND is_buddy`,
       [userId, ids],
     );
