@@ -17,6 +17,5 @@ export function BackgroundTasks() {
   useReminderScheduling();
   useWidgetUpdates();
   usePurchaseUpdates();
-  return null;
   return <SyncTasks />;
 }
