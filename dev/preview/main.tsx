@@ -7,6 +7,7 @@ import { THEMES } from '../../src/theme';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { browserDatePicker, browserDocumentPicker, browserImagePicker } from './browserPickers';
 import { ControlPanel } from './ControlPanel';
+import { exposeCollection } from './exposeCollection';
 import { createPreviewDevice } from './previewDevice';
 import { applyTextScale } from './textScale';
 
@@ -30,5 +31,7 @@ if (window.location.pathname === '/') {
   if (themeName) {
     THEMES.light = THEMES[themeName];
   }
+  applyTextScale(device.getState().textScale);
+  exposeCollection(services);
   root.render(<App services={services} />);
 }

@@ -1,5 +1,6 @@
 export { commonLocales as common } from './locales';
 export { collectionLocales as collection } from '../features/collection/locales';
+export { csvLocales as csv } from '../features/csv/locales';
 export { eventsLocales as events } from '../features/events/locales';
 export { raidsLocales as raids } from '../features/raids/locales';
 export { settingsLocales as settings } from '../features/settings/locales';

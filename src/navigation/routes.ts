@@ -1,6 +1,7 @@
 import { assistantRoutes } from '../features/assistant/routes';
 import { accountRoutes } from '../features/account/routes';
 import { collectionRoutes } from '../features/collection/routes';
+import { csvRoutes } from '../features/csv/routes';
 import { eventsRoutes } from '../features/events/routes';
 import { guidesRoutes } from '../features/guides/routes';
 import { raidsRoutes } from '../features/raids/routes';
@@ -14,6 +15,7 @@ export const ROUTES: { [Name in ScreenName]: Route<Name> } = {
   ...assistantRoutes,
   ...accountRoutes,
   ...collectionRoutes,
+  ...csvRoutes,
   ...eventsRoutes,
   ...guidesRoutes,
   ...raidsRoutes,

@@ -194,4 +194,8 @@ export const en = {
     denied: 'Allow photo access to add a screenshot.',
     failed: 'Couldn’t add that image. Try another one.',
   },
+  loadFailed: {
+    title: 'Couldn’t open your collection',
+    message: 'Nothing was deleted. Try again, or update Dexday.',
+  },
 };

@@ -198,4 +198,8 @@ export const es: Translation<typeof en> = {
     denied: 'Permite el acceso a las fotos para añadir una captura.',
     failed: 'No se pudo añadir esa imagen. Prueba con otra.',
   },
+  loadFailed: {
+    title: 'No se pudo abrir tu colección',
+    message: 'No se ha borrado nada. Vuelve a intentarlo o actualiza Dexday.',
+  },
 };

@@ -193,4 +193,8 @@ export const ja: Translation<typeof en> = {
     denied: '追加するには写真へのアクセスを許可してください。',
     failed: '画像を追加できませんでした。別の画像をお試しください。',
   },
+  loadFailed: {
+    title: 'コレクションを開けませんでした',
+    message: 'データは消えていません。もう一度試すか、Dexdayを更新してください。',
+  },
 };

@@ -198,4 +198,8 @@ export const ptBr: Translation<typeof en> = {
     denied: 'Permita o acesso às fotos para adicionar uma captura.',
     failed: 'Não foi possível adicionar essa imagem. Tente outra.',
   },
+  loadFailed: {
+    title: 'Não foi possível abrir sua coleção',
+    message: 'Nada foi apagado. Tente de novo ou atualize o Dexday.',
+  },
 };

@@ -52,3 +52,15 @@ export function parseFormValues(values: CreatureFormValues): CreatureValues {
 export function validateFormValues(values: CreatureFormValues, today?: string): CreatureErrors {
   return validateCreature(parseFormValues(values), today);
 }
+
+/** Returns the properties of `values` that differ from `initialValues`. */
+export function findChanges<Values extends object>(
+  initialValues: Values,
+  values: Values,
+): Partial<Values> {
+  const changedEntries = Object.entries(values).filter(
+    ([name, value]) =>
+      JSON.stringify(value) !== JSON.stringify(initialValues[name as keyof Values]),
+  );
+  return Object.fromEntries(changedEntries) as Partial<Values>;
+}

@@ -1,0 +1,52 @@
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { calculateIvPercent, type Creature, getKnownIvs } from '../../../../../domain/src';
+import { Badge, Column, Row, SectionHeader, Text } from '../../../../components/ui';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme';
+import { IV_FIELDS, IV_LABEL_KEYS } from '../../utils/ivFields';
+import { IvBar } from '../IvBar';
+import { UNKNOWN_FIGURE } from './CreatureSummary';
+
+export function Appraisal({ creature }: { creature: Creature }) {
+  const { t } = useTranslation('collection');
+  const ivs = getKnownIvs(creature);
+  const percent = ivs && calculateIvPercent(ivs);
+  const badge = percent !== null && (
+    <Badge
+      icon={percent === 100 ? Star : undefined}
+      tone={percent === 100 ? 'danger' : 'accent'}
+      label={t('percent', { percent })}
+    />
+  );
+  return (
+    <Column gap="s">
+      <SectionHeader title={t('detail.appraisal')} detail={badge} />
+      {IV_FIELDS.map(field => (
+        <Row key={field} accessible>
+          <Text
+            variant="secondary"
+            color="secondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
+            {t(IV_LABEL_KEYS[field])}
+          </Text>
+          <Column fill>
+            <IvBar iv={creature[field]} />
+          </Column>
+          <Text
+            variant="item"
+            align="right"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.value}
+          >
+            {creature[field] ?? UNKNOWN_FIGURE}
+          </Text>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ label: { minWidth: 64 }, value: { minWidth: 24 } });

@@ -1,0 +1,26 @@
+import { createStore, useStore } from 'zustand';
+import type { CollectionFilter, CollectionSort } from '../../../../domain/src';
+import { memoizeByServices, useServices } from '../../../services';
+
+export interface ListState {
+  filter: CollectionFilter;
+  sort: CollectionSort;
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+}
+
+export const NO_FILTER: CollectionFilter = { searchText: '', quickFilters: [] };
+
+// The list remounts when a phone folds or rotates, so its state lives outside it.
+const getListStore = memoizeByServices(() =>
+  createStore<ListState>(() => ({
+    filter: NO_FILTER,
+    sort: { field: 'cp', direction: 'descending' },
+    selectedIds: null,
+  })),
+);
+
+export function useListState() {
+  const store = getListStore(useServices());
+  return [useStore(store), store.setState] as const;
+}

@@ -1,0 +1,1 @@
+export { useCsvExport } from './hooks/useCsvExport';

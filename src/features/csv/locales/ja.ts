@@ -1,0 +1,75 @@
+import type { Translation } from '../../../i18n/translation';
+import type { en } from './en';
+
+export const ja: Translation<typeof en> = {
+  title: 'CSVを読み込む',
+  reading: 'ファイルを読み込み中',
+  exportFailed: '書き出せませんでした。端末の空き容量を増やして、もう一度お試しください。',
+  start: {
+    title: 'コレクションをまとめて移行',
+    export: 'CSVを書き出す',
+    exportHint: '英語表示のPoke GenieやCalcy IV、またはDexdayから。',
+    review: '内容を確認する',
+    reviewHint: '確定するまで保存されません。',
+    repeat: '何度でも読み込める',
+    repeatHint: '登録済みのものは更新されます。',
+    limits: '{{maxRowCount, number}}行、{{maxMegabytes}} MBまで',
+    choose: 'ファイルを選ぶ',
+  },
+  dateOrder: {
+    title: '日と月のどちらが先ですか？',
+    message: 'このファイルの日付（例: {{date}}）は、どちらにも読めます。',
+    day_first: '日が先（31/12）',
+    month_first: '月が先（12/31）',
+  },
+  failed: {
+    title: 'ファイルを読み込めませんでした',
+    chooseAnother: '別のファイルを選ぶ',
+  },
+  problems: {
+    unreadable: 'テキストとして開けません。「CSV UTF-8」形式で端末に保存してからお試しください。',
+    file_too_large: '{{maxMegabytes}} MBを超えています。ファイルを分割してください。',
+    too_many_rows: '{{maxRowCount, number}}行を超えています。ファイルを分割してください。',
+    empty_file: 'データが入っていません。もう一度書き出してください。',
+    invalid_encoding: 'UTF-8ではありません。表計算ソフトで「CSV UTF-8」として保存してください。',
+    unknown_format: 'Poke Genie、Calcy IV、Dexdayの英語の書き出しとは列が異なります。',
+    missing_columns: '次の列がありません: {{columns}}。列を含めて書き出してください。',
+    duplicate_column: '「{{column}}」列が2つあります。片方を削除してください。',
+    invalid_quotes:
+      '{{line}}行目の引用符が正しくありません。修正するか、もう一度書き出してください。',
+    mixed_date_orders:
+      '{{dayFirstLine}}行目は日が先、{{monthFirstLine}}行目は月が先です。日付の形式をそろえてください。',
+  },
+  summary: {
+    source: '{{app}}の書き出し',
+    added: '新規',
+    updated: '更新',
+    skipped: 'スキップ',
+    unchanged_other: '{{count, number}}匹は変更がありません',
+    merged_other: 'メガの{{count, number}}行を元のすがたにまとめます',
+    notSaved: 'まだ保存されていません。保存後に取り消すこともできます。',
+    noChanges: 'コレクションに追加する内容はありません。',
+    stale: 'コレクションが変更されました。新しい内容を確認してください。',
+    skippedTitle: 'スキップする行',
+    ignoredTitle: '一部を除いて読み込む行',
+    ignored: '認識できない値',
+    line: '{{line}}行目',
+    more: 'ほか{{remainingCount, number}}件',
+    save_other: '{{count, number}}匹を読み込む',
+  },
+  skipReasons: {
+    earlier_scan: 'ほかの行の古いスキャン',
+    column_count: '列の数が合いません',
+    unknown_species: '不明な種類',
+    unknown_form: '不明なすがた',
+    invalid_value: 'ありえない値',
+    duplicate_id: '前の行と重複',
+    saved_is_newer: '保存済みのほうが新しい',
+  },
+  saved: {
+    title_other: '{{count, number}}匹を読み込みました',
+    message: '新規{{addedCount, number}}匹、更新{{updatedCount, number}}匹',
+    undo: '読み込みを取り消す',
+    undone: '読み込みを取り消しました',
+  },
+};

@@ -1,0 +1,80 @@
+import type { Translation } from '../../../i18n/translation';
+import type { en } from './en';
+
+export const ptBr: Translation<typeof en> = {
+  title: 'Importar um CSV',
+  reading: 'Lendo o arquivo',
+  exportFailed: 'Não foi possível exportar. Libere espaço no celular e tente de novo.',
+  start: {
+    title: 'Traga sua coleção inteira',
+    export: 'Exporte um CSV',
+    exportHint: 'Do Poke Genie ou Calcy IV em inglês, ou do Dexday.',
+    review: 'Confira o resumo',
+    reviewHint: 'Nada é salvo até você confirmar.',
+    repeat: 'Repita quando quiser',
+    repeatHint: 'As criaturas que você já tem são atualizadas.',
+    limits: 'Até {{maxRowCount, number}} linhas e {{maxMegabytes}} MB',
+    choose: 'Escolher um arquivo',
+  },
+  dateOrder: {
+    title: 'O que vem primeiro, o dia ou o mês?',
+    message: 'As datas deste arquivo, como {{date}}, podem ser lidas das duas formas.',
+    day_first: 'O dia (31/12)',
+    month_first: 'O mês (12/31)',
+  },
+  failed: {
+    title: 'Não foi possível importar o arquivo',
+    chooseAnother: 'Escolher outro arquivo',
+  },
+  problems: {
+    unreadable:
+      'Não foi possível abri-lo como texto. Salve-o no celular como “CSV UTF-8” e tente de novo.',
+    file_too_large: 'Ele tem mais de {{maxMegabytes}} MB. Divida-o em arquivos menores.',
+    too_many_rows: 'Ele tem mais de {{maxRowCount, number}} linhas. Divida-o em arquivos menores.',
+    empty_file: 'Ele não contém nenhuma criatura. Exporte-o de novo.',
+    invalid_encoding: 'Ele não está em UTF-8. Salve-o como “CSV UTF-8” na sua planilha.',
+    unknown_format:
+      'As colunas não são as de uma exportação em inglês do Poke Genie, Calcy IV ou Dexday.',
+    missing_columns: 'Faltam estas colunas: {{columns}}. Exporte-o de novo com elas.',
+    duplicate_column: 'Há duas colunas chamadas “{{column}}”. Remova uma.',
+    invalid_quotes: 'Há aspas fora do lugar na linha {{line}}. Corrija ou exporte de novo.',
+    mixed_date_orders:
+      'A linha {{dayFirstLine}} começa pelo dia e a {{monthFirstLine}} pelo mês. Use um só formato de data.',
+  },
+  summary: {
+    source: 'Exportado do {{app}}',
+    added: 'Novas',
+    updated: 'Alteradas',
+    skipped: 'Ignoradas',
+    unchanged_one: '{{count, number}} criatura já está em dia',
+    unchanged_other: '{{count, number}} criaturas já estão em dia',
+    merged_one: '{{count, number}} linha Mega se junta à criatura base',
+    merged_other: '{{count, number}} linhas Mega se juntam à criatura base',
+    notSaved: 'Nada foi salvo ainda, e você pode desfazer a importação depois.',
+    noChanges: 'Este arquivo não acrescenta nada à sua coleção.',
+    stale: 'Sua coleção acabou de mudar. Confira o novo resumo.',
+    skippedTitle: 'Linhas ignoradas',
+    ignoredTitle: 'Importadas sem algum valor',
+    ignored: 'Não reconhecido',
+    line: 'Linha {{line}}',
+    more: 'e mais {{remainingCount, number}}',
+    save_one: 'Importar {{count, number}}',
+    save_other: 'Importar {{count, number}}',
+  },
+  skipReasons: {
+    earlier_scan: 'Leitura antiga de outra linha',
+    column_count: 'Número de colunas incorreto',
+    unknown_species: 'Espécie desconhecida',
+    unknown_form: 'Forma desconhecida',
+    invalid_value: 'Valor impossível',
+    duplicate_id: 'Repete uma linha anterior',
+    saved_is_newer: 'Sua cópia salva é mais recente',
+  },
+  saved: {
+    title_one: '{{count, number}} criatura importada',
+    title_other: '{{count, number}} criaturas importadas',
+    message: 'Novas: {{addedCount, number}}. Alteradas: {{updatedCount, number}}.',
+    undo: 'Desfazer a importação',
+    undone: 'Importação desfeita',
+  },
+};
