@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { generateVariedCollection } from '../dev/samples/generateVariedCollection';
 import { getBundledCatalog } from '../domain/src';
 import { writeCsv } from '../src/features/csv/utils';
@@ -10,7 +11,10 @@ async function chooseCsv(phone, text) {
   await chooseFiles(phone, 'Choose a file', createCsvFile(text));
 }
 
-const createLargeCsv = count => writeCsv(generateVariedCollection(getBundledCatalog(), count));
+function createLargeCsv(creatureCount) {
+  const creatures = generateVariedCollection(getBundledCatalog(), creatureCount);
+  return writeCsv(creatures.map(creature => ({ ...creature, id: randomUUID() })));
+}
 
 test('the summary gives the reason for a skipped row before anything is saved', async ({
   page,

@@ -13,6 +13,7 @@ import {
   TabHeader,
   toggleValue,
 } from '../../../../components/ui';
+import { CorruptRecordsNotice, SyncStatusButton } from '../../../sync';
 import { useListState } from '../../hooks/useListState';
 import { SortSheet } from './SortSheet';
 
@@ -81,6 +82,7 @@ export function CollectionHeader({
   );
   const listActions = (
     <>
+      <SyncStatusButton />
       {totalCount > 0 && (
         <>
           <IconButton
@@ -105,6 +107,7 @@ export function CollectionHeader({
         actions={isSelecting ? selectionActions : listActions}
       >
         {totalCount > 0 && <FilterControls totalCount={totalCount} />}
+        <CorruptRecordsNotice />
       </TabHeader>
       <SortSheet isOpen={isSortOpen} onClose={() => setIsSortOpen(false)} />
     </>
