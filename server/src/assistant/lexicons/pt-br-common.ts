@@ -1,0 +1,42 @@
+import type { CommonWords } from './lexicon.ts';
+
+export const ptBrCommonWords: CommonWords = {
+  filler: `
+    o, a, os, as, um, uma, uns, umas, de, d, do, da, dos, das, em, no, na, nos, nas, num, numa, ao, aos,
+    com, por, pel(o|a|os|as), para, pra, pro, pras, pros, p, desde, entre, durante, dentro, (n|d|)est(e|a|es|as),
+    (n|d|)ess(e|a|es|as), isso, isto, que, q, oq, oque, qual, quais, algum(a|as|), alguns, tod(o|a|os|as),
+    tudo, cada, ambos, eh, são, ser, será, serão, seria(m|), seja(m|), era, foi, estou, tô, estão, tá, tão,
+    estamos, estar(á|), sou, há, haverá, tem, tenho, ter, temos, terá, terão, teve, posso, pod(e|em|emos|eria),
+    d(á|a) (pra|para), tem como, vai, vão, vou, vamos, se, me, te, eu, você(s|), vc(s|), cê, tu, a gente, mim,
+    mas, pois, então, também, tb, tbm, já, aqui, aí, lá, exatamente, realmente, mesmo, bem, assim, afinal,
+    (o|) que (é|são) (o|a|os|as|melhor|bom), forma(s|), versão, variante, por (favor|gentileza), pf(v|vr|),
+    (muito|) obrigad(o|a), obg, brigad(o|a), valeu, vlw, desde já, agradeço, desculp(a|e), com licença, oi(e|),
+    olá, opa, eai, eae, salve, fala, bom dia, boa (tarde|noite), tudo (bem|bom), beleza, blz, ok, certo,
+    ei, ah, né, hein, ué, kk(k|kk|kkk|), rs(rs|), haha, mano, cara, véi, velho, amig(o|a), irmão, galera,
+    pessoal, gente, assistente, bot, dexday, (uma|outra|) (pergunta|perguntinha|dúvida) (rápida|boba|),
+    tira(r|) uma dúvida, rapidinho, por (acaso|curiosidade), aliás, não (sei|lembro|tenho certeza), esqueci,
+    ou não, diz(er|), diga, fal(e|ar), cont(a|e|ar), mostr(a|e|ar), me (dá|dê|dar|passa|passar|manda|vê),
+    inform(a|e|ar), explic(a|ar), lembr(a|ar), sab(er|e|em|eria), conhece, alguém, gostaria, (só|) queria,
+    (só|) (quero|preciso) (saber|ver), list(a|e|ar), ver, me ajud(a|e|ar), consegue me, pokémon go, pogo,
+    no jogo, *, %`,
+  incidental: `
+    dev(o|e|eria|emos), precis(o|a|am|amos|ando), necessári(o|os|a), quer(o|emos|endo|), tent(o|ar|ando),
+    ajuda(r|), us(o|a|am|ar|amos|ando|aria), utiliz(o|a|ar), lev(o|a|ar|amos), coloc(o|a|ar), bot(o|ar), pôr,
+    escolh(o|a|er|as), faz(er|em|endo|), faço, ir, indo, jog(ar|o|ando), prepar(o|ar|ando), planej(ar|ando),
+    mont(o|ar), procur(o|ar|ando), ach(a|am), ouvi, vi, disseram, recomend(a|am|aria|ado|ados|ação|ações),
+    indic(a|ado|ados), sugere, sugest(ão|ões), opç(ão|ões), possív(el|eis), serv(e|em), funcion(a|am|ando|e),
+    válid(o|a|os|as), valendo, (meu|meus|minha|uns|) (amigos|amigas|filho|filha|grupo), hor(a|ário) local,
+    meu (horário|fuso), sou (novo|nova|iniciante), coisa(s|), algo, outr(o|a|os|as), mais, muito(s|), super,
+    pouco, complet(o|a|os|as), exat(o|a), principa(l|is), geral, normalmente, especia(l|is), legal, bacana,
+    de bom, interessante(s|), importante(s|), primeir(o|a), jeito, maneira, dia(s|), tarde, noite, manhã,
+    perder, batalha(s|), ginásio(s|), pve, contém, base, inclui, traz(em|), número(s|), valor(es|), faixa,
+    tabela, guia, dão, dar, dando, oferece(m|), extra(s|), resgat(ar|e), exige, pede, possu(i|em), recebe,
+    toma, causa, existe(m|), fica(m|r|), vira(m|) qual, nível, continua(m|), vez`,
+  unsupported: `
+    não, nunca, sem, exceto, menos, pior(es|), por que, porque, pq, alt(o|a|ura), mede, pes(a|o), come(m|),
+    sozinho, solar, troc(ar|as), como é, cor, subir (de|) nível, upar, megaenergia, mega energia,
+    doce(s|) raro(s|), xl, (devo|deveria) (evoluir|comprar|ir), vale a pena, compensa, go (fest|tour),
+    código(s|) de (amigo|amizade|treinador), passe(s|) (de reide|remoto), sortudo, companheiro,
+    segundo (ataque|golpe), quant(o|a)s (pessoas|jogadores|treinadores|amigos), anime, carta(s|),
+    habilidade, natureza, história, previsão do tempo, mais rápido, melhor (amigo|hora|horário|dia)`,
+};
