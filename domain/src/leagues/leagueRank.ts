@@ -1,5 +1,5 @@
 import type { BaseStats } from '../catalog/types.ts';
-import { calculateCp, calculateHp, MAX_IV, MIN_HP, type Ivs } from '../stats/combatStats.ts';
+import { calculateCp, calculateHp, MAX_IV, MIN_HP, PERFECT_IVS, type Ivs } from '../stats/combatStats.ts';
 import { CP_MULTIPLIERS, getCpMultiplier, MIN_LEVEL } from '../stats/cpMultiplier.ts';
 import { LEVEL_STEP } from '../stats/findLevels.ts';
 
@@ -96,4 +96,29 @@ export function getLeagueRank(input: LeagueRankInput): LeagueRank {
     cp: calculateCp(baseStats, ivs, level),
     isTied: equalCount > 1,
   };
+}
+
+export interface BestSpread {
+  ivs: Ivs;
+  level: number;
+  cp: number;
+}
+
+/** Returns the spread of rank 1. Among equal stat products, it has the highest IVs. */
+export function findBestSpread(input: Omit<LeagueRankInput, 'ivs'>): BestSpread {
+  const { baseStats, cpCap } = input;
+  let best = { statProduct: 0, ivs: PERFECT_IVS, level: MIN_LEVEL };
+  for (let ivAtk = 0; ivAtk < IV_COUNT; ivAtk++) {
+    for (let ivDef = 0; ivDef < IV_COUNT; ivDef++) {
+      // A higher IV never allows a higher level, so each search continues from the previous one.
+      let level = input.levelCap;
+      for (let ivSta = 0; ivSta < IV_COUNT; ivSta++) {
+        const ivs = { ivAtk, ivDef, ivSta };
+        level = findHighestLevel({ baseStats, ivs, cpCap, levelCap: level });
+        const statProduct = calculateStatProduct(baseStats, ivs, level);
+        best = statProduct >= best.statProduct ? { statProduct, ivs, level } : best;
+      }
+    }
+  }
+  return { ivs: best.ivs, level: best.level, cp: calculateCp(baseStats, best.ivs, best.level) };
 }

@@ -1,3 +1,4 @@
+export * from './bestMoveset.ts';
 export * from './bossSchedule.ts';
 export * from './catchCp.ts';
 export { listBossMoves, type BattleConditions } from './engine/opponent.ts';

@@ -22,7 +22,8 @@ export const enCommonWords: CommonWords = {
     or not, tell, show, give me, gimme, list, remind, let me know, lmk, know(s|), happen to know,
     any(one|body), some(one|body), (any|) idea(s|), (would|id) (like|love), want(ed|) to know, ask(ing|),
     do you mind, telling, (can|could|would) you help, help me (out|), find out, figure out, look up,
-    check, see, share, explain, (pokemon|poke) go, pogo, in (the|) game, kind(s|) of, sort of, *, %`,
+    check, see, share, explain, (pokemon|poke) go, pogo, in (the|) game, kind(s|) of, sort of, *, %,
+    is it (to|possible|true)`,
   incidental: `
     should, must, need(s|ed|), want(s|ed|), wanna, gotta, got, like, try(ing|), tried, help(s|),
     us(e|es|ed|ing), bring(s|ing|), run(s|ning|), put, pick(s|ing|), choose, tak(e|es|ing), go(es|ing|),
@@ -48,5 +49,6 @@ export const enCommonWords: CommonWords = {
     (remote|) raid pass(es|), go (fest|tour), lucky, buddy, best (buddy|friend), second (charged|) move,
     (how|) (many|much) (people|players|trainers|friends), (how big|what size), parks, golden, anime,
     card(s|), main series, scarlet, violet, ability, nature, story, strange, better than me, nearest,
-    (host|join|start) (a|the|) raid, best (time|day|way to play), weather (like|forecast), never mind`,
+    (host|join|start) (a|the|) raid, best (time|day|way to play), weather (like|forecast), never mind,
+    movie(s|), starter(s|), country, is counter (a|good)`,
 };

@@ -26,14 +26,15 @@ export const CONCEPTS = [
   // Events
   'event', 'bonus', 'stardust', 'experience', 'ticket', 'price', 'free', 'featured', 'change',
   'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season',
-  // Raids and match-ups. `beats` and `losesTo` depend on word order; the others do not.
+  // Raids and match-ups. `beats`, `losesTo`, `use` and `agent` depend on word order.
   'raid', 'tier', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax', 'shadow', 'counter', 'top',
-  'beats', 'losesTo', 'weakness', 'resistance', 'offense', 'effective', 'team', 'type',
+  'beats', 'losesTo', 'use', 'agent', 'weakness', 'resistance', 'offense', 'effective', 'team', 'type',
   // Creatures and moves
   'cp', 'perfect', 'maximum', 'level', 'weather', 'stats', 'attack', 'moves', 'fast', 'charged',
   'elite', 'power', 'learn', 'evolve', 'candy', 'iv', 'league', 'great', 'ultra', 'master', 'compare',
   // Guides
-  'obtain', 'shiny', 'egg', 'distance', 'research', 'reward', 'villain', 'grunt', 'leader', 'promo',
+  'obtain', 'shiny', 'egg', 'distance', 'adventureSync', 'research',
+  'reward', 'villain', 'grunt', 'leader', 'promo',
   ...DATE_CONCEPTS,
 ] as const;
 

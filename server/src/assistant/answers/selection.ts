@@ -1,0 +1,93 @@
+import {
+  type EventType, getDaysInterval, getEventStatus, type Interval, isMaxBattle, LEAGUES, overlapsInterval,
+  RAID_TIERS, type RaidTier, type ResolvedBoss, type ResolvedEvent, type SpeciesReference,
+} from '../../../../domain/src/index.ts';
+import { hasTag, type Question } from '../parser/question.ts';
+import type { Tag } from '../parser/token.ts';
+import type { Facts } from './rule.ts';
+import { EVENT_KINDS, LEAGUE_TAGS } from './tag-groups.ts';
+
+const EVENT_TYPES_BY_TAG: [Tag[], EventType[]][] = [
+  [['community'], ['community']],
+  [['raidHour'], ['raid_hour']],
+  [['spotlight'], ['spotlight']],
+  [['raidDay'], ['raid_day']],
+  [['maxMonday', 'dynamax', 'gigantamax'], ['max_battle']],
+  [['season'], ['season']],
+  [LEAGUE_TAGS, ['league']],
+];
+const RAID_EVENT_TYPES: EventType[] = ['raid_rotation', 'raid_hour', 'raid_day', 'max_battle'];
+const TIERS_BY_TAG: [Tag, RaidTier[]][] = [
+  ['mega', ['mega', 'mega_legendary', 'super_mega']],
+  ['primal', ['primal']],
+  ['dynamax', RAID_TIERS.filter(isMaxBattle)],
+  ['gigantamax', ['gigantamax']],
+];
+
+/** Without a named form, "Vulpix" also matches Alolan Vulpix. */
+export function matchesSpecies({ species: [species], hasForm }: Question, reference: SpeciesReference): boolean {
+  return !species || (reference.speciesId === species.id && (!hasForm || reference.form === species.form));
+}
+
+/** Returns the instants of the question's days. "Until Friday" starts now. */
+export function getInterval(question: Question, { texts, nowMs }: Facts): Interval | undefined {
+  const { days } = question;
+  const interval = days && getDaysInterval(days.firstDayMs, days.dayCount, texts.timeZone);
+  return interval && hasTag(question, 'until') ? { ...interval, startMs: Math.min(nowMs, interval.startMs) } : interval;
+}
+
+function listEventTypes(question: Question): EventType[] {
+  const types = EVENT_TYPES_BY_TAG.flatMap(([tags, eventTypes]) => (hasTag(question, ...tags) ? eventTypes : []));
+  if (types.length > 0 || hasTag(question, 'eventName', ...EVENT_KINDS)) {
+    return types;
+  }
+  return hasTag(question, 'raid') ? RAID_EVENT_TYPES : [];
+}
+
+/** Lists the events that fit the question's names, kinds and days, or else those not ended. */
+export function selectEvents(question: Question, facts: Facts): ResolvedEvent[] {
+  const types = listEventTypes(question);
+  const interval = getInterval(question, facts);
+  const leagues = LEAGUES.filter(league => hasTag(question, league));
+  const isNamed = hasTag(question, 'eventName');
+  const matches = facts.events.filter(
+    ({ event }) =>
+      (!isNamed || question.recordIds!.includes(event.id)) &&
+      (types.length === 0 || types.includes(event.type)) &&
+      (leagues.length === 0 || leagues.some(league => event.name.en.toLowerCase().includes(league))) &&
+      (question.species.length === 0 || event.featured.some(entry => matchesSpecies(question, entry))),
+  );
+  if (interval) {
+    return matches.filter(resolved => overlapsInterval(resolved, interval));
+  }
+  const ended = matches.filter(resolved => getEventStatus(resolved, facts.nowMs) === 'ended');
+  const others = matches.filter(resolved => !ended.includes(resolved));
+  const asksForEnded = hasTag(question, 'past') || (isNamed && others.length === 0);
+  return asksForEnded ? ended.reverse() : others;
+}
+
+function matchesCategory(question: Question, boss: ResolvedBoss, { catalog }: Facts): boolean {
+  const tiers = TIERS_BY_TAG.flatMap(([tag, tagTiers]) => (hasTag(question, tag) ? tagTiers : []));
+  const starTier = tiers.some(isMaxBattle) ? `max_${question.starCount}`.replace('_5', '') : `${question.starCount}`;
+  return (
+    (tiers.length === 0 || tiers.includes(boss.tier)) &&
+    (question.starCount === undefined || boss.tier === starTier) &&
+    (!hasTag(question, 'shadow') || boss.shadow) &&
+    (!hasTag(question, 'legendary') || catalog.findSpecies(boss)?.rarity !== 'standard')
+  );
+}
+
+/** Lists the current and upcoming bosses that fit the question's species and category, by start. */
+export function selectBosses(question: Question, facts: Facts): ResolvedBoss[] {
+  return facts.bosses
+    .filter(boss => boss.endMs > facts.nowMs && matchesSpecies(question, boss) && matchesCategory(question, boss, facts))
+    .sort((first, second) => Math.max(first.startMs, facts.nowMs) - Math.max(second.startMs, facts.nowMs));
+}
+
+/** Keeps the bosses of the question's days, the upcoming ones for "next", or else the current ones. */
+export function filterByTime(bosses: ResolvedBoss[], question: Question, facts: Facts): ResolvedBoss[] {
+  const interval = getInterval(question, facts);
+  return bosses.filter(boss =>
+    interval ? overlapsInterval(boss, interval) : boss.startMs > facts.nowMs === hasTag(question, 'next'),
+  );
+}

@@ -1,0 +1,36 @@
+import { hasAnyTag, type Tag, type Token } from './token.ts';
+
+function isParticipant(token: Token): boolean {
+  return hasAnyTag(token, 'species', 'typeName', 'pronoun', 'villainName', 'grunt', 'leader', 'raid');
+}
+
+function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
+  const hasObject = after.some(isParticipant);
+  switch (tag) {
+    case 'beats': {
+      const isBattle = before.some(token => hasAnyTag(token, 'raid', 'villainName', 'grunt', 'leader'));
+      return ['beats', before.some(isParticipant) && !hasObject && !isBattle ? 'offense' : 'counter'];
+    }
+    case 'losesTo':
+      return [hasObject && !before.some(isParticipant) ? 'offense' : 'weakness'];
+    case 'counter': {
+      const [agent, subject] = before.slice(-2);
+      const isVerb = agent && subject && hasAnyTag(agent, 'agent') && isParticipant(subject);
+      return [isVerb && !hasObject ? 'offense' : 'counter'];
+    }
+    case 'use':
+      return hasObject && !before.some(isParticipant) ? ['use'] : ['incidental'];
+    case 'agent':
+      return [];
+    default:
+      return [tag];
+  }
+}
+
+/** Tells "what beats Machamp" (`counter`) from "what does Machamp beat" (`offense`). */
+export function resolveDirections(tokens: Token[]): Token[] {
+  return tokens.map((token, index) => ({
+    ...token,
+    tags: token.tags.flatMap(tag => resolveTag(tag, tokens.slice(0, index), tokens.slice(index + 1))),
+  }));
+}

@@ -1,0 +1,111 @@
+import MiniSearch from 'minisearch';
+import { toHiragana } from 'wanakana';
+import type { Match, Meaning } from './token.ts';
+import { isKatakana, isNumber, listKeys, type Unit, WILDCARD } from './units.ts';
+
+interface TrieNode {
+  children: Map<string, TrieNode>;
+  meaning?: Meaning;
+}
+
+export interface Correction {
+  meaning: Meaning;
+  distance: number;
+}
+
+const TWO_EDIT_MIN_LENGTH = 8;
+const MIN_TARGET_LENGTH = 5;
+
+/** Hiragana spells out long vowels, so ミューツー equals ミュウツー. */
+function getSpelling(keys: string[]): string {
+  return keys.some(isKatakana) ? toHiragana(keys.join(''), { passRomaji: true }) : keys.join(' ');
+}
+
+function isTransposition(first: string, second: string): boolean {
+  const index = [...first].findIndex((character, position) => character !== second[position]);
+  return first.slice(0, index) + first[index + 1] + first[index] + first.slice(index + 2) === second;
+}
+
+function mergeMeanings(stored: Meaning, added: Meaning): Meaning {
+  const mergeLists = <Item>(first?: Item[], second?: Item[]) =>
+    first && [...new Set([...first, ...(second ?? [])])];
+  const isConcept = (meaning: Meaning) => Object.keys(meaning).length === 1;
+  return isConcept(stored) && isConcept(added)
+    ? { tags: mergeLists(stored.tags, added.tags)! }
+    : {
+        ...stored,
+        species: mergeLists(stored.species, added.species),
+        moves: mergeLists(stored.moves, added.moves),
+        recordIds: mergeLists(stored.recordIds, added.recordIds),
+      };
+}
+
+/** Finds phrases exactly, or by a spelling with one or two errors. */
+export class PhraseIndex {
+  private readonly root: TrieNode = { children: new Map() };
+  private readonly nodesBySpelling = new Map<string, TrieNode>();
+  private readonly spellings = new MiniSearch<{ id: string }>({
+    fields: ['id'],
+    tokenize: text => [text],
+  });
+
+  /** A word shorter than `minCorrectionLength` is never corrected: "new" would become Mew. */
+  constructor(private readonly minCorrectionLength = Infinity) {}
+
+  /** A repeated phrase gains the concepts or the candidates of `meaning`. */
+  addPhrase(phrase: string, meaning: Meaning): void {
+    const keys = listKeys(phrase);
+    let node = this.root;
+    for (const key of keys) {
+      node = node.children.get(key) ?? node.children.set(key, { children: new Map() }).get(key)!;
+    }
+    node.meaning = node.meaning ? mergeMeanings(node.meaning, meaning) : meaning;
+
+    const spelling = getSpelling(keys);
+    const isCorrectable = this.minCorrectionLength < Infinity && spelling.length >= MIN_TARGET_LENGTH;
+    if (isCorrectable && !this.nodesBySpelling.has(spelling)) {
+      this.nodesBySpelling.set(spelling, node);
+      this.spellings.add({ id: spelling });
+    }
+  }
+
+  /** Lists every phrase that begins at `startIndex`. A literal number precedes the wildcard. */
+  listMatches(units: Unit[], startIndex: number): Match[] {
+    const matches: Match[] = [];
+    let nodes = [this.root];
+    for (let index = startIndex; index < units.length && nodes.length > 0; index++) {
+      const { key } = units[index]!;
+      const keys = isNumber(key) ? [key, WILDCARD] : [key];
+      nodes = nodes.flatMap(node => keys.flatMap(childKey => node.children.get(childKey) ?? []));
+      const meaning = nodes.find(node => node.meaning)?.meaning;
+      if (meaning) {
+        matches.push({ startIndex, endIndex: index + 1, meaning });
+      }
+    }
+    return matches;
+  }
+
+  /** Lists the phrases within one edit of `keys`, or within two if `allowsTwoEdits`. */
+  listCorrections(keys: string[], allowsTwoEdits: boolean): Correction[] {
+    const spelling = getSpelling(keys);
+    if (spelling.length < this.minCorrectionLength) {
+      return [];
+    }
+    const findWithin = (fuzzy: number) =>
+      this.spellings
+        .search(spelling, { fuzzy })
+        .map(result => result.id as string)
+        .filter(target => target.split(' ').length === spelling.split(' ').length)
+        .filter(target => target[0] === spelling[0] || spelling.length >= TWO_EDIT_MIN_LENGTH);
+    const nearest = findWithin(1);
+    const isLong = allowsTwoEdits && keys.length === 1 && spelling.length >= TWO_EDIT_MIN_LENGTH;
+    const targets =
+      nearest.length > 0
+        ? nearest
+        : findWithin(2).filter(target => isLong || isTransposition(spelling, target));
+    return targets.map(target => ({
+      meaning: this.nodesBySpelling.get(target)!.meaning!,
+      distance: target === spelling ? 0 : nearest.length > 0 ? 1 : 2,
+    }));
+  }
+}

@@ -1,0 +1,109 @@
+import type { CreatureType, Move, Species, Weather } from '../../../../domain/src/index.ts';
+import { isDateToken, resolveDays } from './dates.ts';
+import { resolveDirections } from './direction.ts';
+import { type DayRange, hasAnyTag, type Tag, type Token } from './token.ts';
+
+const MAX_SUBJECT_COUNT = 2;
+const STAR_COUNT_WORDS = [/one|una|uma/i, /two|dos|duas/i, /three|tr[eê]s/i, /four/i, /five|cinco/i];
+/** "What is a raid?" asks for a definition, which no record holds. */
+// prettier-ignore
+const GAME_TERMS: Tag[] = [
+  'raid', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season', 'mega', 'primal',
+  'dynamax', 'gigantamax', 'shadow', 'legendary', 'tier', 'league', 'great', 'ultra', 'master', 'egg',
+  'research', 'villain', 'grunt', 'leader', 'promo', 'perfect', 'iv', 'cp', 'shiny', 'incidental',
+];
+
+/** Everything that a question says. An answer must account for each of its tags. */
+export interface Question {
+  tags: Set<Tag>;
+  species: Species[];
+  /** The player named the form, so another form of the species is not a match. */
+  hasForm: boolean;
+  moves: Move[];
+  types: CreatureType[];
+  /** The two types are one typing, as in "Fire/Flying". */
+  isDualType: boolean;
+  /** A pronoun precedes the species, as in "compare it with Dialga". */
+  hasLeadingPronoun: boolean;
+  weather?: Weather;
+  recordIds?: string[];
+  days?: DayRange;
+  level?: number;
+  distanceKm?: number;
+  starCount?: number;
+}
+
+export function hasTag({ tags }: Question, ...candidates: Tag[]): boolean {
+  return candidates.some(tag => tags.has(tag));
+}
+
+function listUnique<Item>(items: (Item | undefined)[]): Item[] {
+  return [...new Set(items)].filter(item => item !== undefined);
+}
+
+function isDualType(tokens: Token[]): boolean {
+  const typeTokens = tokens.filter(token => token.type);
+  const between = tokens.filter(({ start }) => start > typeTokens[0]!.start && start < typeTokens[1]!.start);
+  return between.every(token => hasAnyTag(token, 'conjunction', 'type'));
+}
+
+function findValue(tokens: Token[], tag: Tag): number | undefined {
+  return tokens.find(token => hasAnyTag(token, tag))?.value;
+}
+
+function findStarCount(tokens: Token[]): number | undefined {
+  const token = tokens.find(candidate => hasAnyTag(candidate, 'tier'));
+  return token && (token.value ?? STAR_COUNT_WORDS.findIndex(word => word.test(token.text)) + 1);
+}
+
+function intersectRecordIds(tokens: Token[]): string[] | undefined {
+  const [first, ...others] = tokens.flatMap(({ recordIds }) => (recordIds ? [recordIds] : []));
+  return first?.filter(id => others.every(ids => ids.includes(id)));
+}
+
+/** The answers use one value of each of these, so a second value would be ignored. */
+function hasRepeatedValue(tokens: Token[]): boolean {
+  return (['level', 'distance', 'tier', 'weatherName'] as const).some(
+    tag => listUnique(tokens.filter(token => hasAnyTag(token, tag)).map(token => token.text)).length > 1,
+  );
+}
+
+export function buildQuestion(allTokens: Token[], todayMs: number): Question {
+  const tokens = resolveDirections(allTokens);
+  const tags = new Set(tokens.flatMap(token => (isDateToken(token) ? ['range' as const] : token.tags)));
+  const species = listUnique(tokens.map(token => token.species?.[0]));
+  const moves = listUnique(tokens.map(token => token.moves?.[0]));
+  const types = listUnique(tokens.map(token => token.type));
+  const days = tags.has('range') ? resolveDays(tokens, todayMs) : undefined;
+
+  if (species.length > 1) {
+    tags.delete('species');
+    tags.add('speciesPair');
+  }
+  if (types.length > 1) {
+    tags.delete('typeName');
+    tags.add('typePair');
+  }
+  const isDefinition = tags.delete('definition') && [...tags].every(tag => GAME_TERMS.includes(tag));
+  const hasTooManySubjects = [species, moves, types].some(list => list.length > MAX_SUBJECT_COUNT);
+  if (isDefinition || hasTooManySubjects || hasRepeatedValue(tokens) || (tags.has('range') && !days)) {
+    tags.add('unknown');
+  }
+
+  const firstReference = tokens.find(token => hasAnyTag(token, 'pronoun', 'species'));
+  return {
+    tags,
+    species,
+    hasForm: tokens.some(token => token.hasForm),
+    moves,
+    types,
+    isDualType: types.length > 1 && isDualType(tokens),
+    hasLeadingPronoun: firstReference !== undefined && !firstReference.species,
+    weather: tokens.find(token => token.weather)?.weather,
+    recordIds: intersectRecordIds(tokens),
+    days,
+    level: findValue(tokens, 'level'),
+    distanceKm: findValue(tokens, 'distance'),
+    starCount: findStarCount(tokens),
+  };
+}

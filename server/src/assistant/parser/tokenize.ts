@@ -1,0 +1,121 @@
+import type { Language } from '../../../../domain/src/index.ts';
+import { LEXICON_INDEXES } from './lexicon-index.ts';
+import type { NameIndex } from './name-index.ts';
+import type { PhraseIndex } from './phrase-index.ts';
+import { hasAnyTag, type Match, type Meaning, type Token } from './token.ts';
+import { isKatakana, isNumber, splitUnits, type Unit } from './units.ts';
+
+export interface Vocabulary extends NameIndex {
+  language: Language;
+  records?: PhraseIndex;
+}
+
+const UNKNOWN: Meaning = { tags: ['unknown'] };
+const NUMBER: Meaning = { tags: ['number'] };
+const UNKNOWN_COST = 100;
+const CORRECTION_COST = 3;
+/** Bounds the time spent on a long text. With more unknown words, the answer is unsure anyway. */
+const MAX_CORRECTION_COUNT = 4;
+
+/** In order of precedence. Players of every language use English terms, but not English filler. */
+function listIndexes({ language, records, types, names, formWords }: Vocabulary): PhraseIndex[] {
+  const { concepts, commonWords, unsupported } = LEXICON_INDEXES[language];
+  const englishTerms = language === 'en' ? undefined : LEXICON_INDEXES.en.concepts;
+  return [concepts, commonWords, types, records, unsupported, englishTerms, names, formWords].filter(
+    index => index !== undefined,
+  );
+}
+
+/** Covers every unit with the fewest unknown units, then the fewest phrases, longest first. */
+function selectMatches(units: Unit[], matches: Match[]): Match[] {
+  const matchesByStart = units.map((): Match[] => []);
+  matches.forEach(match => matchesByStart[match.startIndex]!.push(match));
+  const paths: { cost: number; match?: Match }[] = [];
+  paths[units.length] = { cost: 0 };
+  for (let index = units.length - 1; index >= 0; index--) {
+    const meaning = isNumber(units[index]!.key) ? NUMBER : UNKNOWN;
+    let best = {
+      cost: UNKNOWN_COST + paths[index + 1]!.cost,
+      match: { startIndex: index, endIndex: index + 1, meaning },
+    };
+    for (const match of matchesByStart[index]!.sort((first, second) => second.endIndex - first.endIndex)) {
+      const cost = (match.isCorrection ? CORRECTION_COST : 1) + paths[match.endIndex]!.cost;
+      best = cost < best.cost ? { cost, match } : best;
+    }
+    paths[index] = best;
+  }
+  const selected: Match[] = [];
+  for (let match = paths[0]!.match; match; match = paths[match.endIndex]!.match) {
+    selected.push(match);
+  }
+  return selected;
+}
+
+/** Lists the unit ranges that a misspelled phrase around the unknown unit at `index` can have. */
+function listCorrectionRanges(units: Unit[], index: number): [number, number][] {
+  if (!isKatakana(units[index]!.key)) {
+    const ranges: [number, number][] = [[index, index + 1], [index, index + 2], [index - 1, index + 1]];
+    return /^[a-z]/.test(units[index]!.key) ? ranges.filter(([start, end]) => start >= 0 && end <= units.length) : [];
+  }
+  let [start, end] = [index, index + 1];
+  while (isKatakana(units[start - 1]?.key ?? '')) start--;
+  while (isKatakana(units[end]?.key ?? '')) end++;
+  return [[start, end]];
+}
+
+function findCorrection(keys: string[], vocabulary: Vocabulary): Meaning | undefined {
+  const corrections = listIndexes(vocabulary).flatMap(index => index.listCorrections(keys, index === vocabulary.names));
+  const minDistance = Math.min(...corrections.map(correction => correction.distance));
+  const meanings = corrections.filter(({ distance }) => distance === minDistance).map(({ meaning }) => meaning);
+  const [first] = meanings;
+  // A spelling that is equally close to several species is ambiguous.
+  return first?.species ? { ...first, species: [...new Set(meanings.flatMap(({ species }) => species ?? []))] } : first;
+}
+
+function listCorrections(units: Unit[], selected: Match[], vocabulary: Vocabulary): Match[] {
+  const rangesByWord = new Map(
+    selected
+      .filter(match => match.meaning === UNKNOWN)
+      .map(match => listCorrectionRanges(units, match.startIndex))
+      .map(ranges => [ranges[0]?.[0], ranges]),
+  );
+  const ranges = rangesByWord.size > MAX_CORRECTION_COUNT ? [] : [...rangesByWord.values()].flat();
+  return ranges.flatMap(([startIndex, endIndex]) => {
+    const meaning = findCorrection(units.slice(startIndex, endIndex).map(unit => unit.key), vocabulary);
+    return meaning ? { startIndex, endIndex, meaning, isCorrection: true } : [];
+  });
+}
+
+export interface TokenizeOptions {
+  listDateMatches?(units: Unit[]): Match[];
+  correctsSpelling?: boolean;
+}
+
+/** Splits NFKC `text` into tokens that cover all of its words. */
+export function tokenize(text: string, vocabulary: Vocabulary, options: TokenizeOptions = {}): Token[] {
+  const units = splitUnits(text);
+  const indexes = listIndexes(vocabulary);
+  const matches = units.flatMap((_unit, start) => indexes.flatMap(index => index.listMatches(units, start)));
+  matches.push(...(options.listDateMatches?.(units) ?? []));
+  let selected = selectMatches(units, matches);
+  const corrections = options.correctsSpelling ? listCorrections(units, selected, vocabulary) : [];
+  if (corrections.length > 0) {
+    selected = selectMatches(units, [...matches, ...corrections]);
+  }
+
+  return selected.map(({ startIndex, endIndex, meaning }) => {
+    const [start, end] = [units[startIndex]!.start, units[endIndex - 1]!.end];
+    const number = units.slice(startIndex, endIndex).find(unit => isNumber(unit.key));
+    const homonym = hasAnyTag(meaning, 'species', 'move')
+      ? undefined
+      : vocabulary.names.listMatches(units, startIndex).find(match => match.endIndex === endIndex);
+    return {
+      ...meaning,
+      start,
+      end,
+      text: text.slice(start, end),
+      value: number && Number(number.key),
+      homonym: homonym?.meaning,
+    };
+  });
+}
