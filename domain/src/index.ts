@@ -1,4 +1,5 @@
 export * from './account/index.ts';
+export * from './assistant/index.ts';
 export * from './appraisal/index.ts';
 export * from './catalog/index.ts';
 export * from './collection/index.ts';

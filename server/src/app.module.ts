@@ -5,6 +5,7 @@ import { AccountModule } from './account/account.module.ts';
 import { type Adapters, createAdapterProviders } from './adapters.ts';
 import { AdminModule } from './admin/admin.module.ts';
 import { ArtworkModule } from './artwork/artwork.module.ts';
+import { AssistantModule } from './assistant/assistant.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BossesModule } from './bosses/bosses.module.ts';
 import { CatalogModule } from './catalog/catalog.module.ts';
@@ -30,6 +31,7 @@ import { ShareModule } from './share/share.module.ts';
     AccountModule,
     AdminModule,
     ArtworkModule,
+    AssistantModule,
     AuthModule,
     BossesModule,
     CatalogModule,

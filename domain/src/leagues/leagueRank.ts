@@ -1,5 +1,12 @@
 import type { BaseStats } from '../catalog/types.ts';
-import { calculateCp, calculateHp, MAX_IV, MIN_HP, PERFECT_IVS, type Ivs } from '../stats/combatStats.ts';
+import {
+  calculateCp,
+  calculateHp,
+  MAX_IV,
+  MIN_HP,
+  PERFECT_IVS,
+  type Ivs,
+} from '../stats/combatStats.ts';
 import { CP_MULTIPLIERS, getCpMultiplier, MIN_LEVEL } from '../stats/cpMultiplier.ts';
 import { LEVEL_STEP } from '../stats/findLevels.ts';
 

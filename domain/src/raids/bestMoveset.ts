@@ -7,26 +7,40 @@ import { createRaidScorer } from './engine/raidScorer.ts';
 import type { BossDefinition, RankedCounter } from './raidBoss.ts';
 import { canRankCounters, DEFAULT_COUNTER_LEVEL, toRankedCounter } from './rankCounters.ts';
 
+const WEAKNESS_MULTIPLIER = 1.6;
+
 function removeType(move: BattleMove): BattleMove {
   return { ...move, typeIndex: UNKNOWN_TYPE_INDEX };
 }
 
 /**
- * Returns the raid moveset with the highest score against a five-star boss of the same species,
- * with every type multiplier set to 1. Undefined when `species` lacks a fast or a charged move.
+ * Returns the best raid moveset, or undefined when `species` lacks a fast or a charged move.
+ * The best charged move on a neutral target decides the attack type. The moveset is then rated on
+ * a target that is weak to that type, which is where a player uses it.
  */
 export function findBestMoveset(catalog: Catalog, species: Species): RankedCounter | undefined {
-  const boss: BossDefinition = { ...getSpeciesReference(species), tier: '5', shadow: false, moves: [] };
+  const boss: BossDefinition = {
+    ...getSpeciesReference(species),
+    tier: '5',
+    shadow: false,
+    moves: [],
+  };
   if (!canRankCounters(catalog, boss)) {
     return undefined;
   }
   const opponent = createBossOpponent(catalog, boss, {});
-  const neutralOpponent = {
-    ...opponent,
-    moves: { fast: opponent.moves.fast.map(removeType), charged: opponent.moves.charged.map(removeType) },
-    multipliers: opponent.multipliers.map(() => 1),
+  const moves = {
+    fast: opponent.moves.fast.map(removeType),
+    charged: opponent.moves.charged.map(removeType),
   };
   const combatant = createCatalogCombatant(species, DEFAULT_COUNTER_LEVEL, 'plain');
-  const rating = createRaidScorer(catalog, [neutralOpponent]).rate(combatant, 0);
+  function rateMovesets(weakTypeIndex?: number) {
+    const multipliers = opponent.multipliers.map((_value, index) =>
+      index === weakTypeIndex ? WEAKNESS_MULTIPLIER : 1,
+    );
+    return createRaidScorer(catalog, [{ ...opponent, moves, multipliers }]).rate(combatant, 0);
+  }
+
+  const rating = rateMovesets(rateMovesets()?.charged.typeIndex);
   return rating ? toRankedCounter(rating, null) : undefined;
 }

@@ -2,7 +2,14 @@ import { Body, Controller, Get, Post } from '@nestjs/common';
 import { CurrentUser } from '../auth/auth.decorators.ts';
 import type { SessionUser } from '../auth/sessions.repository.ts';
 import { Returns } from '../http/returns.decorator.ts';
-import { type QuestionRequest, questionRequestSchema, type Quota, quotaSchema, type Reply, replySchema } from './assistant.schemas.ts';
+import {
+  type QuestionRequest,
+  questionRequestSchema,
+  type Quota,
+  quotaSchema,
+  type Reply,
+  replySchema,
+} from './assistant.schemas.ts';
 import { AssistantService } from './assistant.service.ts';
 import { QuotaService } from './quota.service.ts';
 

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { GUIDE_KINDS, LANGUAGES, MAX_QUESTION_LENGTH } from '../../../domain/src/index.ts';
 import { counterEntrySchema } from '../bosses/bosses.schemas.ts';
 import { creatureTypeSchema } from '../catalog/catalog.schemas.ts';
-import { identifierSchema, instantSchema, speciesReferenceSchema } from '../content/content.schemas.ts';
+import {
+  identifierSchema,
+  instantSchema,
+  speciesReferenceSchema,
+} from '../content/content.schemas.ts';
 import { CONCEPTS } from './lexicons/lexicon.ts';
 
 function isTimeZone(timeZone: string): boolean {

@@ -35,7 +35,12 @@ export class AssistantService {
     ]);
     const nowMs = this.clock.getNow().getTime();
     const texts = this.getTexts(catalog, request);
-    const parsed = parseQuestion(request.question, request.language, { catalog, events, guides }, texts.getLocalDay(nowMs));
+    const parsed = parseQuestion(
+      request.question,
+      request.language,
+      { catalog, events, guides },
+      texts.getLocalDay(nowMs),
+    );
     return composeReply(parsed, request.context, {
       catalog,
       events: resolveEvents(events, texts.timeZone),
@@ -54,7 +59,9 @@ export class AssistantService {
     let texts = this.textsCache.get(key);
     if (!texts) {
       // The canonical name bounds the domain's per-zone cache, since zone names ignore case.
-      const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: request.timeZone }).resolvedOptions();
+      const { timeZone } = new Intl.DateTimeFormat('en', {
+        timeZone: request.timeZone,
+      }).resolvedOptions();
       texts = createTexts(catalog, { language, timeZone, uses24HourClock });
       this.textsCache.set(key, texts);
     }

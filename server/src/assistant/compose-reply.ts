@@ -16,8 +16,22 @@ const MAX_SOURCE_COUNT = 4;
 const GENERAL_QUESTIONS: MessageKey[] = ['askWeekend', 'askBosses', 'askCommunityDay'];
 const SPECIES_QUESTIONS: MessageKey[] = ['askCounters', 'askMoves'];
 
-function createUnsureReply(answer: string, suggestions: Suggestion[], context?: ConversationContext): ReplyContent {
-  return { answer, isUnsure: true, recordIds: [], sources: [], rows: [], counters: [], lockedCounterCount: 0, suggestions, context };
+function createUnsureReply(
+  answer: string,
+  suggestions: Suggestion[],
+  context?: ConversationContext,
+): ReplyContent {
+  return {
+    answer,
+    isUnsure: true,
+    recordIds: [],
+    sources: [],
+    rows: [],
+    counters: [],
+    lockedCounterCount: 0,
+    suggestions,
+    context,
+  };
 }
 
 function listSuggestions({ species: [species] }: Question, { texts }: Facts): Suggestion[] {
@@ -61,24 +75,41 @@ function createReply(question: Question, answers: Answer[], { texts }: Facts): R
 }
 
 /** Answers the most likely reading that some rule accounts for completely, or is unsure. */
-export async function composeReply(parsed: ParsedQuestion, context: ConversationContext | undefined, facts: Facts): Promise<ReplyContent> {
+export async function composeReply(
+  parsed: ParsedQuestion,
+  context: ConversationContext | undefined,
+  facts: Facts,
+): Promise<ReplyContent> {
   const { formatMessage } = facts.texts;
-  const question = listReadings(parsed, context, facts.catalog).find(reading => selectRules(reading).length > 0);
+  const question = listReadings(parsed, context, facts.catalog).find(
+    reading => selectRules(reading).length > 0,
+  );
   if (!question) {
     // A later "its" refers to the creature of this question, if it names one.
     const [reading] = parsed.readings;
-    const nextContext = reading.species.length > 0 ? { ...createContext(reading, {}), topic: [] } : context;
+    const nextContext =
+      reading.species.length > 0 ? { ...createContext(reading, {}), topic: [] } : context;
     return createUnsureReply(formatMessage('unsure'), listSuggestions(reading, facts), nextContext);
   }
   if (parsed.ambiguousName) {
-    return createUnsureReply(formatMessage('ambiguous'), listChoices(parsed.text, parsed.ambiguousName, facts), context);
+    return createUnsureReply(
+      formatMessage('ambiguous'),
+      listChoices(parsed.text, parsed.ambiguousName, facts),
+      context,
+    );
   }
   for (const rules of selectRules(question)) {
     const answers = await Promise.all(rules.map(async rule => rule.answer(question, facts)));
     if (answers.every(answer => answer !== undefined)) {
       const { choices } = answers[0]!;
-      return choices ? createUnsureReply(formatMessage('ambiguous'), choices, context) : createReply(question, answers, facts);
+      return choices
+        ? createUnsureReply(formatMessage('ambiguous'), choices, context)
+        : createReply(question, answers, facts);
     }
   }
-  return createUnsureReply(formatMessage('noRecord'), listSuggestions(question, facts), createContext(question, {}));
+  return createUnsureReply(
+    formatMessage('noRecord'),
+    listSuggestions(question, facts),
+    createContext(question, {}),
+  );
 }

@@ -1,5 +1,11 @@
 import { type Catalog, getSpeciesReference } from '../../../domain/src/index.ts';
-import { BOSS_CATEGORIES, EVENT_ASPECTS, EVENT_KINDS, IGNORED_TAGS, LEAGUE_TAGS } from './answers/tag-groups.ts';
+import {
+  BOSS_CATEGORIES,
+  EVENT_ASPECTS,
+  EVENT_KINDS,
+  IGNORED_TAGS,
+  LEAGUE_TAGS,
+} from './answers/tag-groups.ts';
 import type { Answer } from './answers/rule.ts';
 import type { ConversationContext } from './assistant.schemas.ts';
 import { CONCEPTS } from './lexicons/lexicon.ts';
@@ -28,15 +34,31 @@ function extendQuestion(question: Question, tags: Tag[], fields: Partial<Questio
 }
 
 /** Lists `question` with each subject of the previous exchange. */
-function addSubjects(question: Question, context: ConversationContext, catalog: Catalog): Question[] {
+function addSubjects(
+  question: Question,
+  context: ConversationContext,
+  catalog: Catalog,
+): Question[] {
   const species = context.species && catalog.findSpecies(context.species);
   const move = context.moveId && catalog.findMove(context.moveId);
-  if (species && hasTag(question, 'species') && question.hasLeadingPronoun && hasTag(question, 'compare', 'beats')) {
-    const pair = extendQuestion(question, ['speciesPair'], { species: [species, ...question.species] });
+  if (
+    species &&
+    hasTag(question, 'species') &&
+    question.hasLeadingPronoun &&
+    hasTag(question, 'compare', 'beats')
+  ) {
+    const pair = extendQuestion(question, ['speciesPair'], {
+      species: [species, ...question.species],
+    });
     pair.tags.delete('species');
     return [pair];
   }
-  if (species && hasTag(question, 'move') && hasTag(question, 'pronoun') && !hasTag(question, 'species')) {
+  if (
+    species &&
+    hasTag(question, 'move') &&
+    hasTag(question, 'pronoun') &&
+    !hasTag(question, 'species')
+  ) {
     return [extendQuestion(question, ['species'], { species: [species] })];
   }
   if (hasTag(question, ...SUBJECT_TAGS)) {
@@ -44,15 +66,26 @@ function addSubjects(question: Question, context: ConversationContext, catalog: 
   }
   const isAboutEvent = listContentTags(question).every(tag => EVENT_ASPECTS.includes(tag));
   return [
-    context.eventId && isAboutEvent && extendQuestion(question, ['eventName'], { recordIds: [context.eventId] }),
-    context.lineupId && extendQuestion(question, ['villainName'], { recordIds: [context.lineupId] }),
-    species && extendQuestion(question, ['species'], { species: [species], hasForm: species.form !== 'normal' }),
+    context.eventId &&
+      isAboutEvent &&
+      extendQuestion(question, ['eventName'], { recordIds: [context.eventId] }),
+    context.lineupId &&
+      extendQuestion(question, ['villainName'], { recordIds: [context.lineupId] }),
+    species &&
+      extendQuestion(question, ['species'], {
+        species: [species],
+        hasForm: species.form !== 'normal',
+      }),
     move && extendQuestion(question, ['move'], { moves: [move] }),
   ].filter(reading => typeof reading === 'object');
 }
 
 /** Reads "and Dialga?" or "and tomorrow?" as the previous question with another parameter. */
-function repeatTopic(question: Question, context: ConversationContext, catalog: Catalog): Question[] {
+function repeatTopic(
+  question: Question,
+  context: ConversationContext,
+  catalog: Catalog,
+): Question[] {
   const contentTags = listContentTags(question);
   const replacedTags = PARAMETER_GROUPS.filter(group => hasTag(question, ...group)).flat();
   if (contentTags.length === 0 || !contentTags.every(tag => replacedTags.includes(tag))) {
@@ -74,19 +107,30 @@ export function listReadings(
   }
   const [question] = readings;
   const contentTags = listContentTags(question);
-  const hasPronoun = hasTag(question, 'possessive') || (hasTag(question, 'pronoun') && !hasTag(question, ...EVENT_KINDS));
-  const continuesEvent = context.eventId && contentTags.length > 0 && contentTags.every(tag => EVENT_ASPECTS.includes(tag));
-  const withSubject = hasPronoun || contentTags.length > 0 ? addSubjects(question, context, catalog) : [];
+  const hasPronoun =
+    hasTag(question, 'possessive') ||
+    (hasTag(question, 'pronoun') && !hasTag(question, ...EVENT_KINDS));
+  const continuesEvent =
+    context.eventId &&
+    contentTags.length > 0 &&
+    contentTags.every(tag => EVENT_ASPECTS.includes(tag));
+  const withSubject =
+    hasPronoun || contentTags.length > 0 ? addSubjects(question, context, catalog) : [];
   const repeated = isFollowUp ? repeatTopic(question, context, catalog) : [];
   return hasPronoun || continuesEvent
     ? [...withSubject, ...repeated, ...readings]
     : [...repeated, ...readings, ...withSubject];
 }
 
-export function createContext(question: Question, answer: Pick<Answer, 'subject'>): ConversationContext {
+export function createContext(
+  question: Question,
+  answer: Pick<Answer, 'subject'>,
+): ConversationContext {
   const [species] = question.species;
   return {
-    topic: CONCEPTS.filter(tag => question.tags.has(tag) && ![...IGNORED_TAGS, ...VALUE_TAGS].includes(tag)),
+    topic: CONCEPTS.filter(
+      tag => question.tags.has(tag) && ![...IGNORED_TAGS, ...VALUE_TAGS].includes(tag),
+    ),
     species: species && getSpeciesReference(species),
     moveId: question.moves[0]?.id,
     ...answer.subject,

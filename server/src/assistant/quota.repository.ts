@@ -15,7 +15,12 @@ export class QuotaRepository {
   }
 
   /** Returns the new count, or undefined at `limit`. A repeated `requestHash` adds nothing. */
-  async incrementCount(userId: string, utcDate: string, limit: number, requestHash: Buffer | null): Promise<number | undefined> {
+  async incrementCount(
+    userId: string,
+    utcDate: string,
+    limit: number,
+    requestHash: Buffer | null,
+  ): Promise<number | undefined> {
     const [usage] = await this.database.queryPrepared<{ questionCount: number }>(
       'increment_assistant_usage',
       `INSERT INTO assistant_usage AS stored (user_id, utc_date, question_count, request_hash)

@@ -29,18 +29,33 @@ export class QuotaService {
     const nowMs = this.clock.getNow().getTime();
     const limit = this.config.ASSISTANT_DAILY_LIMIT;
     // The hash covers the whole request, so a reused `requestId` gives no free questions.
-    const requestHash = request.requestId ? createHash('sha256').update(JSON.stringify(request)).digest() : null;
-    const count = await this.repository.incrementCount(userId, formatIsoDate(nowMs), limit, requestHash);
+    const requestHash = request.requestId
+      ? createHash('sha256').update(JSON.stringify(request)).digest()
+      : null;
+    const count = await this.repository.incrementCount(
+      userId,
+      formatIsoDate(nowMs),
+      limit,
+      requestHash,
+    );
     if (count === undefined) {
-      throw new ApiError('rate_limited', `The limit of ${limit} questions per UTC day is reached.`, {
-        retryAfterSeconds: Math.ceil((getResetMs(nowMs) - nowMs) / SECOND_MS),
-      });
+      throw new ApiError(
+        'rate_limited',
+        `The limit of ${limit} questions per UTC day is reached.`,
+        {
+          retryAfterSeconds: Math.ceil((getResetMs(nowMs) - nowMs) / SECOND_MS),
+        },
+      );
     }
     return this.createQuota(count, nowMs);
   }
 
   private createQuota(count: number, nowMs: number): Quota {
     const limit = this.config.ASSISTANT_DAILY_LIMIT;
-    return { limit, remaining: Math.max(0, limit - count), resetsAt: new Date(getResetMs(nowMs)).toISOString() };
+    return {
+      limit,
+      remaining: Math.max(0, limit - count),
+      resetsAt: new Date(getResetMs(nowMs)).toISOString(),
+    };
   }
 }

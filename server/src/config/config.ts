@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { adminSettings } from '../admin/admin.config.ts';
 import { artworkSettings } from '../artwork/artwork.config.ts';
+import { assistantSettings } from '../assistant/assistant.config.ts';
 import { authSettings } from '../auth/auth.config.ts';
 import { bossesSettings } from '../bosses/bosses.config.ts';
 import { contentSettings } from '../content/content.config.ts';
@@ -21,6 +22,7 @@ export const configSchema = z.object({
   TRUSTED_PROXIES: z.string().optional(),
   ...adminSettings,
   ...artworkSettings,
+  ...assistantSettings,
   ...authSettings,
   ...bossesSettings,
   ...contentSettings,

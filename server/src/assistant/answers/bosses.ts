@@ -21,11 +21,16 @@ function getTierName(tier: RaidTier, texts: Texts): string {
   if (tier.includes('mega')) {
     return texts.formatMessage('megaRaid');
   }
-  return tier === 'primal' ? texts.formatMessage('primalRaid') : texts.formatMessage('starRaid', { count: tier });
+  return tier === 'primal'
+    ? texts.formatMessage('primalRaid')
+    : texts.formatMessage('starRaid', { count: tier });
 }
 
 function formatBossSchedule(boss: ResolvedBoss, { texts, nowMs }: Facts): string {
-  return texts.formatSchedule({ startMs: boss.startMs > nowMs ? boss.startMs : null, endMs: boss.endMs }, boss.localTime);
+  return texts.formatSchedule(
+    { startMs: boss.startMs > nowMs ? boss.startMs : null, endMs: boss.endMs },
+    boss.localTime,
+  );
 }
 
 export function createBossRow(boss: ResolvedBoss, facts: Facts): Row {
@@ -43,12 +48,16 @@ export function createBossRow(boss: ResolvedBoss, facts: Facts): Row {
 export function listBosses(question: Question, facts: Facts): ResolvedBoss[] {
   const bosses = filterByTime(selectBosses(question, facts), question, facts);
   const getOrder = (boss: ResolvedBoss) => TIERS_BY_INTEREST.indexOf(boss.tier);
-  return hasTag(question, 'next') && !question.days ? bosses : bosses.sort((first, second) => getOrder(first) - getOrder(second));
+  return hasTag(question, 'next') && !question.days
+    ? bosses
+    : bosses.sort((first, second) => getOrder(first) - getOrder(second));
 }
 
 function answerBossList(question: Question, facts: Facts): Answer | undefined {
   const { texts } = facts;
-  const bosses = listBosses(question, facts).filter(boss => boss.shiny || !hasTag(question, 'shiny'));
+  const bosses = listBosses(question, facts).filter(
+    boss => boss.shiny || !hasTag(question, 'shiny'),
+  );
   if (bosses.length === 0) {
     return undefined;
   }
@@ -57,9 +66,13 @@ function answerBossList(question: Question, facts: Facts): Answer | undefined {
     : texts.formatMessage(hasTag(question, 'next') ? 'bossesUpcoming' : 'bossesNow');
   const asksForTimes = hasTag(question, ...TIME_TAGS, 'change');
   const names = bosses.map(boss =>
-    asksForTimes ? texts.formatAnnotated(getVariantName(boss, texts), formatBossSchedule(boss, facts)) : getVariantName(boss, texts),
+    asksForTimes
+      ? texts.formatAnnotated(getVariantName(boss, texts), formatBossSchedule(boss, facts))
+      : getVariantName(boss, texts),
   );
-  const shinyNote = hasTag(question, 'shiny') ? texts.formatAnnotated(label, texts.formatMessage('canBeShiny')) : label;
+  const shinyNote = hasTag(question, 'shiny')
+    ? texts.formatAnnotated(label, texts.formatMessage('canBeShiny'))
+    : label;
   return {
     sentences: [texts.formatLabeled(shinyNote, names, asksForTimes ? 2 : SUMMARY_COUNT)],
     rows: bosses.map(boss => createBossRow(boss, facts)),
@@ -74,7 +87,11 @@ function answerBossSchedule(question: Question, facts: Facts): Answer | undefine
   if (!boss) {
     return undefined;
   }
-  const values = { name: getVariantName(boss, texts), tier: getTierName(boss.tier, texts), schedule: formatBossSchedule(boss, facts) };
+  const values = {
+    name: getVariantName(boss, texts),
+    tier: getTierName(boss.tier, texts),
+    schedule: formatBossSchedule(boss, facts),
+  };
   return {
     sentences: [texts.formatMessage(boss.startMs > nowMs ? 'bossUpcoming' : 'bossLive', values)],
     rows: [createBossRow(boss, facts)],
@@ -82,13 +99,33 @@ function answerBossSchedule(question: Question, facts: Facts): Answer | undefine
   };
 }
 
-const SCHEDULE_TAGS: Tag[] = [...BOSS_CATEGORIES, ...TIME_TAGS, 'raid', 'next', 'range', 'obtain', 'featured'];
+const SCHEDULE_TAGS: Tag[] = [
+  ...BOSS_CATEGORIES,
+  ...TIME_TAGS,
+  'raid',
+  'next',
+  'range',
+  'obtain',
+  'featured',
+];
 const LIST_TAGS: Tag[] = [...SCHEDULE_TAGS, 'event', 'shiny', 'change'];
 
 export const bossRules: Rule[] = [
-  { requires: [['species'], ['raid', 'end']], accepts: [...SCHEDULE_TAGS, 'event'], answer: answerBossSchedule },
-  { requires: [['species'], BOSS_CATEGORIES, [...TIME_TAGS, 'next', 'range', 'now']], accepts: SCHEDULE_TAGS, answer: answerBossSchedule },
+  {
+    requires: [['species'], ['raid', 'end']],
+    accepts: [...SCHEDULE_TAGS, 'event'],
+    answer: answerBossSchedule,
+  },
+  {
+    requires: [['species'], BOSS_CATEGORIES, [...TIME_TAGS, 'next', 'range', 'now']],
+    accepts: SCHEDULE_TAGS,
+    answer: answerBossSchedule,
+  },
   { requires: [['raid', 'tier']], accepts: LIST_TAGS, answer: answerBossList },
   // "Legendary Pokémon" alone does not ask about raids.
-  { requires: [BOSS_CATEGORIES.filter(tag => tag !== 'shadow'), ['now', 'range', 'next', 'event']], accepts: LIST_TAGS, answer: answerBossList },
+  {
+    requires: [BOSS_CATEGORIES.filter(tag => tag !== 'shadow'), ['now', 'range', 'next', 'event']],
+    accepts: LIST_TAGS,
+    answer: answerBossList,
+  },
 ];

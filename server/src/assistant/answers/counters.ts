@@ -1,6 +1,13 @@
 import {
-  type BossDefinition, type CounterEntry, getSpeciesReference, isMaxBattle, listLevels, listWeaknesses,
-  type RaidTier, type ResolvedBoss, type Species,
+  type BossDefinition,
+  type CounterEntry,
+  getSpeciesReference,
+  isMaxBattle,
+  listLevels,
+  listWeaknesses,
+  type RaidTier,
+  type ResolvedBoss,
+  type Species,
 } from '../../../../domain/src/index.ts';
 import type { Texts } from '../messages/texts.ts';
 import { hasTag, type Question } from '../parser/question.ts';
@@ -28,23 +35,41 @@ function getDefaultTier(question: Question, species: Species): RaidTier {
 /** "Giratina" means the Origin Forme while that is the boss, but "Charizard" never means a Mega. */
 export function findBoss(question: Question, facts: Facts): ResolvedBoss | undefined {
   const allowsMega = question.hasForm || hasTag(question, 'mega', 'primal', 'raid');
-  const bosses = selectBosses(question, facts).filter(boss => allowsMega || !facts.catalog.findSpecies(boss)?.mega);
+  const bosses = selectBosses(question, facts).filter(
+    boss => allowsMega || !facts.catalog.findSpecies(boss)?.mega,
+  );
   return bosses.find(boss => boss.form === question.species[0]!.form) ?? bosses[0];
 }
 
 export function listCounterNames(counters: CounterEntry[], texts: Texts): string {
-  const names = counters.map(counter => getVariantName({ ...counter, tier: counter.maxBattle?.gigantamax ? 'gigantamax' : undefined }, texts));
+  const names = counters.map(counter =>
+    getVariantName(
+      { ...counter, tier: counter.maxBattle?.gigantamax ? 'gigantamax' : undefined },
+      texts,
+    ),
+  );
   return texts.formatList(names.slice(0, SUMMARY_COUNT));
 }
 
 function describeCounters(boss: BossDefinition, counters: CounterEntry[], texts: Texts): string {
-  const listRole = (role: string) => listCounterNames(counters.filter(counter => counter.maxBattle?.role === role), texts);
+  const listRole = (role: string) =>
+    listCounterNames(
+      counters.filter(counter => counter.maxBattle?.role === role),
+      texts,
+    );
   return isMaxBattle(boss.tier)
-    ? texts.formatMessage('maxCounters', { attackers: listRole('attacker'), tanks: listRole('tank') })
+    ? texts.formatMessage('maxCounters', {
+        attackers: listRole('attacker'),
+        tanks: listRole('tank'),
+      })
     : texts.formatMessage('topCounters', { names: listCounterNames(counters, texts) });
 }
 
-async function answerBoss(boss: BossDefinition | ResolvedBoss, question: Question, facts: Facts): Promise<Answer | undefined> {
+async function answerBoss(
+  boss: BossDefinition | ResolvedBoss,
+  question: Question,
+  facts: Facts,
+): Promise<Answer | undefined> {
   const { texts, catalog } = facts;
   const { level, weather } = question;
   const species = catalog.findSpecies(boss);
@@ -57,18 +82,29 @@ async function answerBoss(boss: BossDefinition | ResolvedBoss, question: Questio
   }
   const weaknesses = listWeaknesses(species.types);
   const { multiplier } = weaknesses[0]!;
-  const types = weaknesses.filter(weakness => weakness.multiplier === multiplier).map(({ type }) => texts.getTypeName(type));
+  const types = weaknesses
+    .filter(weakness => weakness.multiplier === multiplier)
+    .map(({ type }) => texts.getTypeName(type));
   const isVerified = counters[0]!.verified;
   const expectsVerification = isMaxBattle(boss.tier) || species.mega !== undefined;
   return {
     sentences: [
-      texts.formatMessage('useTypes', { types: texts.formatAlternatives(types), name: getVariantName(boss, texts), multiplier }),
+      texts.formatMessage('useTypes', {
+        types: texts.formatAlternatives(types),
+        name: getVariantName(boss, texts),
+        multiplier,
+      }),
       describeCounters(boss, counters, texts),
-      ...(isVerified || expectsVerification ? [texts.formatMessage(isVerified ? 'verified' : 'notVerified')] : []),
+      ...(isVerified || expectsVerification
+        ? [texts.formatMessage(isVerified ? 'verified' : 'notVerified')]
+        : []),
     ],
     counters,
     lockedCounterCount: counterCount - counters.length,
-    sources: ['id' in boss ? citeBoss(boss, texts) : citeSpecies(boss, texts), citeTypes(species.types, texts)],
+    sources: [
+      'id' in boss ? citeBoss(boss, texts) : citeSpecies(boss, texts),
+      citeTypes(species.types, texts),
+    ],
     subject: { species: boss },
   };
 }
@@ -80,8 +116,14 @@ function answerCounters(question: Question, facts: Facts) {
     return answerBoss(boss, question, facts);
   }
   const isUnavailable =
-    (hasTag(question, 'mega', 'primal') && !species.mega) || (hasTag(question, 'gigantamax') && !species.canGigantamax);
-  const definition = { ...getSpeciesReference(species), tier: getDefaultTier(question, species), shadow: hasTag(question, 'shadow'), moves: [] };
+    (hasTag(question, 'mega', 'primal') && !species.mega) ||
+    (hasTag(question, 'gigantamax') && !species.canGigantamax);
+  const definition = {
+    ...getSpeciesReference(species),
+    tier: getDefaultTier(question, species),
+    shadow: hasTag(question, 'shadow'),
+    moves: [],
+  };
   return isUnavailable ? undefined : answerBoss(definition, question, facts);
 }
 
@@ -96,7 +138,10 @@ async function answerCurrentBoss(question: Question, facts: Facts): Promise<Answ
   return {
     sentences: [],
     sources: [],
-    choices: choices.map(name => ({ label: name, question: texts.formatMessage('askCounters', { name }) })),
+    choices: choices.map(name => ({
+      label: name,
+      question: texts.formatMessage('askCounters', { name }),
+    })),
   };
 }
 
@@ -107,8 +152,20 @@ const COUNTER_TAGS: Tag[] = [
 ];
 
 export const counterRules: Rule[] = [
-  { requires: [['species'], ['counter']], accepts: [...COUNTER_TAGS, 'moves', 'attack', 'power', 'raidHour', 'raidDay', 'maxMonday'], answer: answerCounters },
-  { requires: [['species'], ['counter'], ['weatherName']], accepts: [...COUNTER_TAGS, 'weather'], answer: answerCounters },
+  {
+    requires: [['species'], ['counter']],
+    accepts: [...COUNTER_TAGS, 'moves', 'attack', 'power', 'raidHour', 'raidDay', 'maxMonday'],
+    answer: answerCounters,
+  },
+  {
+    requires: [['species'], ['counter'], ['weatherName']],
+    accepts: [...COUNTER_TAGS, 'weather'],
+    answer: answerCounters,
+  },
   { requires: [['species'], ['team', 'use']], accepts: COUNTER_TAGS, answer: answerCounters },
-  { requires: [['raid', 'tier', 'mega', 'primal', 'gigantamax', 'legendary'], ['counter']], accepts: COUNTER_TAGS, answer: answerCurrentBoss },
+  {
+    requires: [['raid', 'tier', 'mega', 'primal', 'gigantamax', 'legendary'], ['counter']],
+    accepts: COUNTER_TAGS,
+    answer: answerCurrentBoss,
+  },
 ];

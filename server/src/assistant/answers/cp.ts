@@ -1,6 +1,17 @@
 import {
-  calculateCp, calculateResearchCp, type CpRange, findBestSpread, getCatchEncounter, getSpeciesReference, LEAGUE_CP_CAPS, LEAGUES,
-  listBoostingWeathers, listLevels, MAX_POWER_UP_LEVEL, PERFECT_IVS, type Species,
+  calculateCp,
+  calculateResearchCp,
+  type CpRange,
+  findBestSpread,
+  getCatchEncounter,
+  getSpeciesReference,
+  LEAGUE_CP_CAPS,
+  LEAGUES,
+  listBoostingWeathers,
+  listLevels,
+  MAX_POWER_UP_LEVEL,
+  PERFECT_IVS,
+  type Species,
 } from '../../../../domain/src/index.ts';
 import type { Texts } from '../messages/texts.ts';
 import { hasTag, type Question } from '../parser/question.ts';
@@ -19,13 +30,23 @@ export function formatCpRange({ min, max }: CpRange, texts: Texts): string {
 
 function describeLevel(species: Species, level: number, texts: Texts): string {
   const { name } = describeSpecies(species, texts);
-  return texts.formatMessage('levelCp', { name, level, cp: calculateCp(species, PERFECT_IVS, level) });
+  return texts.formatMessage('levelCp', {
+    name,
+    level,
+    cp: calculateCp(species, PERFECT_IVS, level),
+  });
 }
 
-function answerLevelCp({ species: [species], level }: Question, { texts }: Facts): Answer | undefined {
+function answerLevelCp(
+  { species: [species], level }: Question,
+  { texts }: Facts,
+): Answer | undefined {
   const levels = level === undefined ? [MAX_POWER_UP_LEVEL, COMMON_MAX_LEVEL] : [level];
   return listLevels().includes(levels[0]!)
-    ? { sentences: levels.map(value => describeLevel(species!, value, texts)), sources: [describeSpecies(species!, texts).source] }
+    ? {
+        sentences: levels.map(value => describeLevel(species!, value, texts)),
+        sources: [describeSpecies(species!, texts).source],
+      }
     : undefined;
 }
 
@@ -33,16 +54,27 @@ function answerCatchCp(question: Question, facts: Facts): Answer | undefined {
   const { texts, catalog } = facts;
   const boss = findBoss(question, facts);
   const tier = hasTag(question, 'dynamax', 'gigantamax') ? 'max' : '5';
-  const definition = boss ?? { ...getSpeciesReference(question.species[0]!), tier, shadow: hasTag(question, 'shadow') };
+  const definition = boss ?? {
+    ...getSpeciesReference(question.species[0]!),
+    tier,
+    shadow: hasTag(question, 'shadow'),
+  };
   const encounter = getCatchEncounter(catalog, definition);
   if (!encounter) {
     return undefined;
   }
   const { species, cpRange, boostedCpRange } = encounter;
   const { name, reference, source } = describeSpecies(species, texts);
-  const weathers = texts.formatAlternatives(listBoostingWeathers(species.types).map(texts.getWeatherName));
+  const weathers = texts.formatAlternatives(
+    listBoostingWeathers(species.types).map(texts.getWeatherName),
+  );
   if (hasTag(question, 'research')) {
-    return { sentences: [texts.formatMessage('researchCp', { name, cp: calculateResearchCp(species).max })], sources: [source] };
+    return {
+      sentences: [
+        texts.formatMessage('researchCp', { name, cp: calculateResearchCp(species).max }),
+      ],
+      sources: [source],
+    };
   }
   const createRow = (key: 'raidCatch' | 'boostedCatch', range: CpRange) => ({
     ...createSpeciesRow(reference, formatCpRange(range, texts), texts),
@@ -51,10 +83,23 @@ function answerCatchCp(question: Question, facts: Facts): Answer | undefined {
   return {
     sentences: [
       texts.formatMessage('perfectCp', { name, cp: cpRange.max }),
-      ...(boostedCpRange ? [texts.formatMessage('boostedCp', { weathers, cp: boostedCpRange.max })] : []),
-      ...(hasTag(question, 'raid', 'egg', 'weather', 'obtain') ? [] : [describeLevel(question.hasForm ? question.species[0]! : species, MAX_POWER_UP_LEVEL, texts)]),
+      ...(boostedCpRange
+        ? [texts.formatMessage('boostedCp', { weathers, cp: boostedCpRange.max })]
+        : []),
+      ...(hasTag(question, 'raid', 'egg', 'weather', 'obtain')
+        ? []
+        : [
+            describeLevel(
+              question.hasForm ? question.species[0]! : species,
+              MAX_POWER_UP_LEVEL,
+              texts,
+            ),
+          ]),
     ],
-    rows: [createRow('raidCatch', cpRange), ...(boostedCpRange ? [createRow('boostedCatch', boostedCpRange)] : [])],
+    rows: [
+      createRow('raidCatch', cpRange),
+      ...(boostedCpRange ? [createRow('boostedCatch', boostedCpRange)] : []),
+    ],
     sources: [...(boss ? [citeBoss(boss, texts)] : []), source],
   };
 }
@@ -62,9 +107,17 @@ function answerCatchCp(question: Question, facts: Facts): Answer | undefined {
 function answerBoostingWeather({ species: [species], types }: Question, { texts }: Facts): Answer {
   const subject = species
     ? describeSpecies(species, texts)
-    : { name: texts.formatMessage('typeLabel', { type: texts.getTypeName(types[0]!) }), source: citeTypes(types, texts) };
-  const weathers = texts.formatAlternatives(listBoostingWeathers(species?.types ?? types).map(texts.getWeatherName));
-  return { sentences: [texts.formatMessage('boostedBy', { name: subject.name, weathers })], sources: [subject.source] };
+    : {
+        name: texts.formatMessage('typeLabel', { type: texts.getTypeName(types[0]!) }),
+        source: citeTypes(types, texts),
+      };
+  const weathers = texts.formatAlternatives(
+    listBoostingWeathers(species?.types ?? types).map(texts.getWeatherName),
+  );
+  return {
+    sentences: [texts.formatMessage('boostedBy', { name: subject.name, weathers })],
+    sources: [subject.source],
+  };
 }
 
 function answerLeagueIvs(question: Question, { texts }: Facts): Answer {
@@ -72,25 +125,70 @@ function answerLeagueIvs(question: Question, { texts }: Facts): Answer {
   const { name, source } = describeSpecies(species, texts);
   const namedLeagues = LEAGUES.filter(league => hasTag(question, league));
   const sentences = (namedLeagues.length > 0 ? namedLeagues : LEAGUES).map(league => {
-    const { ivs, level, cp } = findBestSpread({ baseStats: species, cpCap: LEAGUE_CP_CAPS[league], levelCap: MAX_POWER_UP_LEVEL });
+    const { ivs, level, cp } = findBestSpread({
+      baseStats: species,
+      cpCap: LEAGUE_CP_CAPS[league],
+      levelCap: MAX_POWER_UP_LEVEL,
+    });
     const spread = `${ivs.ivAtk}/${ivs.ivDef}/${ivs.ivSta}`;
-    return texts.formatMessage('bestIvs', { name, league: texts.formatMessage(`league_${league}`), ivs: spread, level, cp });
+    return texts.formatMessage('bestIvs', {
+      name,
+      league: texts.formatMessage(`league_${league}`),
+      ivs: spread,
+      level,
+      cp,
+    });
   });
   return { sentences, sources: [source] };
 }
 
 const CP_TAGS: Tag[] = [...VARIANT_TAGS, 'cp', 'perfect', 'amount', 'best', 'shiny'];
 const CATCH_TAGS: Tag[] = [
-  ...CP_TAGS, 'raid', 'tier', 'egg', 'research', 'obtain', 'weather', 'weatherName', 'bonus', 'maximum', 'range', 'when',
+  ...CP_TAGS,
+  'raid',
+  'tier',
+  'egg',
+  'research',
+  'obtain',
+  'weather',
+  'weatherName',
+  'bonus',
+  'maximum',
+  'range',
+  'when',
 ];
 
 export const cpRules: Rule[] = [
-  { requires: [['species'], ['cp', 'perfect'], ['level', 'maximum']], accepts: [...CP_TAGS, 'iv', 'when'], answer: answerLevelCp },
+  {
+    requires: [['species'], ['cp', 'perfect'], ['level', 'maximum']],
+    accepts: [...CP_TAGS, 'iv', 'when'],
+    answer: answerLevelCp,
+  },
   { requires: [['species'], ['cp']], accepts: [...CATCH_TAGS], answer: answerCatchCp },
   // "How do I get a hundo?" has `obtain` and no `cp`.
-  { requires: [['species'], ['perfect']], accepts: [...CATCH_TAGS.filter(tag => !['obtain', 'when'].includes(tag)), 'iv', 'number'], answer: answerCatchCp },
-  { requires: [['species'], ['cp'], ['perfect']], accepts: [...CATCH_TAGS, 'iv', 'number', 'mine', 'how'], answer: answerCatchCp },
-  { requires: [['species', 'typeName'], ['weather']], accepts: [...VARIANT_TAGS, 'type', 'raid', 'weatherName', 'bonus', 'best', 'when', 'obtain'], answer: answerBoostingWeather },
-  { requires: [['species'], ['iv']], accepts: [...LEAGUE_TAGS, 'best', 'perfect', 'cp', 'stats', 'shadow'], answer: answerLeagueIvs },
-  { requires: [['species'], LEAGUE_TAGS, ['stats', 'perfect']], accepts: ['best', 'cp', 'shadow'], answer: answerLeagueIvs },
+  {
+    requires: [['species'], ['perfect']],
+    accepts: [...CATCH_TAGS.filter(tag => !['obtain', 'when'].includes(tag)), 'iv', 'number'],
+    answer: answerCatchCp,
+  },
+  {
+    requires: [['species'], ['cp'], ['perfect']],
+    accepts: [...CATCH_TAGS, 'iv', 'number', 'mine', 'how'],
+    answer: answerCatchCp,
+  },
+  {
+    requires: [['species', 'typeName'], ['weather']],
+    accepts: [...VARIANT_TAGS, 'type', 'raid', 'weatherName', 'bonus', 'best', 'when', 'obtain'],
+    answer: answerBoostingWeather,
+  },
+  {
+    requires: [['species'], ['iv']],
+    accepts: [...LEAGUE_TAGS, 'best', 'perfect', 'cp', 'stats', 'shadow'],
+    answer: answerLeagueIvs,
+  },
+  {
+    requires: [['species'], LEAGUE_TAGS, ['stats', 'perfect']],
+    accepts: ['best', 'cp', 'shadow'],
+    answer: answerLeagueIvs,
+  },
 ];

@@ -1,5 +1,11 @@
 import {
-  calculateHatchCp, calculateResearchCp, type Encounter, getEventStatus, type Guide, listGuideEncounters, type VillainGuide,
+  calculateHatchCp,
+  calculateResearchCp,
+  type Encounter,
+  getEventStatus,
+  type Guide,
+  listGuideEncounters,
+  type VillainGuide,
 } from '../../../../domain/src/index.ts';
 import type { Row } from '../assistant.schemas.ts';
 import { hasTag, type Question } from '../parser/question.ts';
@@ -21,27 +27,51 @@ interface Appearance {
 
 const EGG_TAGS: Tag[] = ['egg', 'distance', 'adventureSync'];
 const RESEARCH_TAGS: Tag[] = ['research', 'taskName', 'reward'];
-const CHANNEL_TAGS: Tag[] = [...EGG_TAGS, ...RESEARCH_TAGS, ...VILLAIN_TAGS, ...BOSS_CATEGORIES, 'raid', 'event'];
+const CHANNEL_TAGS: Tag[] = [
+  ...EGG_TAGS,
+  ...RESEARCH_TAGS,
+  ...VILLAIN_TAGS,
+  ...BOSS_CATEGORIES,
+  'raid',
+  'event',
+];
 
-export function formatEncounterCp(guide: Guide, encounter: Encounter, { catalog, texts }: Facts): string {
+export function formatEncounterCp(
+  guide: Guide,
+  encounter: Encounter,
+  { catalog, texts }: Facts,
+): string {
   const species = catalog.findSpecies(encounter);
-  return species ? formatCpRange((guide.kind === 'egg' ? calculateHatchCp : calculateResearchCp)(species), texts) : '';
+  return species
+    ? formatCpRange((guide.kind === 'egg' ? calculateHatchCp : calculateResearchCp)(species), texts)
+    : '';
 }
 
 function isGuideAsked(guide: Guide, question: Question): boolean {
   const isNamed = question.recordIds?.includes(guide.id) ?? true;
   switch (guide.kind) {
     case 'egg':
-      return hasTag(question, ...EGG_TAGS) && (question.distanceKm ?? guide.payload.distanceKm) === guide.payload.distanceKm;
+      return (
+        hasTag(question, ...EGG_TAGS) &&
+        (question.distanceKm ?? guide.payload.distanceKm) === guide.payload.distanceKm
+      );
     case 'research':
       return hasTag(question, ...RESEARCH_TAGS) && isNamed;
     default:
-      return hasTag(question, ...VILLAIN_TAGS, ...(hasTag(question, 'raid') ? [] : (['shadow'] as const))) && isNamed;
+      return (
+        hasTag(
+          question,
+          ...VILLAIN_TAGS,
+          ...(hasTag(question, 'raid') ? [] : (['shadow'] as const)),
+        ) && isNamed
+      );
   }
 }
 
 function isCatchableFrom({ payload }: VillainGuide, question: Question): boolean {
-  return payload.slots.some(slot => slot.isCatchable && slot.options.some(option => matchesSpecies(question, option)));
+  return payload.slots.some(
+    slot => slot.isCatchable && slot.options.some(option => matchesSpecies(question, option)),
+  );
 }
 
 function listGuideAppearances(question: Question, facts: Facts): Appearance[] {
@@ -53,12 +83,27 @@ function listGuideAppearances(question: Question, facts: Facts): Appearance[] {
     }
     const source = citeGuide(guide, texts);
     const isCatchable = guide.kind !== 'rocket' || isCatchableFrom(guide, question);
-    const detail = guide.kind === 'rocket' ? texts.formatMessage(isCatchable ? 'catchable' : 'notCatchable') : formatEncounterCp(guide, encounter, facts);
-    const label = guide.kind === 'research' ? texts.formatMessage('researchSource', { task: source.label }) : source.label;
+    const detail =
+      guide.kind === 'rocket'
+        ? texts.formatMessage(isCatchable ? 'catchable' : 'notCatchable')
+        : formatEncounterCp(guide, encounter, facts);
+    const label =
+      guide.kind === 'research'
+        ? texts.formatMessage('researchSource', { task: source.label })
+        : source.label;
     const formName = texts.getSpeciesName(encounter);
     return {
-      name: encounter.form === question.species[0]!.form ? label : texts.formatAnnotated(label, formName),
-      row: { title: source.label, subtitle: `${formName} · ${detail}`, species: encounter, canBeShiny: encounter.shinyAvailable, source },
+      name:
+        encounter.form === question.species[0]!.form
+          ? label
+          : texts.formatAnnotated(label, formName),
+      row: {
+        title: source.label,
+        subtitle: `${formName} · ${detail}`,
+        species: encounter,
+        canBeShiny: encounter.shinyAvailable,
+        source,
+      },
       isCatchable,
       isAsked: isGuideAsked(guide, question),
     };
@@ -68,19 +113,46 @@ function listGuideAppearances(question: Question, facts: Facts): Appearance[] {
 function listAppearances(question: Question, facts: Facts): Appearance[] {
   const { texts, nowMs } = facts;
   const formatName = (label: string, startMs: number | null) =>
-    startMs !== null && startMs > nowMs ? texts.formatAnnotated(label, texts.formatMessage('from', { time: texts.formatInstant(startMs) })) : label;
-  const askedBosses = hasTag(question, 'raid', ...BOSS_CATEGORIES) ? selectBosses(question, facts) : [];
-  const bosses = selectBosses({ ...question, tags: new Set(), starCount: undefined }, facts).map(boss => {
-    const row = createBossRow(boss, facts);
-    const name = formatName(row.source.label, boss.startMs);
-    return { name, row: { ...row, title: row.source.label }, isCatchable: true, isAsked: askedBosses.includes(boss) };
-  });
+    startMs !== null && startMs > nowMs
+      ? texts.formatAnnotated(
+          label,
+          texts.formatMessage('from', { time: texts.formatInstant(startMs) }),
+        )
+      : label;
+  const askedBosses = hasTag(question, 'raid', ...BOSS_CATEGORIES)
+    ? selectBosses(question, facts)
+    : [];
+  const bosses = selectBosses({ ...question, tags: new Set(), starCount: undefined }, facts).map(
+    boss => {
+      const row = createBossRow(boss, facts);
+      const name = formatName(row.source.label, boss.startMs);
+      return {
+        name,
+        row: { ...row, title: row.source.label },
+        isCatchable: true,
+        isAsked: askedBosses.includes(boss),
+      };
+    },
+  );
   const events = facts.events.flatMap(resolved => {
     const entry = resolved.event.featured.find(featured => matchesSpecies(question, featured));
-    const row = entry && { ...createEventRow(resolved, texts), species: entry, canBeShiny: entry.shinyAvailable };
+    const row = entry && {
+      ...createEventRow(resolved, texts),
+      species: entry,
+      canBeShiny: entry.shinyAvailable,
+    };
     // A rotation repeats its boss.
-    const isListed = getEventStatus(resolved, nowMs) !== 'ended' && !(resolved.event.type === 'raid_rotation' && bosses.length > 0);
-    return row && isListed ? { name: formatName(row.title, resolved.startMs), row, isCatchable: true, isAsked: hasTag(question, 'event') } : [];
+    const isListed =
+      getEventStatus(resolved, nowMs) !== 'ended' &&
+      !(resolved.event.type === 'raid_rotation' && bosses.length > 0);
+    return row && isListed
+      ? {
+          name: formatName(row.title, resolved.startMs),
+          row,
+          isCatchable: true,
+          isAsked: hasTag(question, 'event'),
+        }
+      : [];
   });
   return [...bosses, ...listGuideAppearances(question, facts), ...events];
 }
@@ -90,20 +162,33 @@ function answerEncounters(question: Question, facts: Facts): Answer | undefined 
   const { name } = describeSpecies(question.species[0]!, texts);
   const all = listAppearances(question, facts);
   const asksForLineups = hasTag(question, ...VILLAIN_TAGS) && !hasTag(question, 'obtain', 'shiny');
-  const candidates = all.filter(appearance => appearance.isCatchable || (asksForLineups && appearance.isAsked));
+  const candidates = all.filter(
+    appearance => appearance.isCatchable || (asksForLineups && appearance.isAsked),
+  );
   const asked = candidates.filter(appearance => appearance.isAsked);
   const shown = asked.length > 0 ? asked : candidates;
   if (shown.length === 0) {
     return undefined;
   }
   const shinies = shown.filter(({ row }) => row.canBeShiny);
-  const describe = (key: 'sources' | 'usedBy' | 'shinySources' | 'noShinySources', appearances: Appearance[]) =>
-    texts.formatMessage(key, { name, sources: texts.formatSummary(appearances.map(appearance => appearance.name)) });
-  const shinySentence = shinies.length > 0 ? describe('shinySources', shinies) : describe('noShinySources', shown);
+  const describe = (
+    key: 'sources' | 'usedBy' | 'shinySources' | 'noShinySources',
+    appearances: Appearance[],
+  ) =>
+    texts.formatMessage(key, {
+      name,
+      sources: texts.formatSummary(appearances.map(appearance => appearance.name)),
+    });
+  const shinySentence =
+    shinies.length > 0 ? describe('shinySources', shinies) : describe('noShinySources', shown);
   return {
     sentences: [
-      ...(asked.length === 0 && hasTag(question, ...CHANNEL_TAGS) ? [texts.formatMessage('notInSource', { name })] : []),
-      hasTag(question, 'shiny') ? shinySentence : describe(asksForLineups && asked.length > 0 ? 'usedBy' : 'sources', shown),
+      ...(asked.length === 0 && hasTag(question, ...CHANNEL_TAGS)
+        ? [texts.formatMessage('notInSource', { name })]
+        : []),
+      hasTag(question, 'shiny')
+        ? shinySentence
+        : describe(asksForLineups && asked.length > 0 ? 'usedBy' : 'sources', shown),
     ],
     rows: shown.map(appearance => appearance.row),
     sources: shown.map(appearance => appearance.row.source),
@@ -112,9 +197,25 @@ function answerEncounters(question: Question, facts: Facts): Answer | undefined 
 
 export const encounterRules: Rule[] = [
   {
-    requires: [['species'], ['obtain', 'where', 'shiny', 'featured', 'raid', ...EGG_TAGS, ...RESEARCH_TAGS, ...VILLAIN_TAGS]],
+    requires: [
+      ['species'],
+      [
+        'obtain',
+        'where',
+        'shiny',
+        'featured',
+        'raid',
+        ...EGG_TAGS,
+        ...RESEARCH_TAGS,
+        ...VILLAIN_TAGS,
+      ],
+    ],
     accepts: [...CHANNEL_TAGS, 'range', 'team'],
     answer: answerEncounters,
   },
-  { requires: [['species'], ['obtain', 'egg']], accepts: [...CHANNEL_TAGS, 'how', 'where', 'shiny', 'best', 'when', 'featured', 'range'], answer: answerEncounters },
+  {
+    requires: [['species'], ['obtain', 'egg']],
+    accepts: [...CHANNEL_TAGS, 'how', 'where', 'shiny', 'best', 'when', 'featured', 'range'],
+    answer: answerEncounters,
+  },
 ];

@@ -1,4 +1,10 @@
-import { type GameEvent, getEventStatus, type ResolvedEvent, resolveSchedule, resolveTime } from '../../../../domain/src/index.ts';
+import {
+  type GameEvent,
+  getEventStatus,
+  type ResolvedEvent,
+  resolveSchedule,
+  resolveTime,
+} from '../../../../domain/src/index.ts';
 import type { Texts } from '../messages/texts.ts';
 import { hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
@@ -9,21 +15,35 @@ import { BONUS_TAGS, EVENT_KINDS, LEAGUE_TAGS, TICKET_TAGS, TIME_TAGS } from './
 
 const FEATURED_TAGS: Tag[] = ['featured', 'creature', 'shiny', 'obtain', 'raid', 'weather'];
 const MOVE_TAGS: Tag[] = ['moves', 'attack', 'elite', 'learn', 'evolve'];
-const STATUS_MESSAGES = { live: 'eventLive', upcoming: 'eventUpcoming', unannounced: 'eventUpcoming', ended: 'eventEnded' } as const;
+const STATUS_MESSAGES = {
+  live: 'eventLive',
+  upcoming: 'eventUpcoming',
+  unannounced: 'eventUpcoming',
+  ended: 'eventEnded',
+} as const;
 
 function describeTimes(resolved: ResolvedEvent, { texts, nowMs }: Facts): string[] {
   const { name, localTime, keyTimes } = resolved.event;
   const schedule = texts.formatSchedule(resolved, localTime);
   return [
-    texts.formatMessage(STATUS_MESSAGES[getEventStatus(resolved, nowMs)], { name: texts.localize(name), schedule }),
+    texts.formatMessage(STATUS_MESSAGES[getEventStatus(resolved, nowMs)], {
+      name: texts.localize(name),
+      schedule,
+    }),
     ...keyTimes.map(({ label, timeUtc }) =>
-      texts.formatLabeled(texts.localize(label), [texts.formatInstant(resolveTime(timeUtc, localTime, texts.timeZone))]),
+      texts.formatLabeled(texts.localize(label), [
+        texts.formatInstant(resolveTime(timeUtc, localTime, texts.timeZone)),
+      ]),
     ),
   ];
 }
 
 function describeBonuses({ bonuses }: GameEvent, texts: Texts): string[] {
-  return [bonuses.length > 0 ? texts.formatLabeled(texts.formatMessage('bonuses'), bonuses.map(texts.localize)) : texts.formatMessage('noBonuses')];
+  return [
+    bonuses.length > 0
+      ? texts.formatLabeled(texts.formatMessage('bonuses'), bonuses.map(texts.localize))
+      : texts.formatMessage('noBonuses'),
+  ];
 }
 
 function describeTicket({ ticketed, ticketText }: GameEvent, texts: Texts): string[] {
@@ -36,27 +56,45 @@ function describeTicket({ ticketed, ticketText }: GameEvent, texts: Texts): stri
 
 function describeFeatured({ featured }: GameEvent, texts: Texts): string[] {
   const names = featured.map(texts.getSpeciesName);
-  return [names.length > 0 ? texts.formatLabeled(texts.formatMessage('featured'), names, 6) : texts.formatMessage('noFeatured')];
+  return [
+    names.length > 0
+      ? texts.formatLabeled(texts.formatMessage('featured'), names, 6)
+      : texts.formatMessage('noFeatured'),
+  ];
 }
 
 function describeShinies({ featured }: GameEvent, texts: Texts): string[] {
   const names = featured.filter(entry => entry.shinyAvailable).map(texts.getSpeciesName);
-  return [names.length > 0 ? texts.formatLabeled(texts.formatMessage('canBeShiny'), names, 6) : texts.formatMessage('noneShiny')];
+  return [
+    names.length > 0
+      ? texts.formatLabeled(texts.formatMessage('canBeShiny'), names, 6)
+      : texts.formatMessage('noneShiny'),
+  ];
 }
 
 function describeMoves({ featured }: GameEvent, texts: Texts): string[] {
   const sentences = featured.flatMap(entry =>
     entry.exclusiveMove
-      ? texts.formatMessage('exclusiveMove', { name: texts.getSpeciesName(entry), move: texts.getMoveName(entry.exclusiveMove) })
+      ? texts.formatMessage('exclusiveMove', {
+          name: texts.getSpeciesName(entry),
+          move: texts.getMoveName(entry.exclusiveMove),
+        })
       : [],
   );
   return sentences.length > 0 ? sentences : [texts.formatMessage('noExclusiveMove')];
 }
 
 function describeChange({ previousSchedule, changeNote }: GameEvent, texts: Texts): string[] {
-  const previous = previousSchedule && texts.formatSchedule(resolveSchedule(previousSchedule, texts.timeZone), previousSchedule.localTime);
+  const previous =
+    previousSchedule &&
+    texts.formatSchedule(
+      resolveSchedule(previousSchedule, texts.timeZone),
+      previousSchedule.localTime,
+    );
   return [
-    previous ? texts.formatLabeled(texts.formatMessage('previousSchedule'), [previous]) : texts.formatMessage('noChange'),
+    previous
+      ? texts.formatLabeled(texts.formatMessage('previousSchedule'), [previous])
+      : texts.formatMessage('noChange'),
     ...(changeNote ? [texts.localize(changeNote)] : []),
   ];
 }
@@ -74,12 +112,15 @@ function answerEvent(question: Question, facts: Facts): Answer | undefined {
   const { texts, nowMs } = facts;
   const matches = selectEvents(question, facts);
   const isLive = (candidate: ResolvedEvent) => getEventStatus(candidate, nowMs) === 'live';
-  const resolved = (hasTag(question, 'next') ? matches.find(match => !isLive(match)) : undefined) ?? matches[0];
+  const resolved =
+    (hasTag(question, 'next') ? matches.find(match => !isLive(match)) : undefined) ?? matches[0];
   if (!resolved) {
     return undefined;
   }
   const { event } = resolved;
-  const aspects = ASPECTS.filter(([tags]) => hasTag(question, ...tags)).map(([, describe]) => describe);
+  const aspects = ASPECTS.filter(([tags]) => hasTag(question, ...tags)).map(
+    ([, describe]) => describe,
+  );
   if (aspects.length === 0 && !hasTag(question, ...TIME_TAGS) && event.bonuses.length > 0) {
     aspects.push(describeBonuses);
   }
@@ -88,23 +129,53 @@ function answerEvent(question: Question, facts: Facts): Answer | undefined {
   const showsFeatured = hasTag(question, ...FEATURED_TAGS) || others.length === 0;
   return {
     sentences: [
-      ...skipped.map(live => texts.formatMessage('eventAlsoLive', { name: texts.localize(live.event.name) })),
+      ...skipped.map(live =>
+        texts.formatMessage('eventAlsoLive', { name: texts.localize(live.event.name) }),
+      ),
       ...describeTimes(resolved, facts),
       ...aspects.flatMap(describe => describe(event, texts)),
     ],
     rows: showsFeatured
-      ? event.featured.map(entry => createSpeciesRow(entry, entry.note ? texts.localize(entry.note) : '', texts, entry.shinyAvailable))
-      : aspects.some(describe => describe !== describeBonuses) ? [] : [resolved, ...others].map(match => createEventRow(match, texts)),
+      ? event.featured.map(entry =>
+          createSpeciesRow(
+            entry,
+            entry.note ? texts.localize(entry.note) : '',
+            texts,
+            entry.shinyAvailable,
+          ),
+        )
+      : aspects.some(describe => describe !== describeBonuses)
+        ? []
+        : [resolved, ...others].map(match => createEventRow(match, texts)),
     sources: [resolved, ...skipped].map(match => citeEvent(match, texts)),
-    subject: { eventId: event.id, ...(question.species.length === 0 && { species: event.featured[0] }) },
+    subject: {
+      eventId: event.id,
+      ...(question.species.length === 0 && { species: event.featured[0] }),
+    },
   };
 }
 
-const DETAIL_TAGS: Tag[] = [...TIME_TAGS, ...ASPECTS.flatMap(([tags]) => tags), 'event', 'next', 'past', 'range', 'legendary'];
+const DETAIL_TAGS: Tag[] = [
+  ...TIME_TAGS,
+  ...ASPECTS.flatMap(([tags]) => tags),
+  'event',
+  'next',
+  'past',
+  'range',
+  'legendary',
+];
 
 export const eventDetailRules: Rule[] = [
-  { requires: [['eventName', ...EVENT_KINDS]], accepts: [...DETAIL_TAGS, 'species'], answer: answerEvent },
-  { requires: [['eventName', ...EVENT_KINDS], TICKET_TAGS], accepts: [...DETAIL_TAGS, 'species', 'amount'], answer: answerEvent },
+  {
+    requires: [['eventName', ...EVENT_KINDS]],
+    accepts: [...DETAIL_TAGS, 'species'],
+    answer: answerEvent,
+  },
+  {
+    requires: [['eventName', ...EVENT_KINDS], TICKET_TAGS],
+    accepts: [...DETAIL_TAGS, 'species', 'amount'],
+    answer: answerEvent,
+  },
   {
     requires: [LEAGUE_TAGS, [...TIME_TAGS, ...BONUS_TAGS, 'now', 'next', 'range', 'event']],
     accepts: ['past', 'change', 'obtain', 'raid'],
@@ -112,7 +183,19 @@ export const eventDetailRules: Rule[] = [
   },
   {
     requires: [['species'], ['event', 'when', 'start', 'end', 'next']],
-    accepts: [...TIME_TAGS, ...BONUS_TAGS, ...TICKET_TAGS, 'featured', 'shiny', 'obtain', 'raid', 'change', 'past', 'range', 'dynamax'],
+    accepts: [
+      ...TIME_TAGS,
+      ...BONUS_TAGS,
+      ...TICKET_TAGS,
+      'featured',
+      'shiny',
+      'obtain',
+      'raid',
+      'change',
+      'past',
+      'range',
+      'dynamax',
+    ],
     answer: answerEvent,
   },
 ];

@@ -1,5 +1,12 @@
 import {
-  type BriefEntryKind, buildWeeklyBrief, DAY_MS, getEventStatus, getWeekStart, type Interval, type LocalizedText, type ResolvedEvent,
+  type BriefEntryKind,
+  buildWeeklyBrief,
+  DAY_MS,
+  getEventStatus,
+  getWeekStart,
+  type Interval,
+  type LocalizedText,
+  type ResolvedEvent,
 } from '../../../../domain/src/index.ts';
 import { hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
@@ -11,28 +18,45 @@ import { BONUS_TAGS, TICKET_TAGS } from './tag-groups.ts';
 const SUMMARY_COUNT = 3;
 const BRIEF_KINDS: BriefEntryKind[] = ['changed', 'new', 'ended', 'updated'];
 /** Every bonus has an English text. */
-const BONUS_PATTERNS: [Tag, RegExp][] = [['stardust', /stardust/i], ['experience', /\bxp\b/i], ['candy', /candy/i]];
+const BONUS_PATTERNS: [Tag, RegExp][] = [
+  ['stardust', /stardust/i],
+  ['experience', /\bxp\b/i],
+  ['candy', /candy/i],
+];
 
 function isInInterval(instantMs: number | null, { startMs, endMs }: Interval): boolean {
   return instantMs !== null && instantMs >= startMs && instantMs < endMs;
 }
 
-function selectByTime(question: Question, facts: Facts): { label: string; events: ResolvedEvent[] } {
+function selectByTime(
+  question: Question,
+  facts: Facts,
+): { label: string; events: ResolvedEvent[] } {
   const { texts, nowMs } = facts;
   const events = selectEvents(question, facts);
   const interval = getInterval(question, facts);
   if (interval) {
     const days = texts.formatDays(question.days!);
     if (hasTag(question, 'start') !== hasTag(question, 'end')) {
-      const [key, field] = hasTag(question, 'start') ? (['eventsStarting', 'startMs'] as const) : (['eventsEnding', 'endMs'] as const);
-      return { label: texts.formatMessage(key, { days }), events: events.filter(event => isInInterval(event[field], interval)) };
+      const [key, field] = hasTag(question, 'start')
+        ? (['eventsStarting', 'startMs'] as const)
+        : (['eventsEnding', 'endMs'] as const);
+      return {
+        label: texts.formatMessage(key, { days }),
+        events: events.filter(event => isInInterval(event[field], interval)),
+      };
     }
     // Events that start on these days precede those that continue, and ended ones are last.
     const getOrder = (event: ResolvedEvent) =>
       getEventStatus(event, nowMs) === 'ended' ? 2 : Number(!isInInterval(event.startMs, interval));
-    return { label: texts.formatMessage('eventsOnDays', { days }), events: events.sort((first, second) => getOrder(first) - getOrder(second)) };
+    return {
+      label: texts.formatMessage('eventsOnDays', { days }),
+      events: events.sort((first, second) => getOrder(first) - getOrder(second)),
+    };
   }
-  const live = events.filter(event => getEventStatus(event, nowMs) === 'live').sort((first, second) => (first.endMs ?? Infinity) - (second.endMs ?? Infinity));
+  const live = events
+    .filter(event => getEventStatus(event, nowMs) === 'live')
+    .sort((first, second) => (first.endMs ?? Infinity) - (second.endMs ?? Infinity));
   const upcoming = events.filter(event => !live.includes(event));
   if (hasTag(question, 'next') && !hasTag(question, 'now', 'end')) {
     return { label: texts.formatMessage('eventsUpcoming'), events: upcoming };
@@ -44,13 +68,23 @@ function selectByTime(question: Question, facts: Facts): { label: string; events
 
 function listBonuses(question: Question, { event }: ResolvedEvent): LocalizedText[] {
   const patterns = BONUS_PATTERNS.filter(([tag]) => hasTag(question, tag));
-  return event.bonuses.filter(bonus => patterns.length === 0 || patterns.some(([, pattern]) => pattern.test(bonus.en)));
+  return event.bonuses.filter(
+    bonus => patterns.length === 0 || patterns.some(([, pattern]) => pattern.test(bonus.en)),
+  );
 }
 
 /** Lists what the question asks to know of an event. Undefined excludes the event. */
-function listDetails(question: Question, resolved: ResolvedEvent, { texts }: Facts): string[] | undefined {
+function listDetails(
+  question: Question,
+  resolved: ResolvedEvent,
+  { texts }: Facts,
+): string[] | undefined {
   const { ticketed, ticketText, featured } = resolved.event;
-  if (hasTag(question, 'free') ? ticketed : hasTag(question, ...TICKET_TAGS) && !ticketed && !ticketText) {
+  if (
+    hasTag(question, 'free')
+      ? ticketed
+      : hasTag(question, ...TICKET_TAGS) && !ticketed && !ticketText
+  ) {
     return undefined;
   }
   if (hasTag(question, 'ticket', 'price') && ticketText) {
@@ -61,7 +95,9 @@ function listDetails(question: Question, resolved: ResolvedEvent, { texts }: Fac
   }
   const details = hasTag(question, ...BONUS_TAGS)
     ? listBonuses(question, resolved).map(texts.localize)
-    : featured.filter(entry => entry.shinyAvailable || !hasTag(question, 'shiny')).map(texts.getSpeciesName);
+    : featured
+        .filter(entry => entry.shinyAvailable || !hasTag(question, 'shiny'))
+        .map(texts.getSpeciesName);
   return details.length > 0 ? details : undefined;
 }
 
@@ -77,7 +113,9 @@ function answerEventList(question: Question, facts: Facts): Answer | undefined {
   }
   const names = items.map(({ resolved, detail }) => {
     const name = texts.localize(resolved.event.name);
-    const note = detail || (hasTag(question, 'when') && texts.formatSchedule(resolved, resolved.event.localTime));
+    const note =
+      detail ||
+      (hasTag(question, 'when') && texts.formatSchedule(resolved, resolved.event.localTime));
     return note ? texts.formatAnnotated(name, note) : name;
   });
   return {
@@ -103,11 +141,19 @@ function answerChanges(question: Question, { events, texts, nowMs }: Facts): Ans
     label: texts.formatMessage(`brief_${kind}`),
     entries: entries.filter(entry => entry.kind === kind),
   })).filter(group => group.entries.length > 0);
-  const rows = groups.flatMap(group => group.entries.map(entry => createEventRow(entry, texts, group.label)));
+  const rows = groups.flatMap(group =>
+    group.entries.map(entry => createEventRow(entry, texts, group.label)),
+  );
   return {
     sentences: [
       texts.formatMessage('changesOnDays', { days: texts.formatDays(days) }),
-      ...groups.map(group => texts.formatLabeled(group.label, group.entries.map(entry => texts.localize(entry.event.name)), 2)),
+      ...groups.map(group =>
+        texts.formatLabeled(
+          group.label,
+          group.entries.map(entry => texts.localize(entry.event.name)),
+          2,
+        ),
+      ),
     ],
     rows,
     sources: rows.map(row => row.source),
@@ -115,13 +161,44 @@ function answerChanges(question: Question, { events, texts, nowMs }: Facts): Ans
 }
 
 const LIST_TAGS: Tag[] = ['range', 'next', 'start', 'end', 'until', 'featured'];
-const EVENT_FILTERS: Tag[] = [...LIST_TAGS, ...TICKET_TAGS, 'when', 'obtain', 'shiny', 'change', 'raid', 'dynamax'];
+const EVENT_FILTERS: Tag[] = [
+  ...LIST_TAGS,
+  ...TICKET_TAGS,
+  'when',
+  'obtain',
+  'shiny',
+  'change',
+  'raid',
+  'dynamax',
+];
 
 export const eventListRules: Rule[] = [
-  { requires: [['change']], accepts: ['event', 'range', 'when', 'next'], rejects: ['creature'], answer: answerChanges },
+  {
+    requires: [['change']],
+    accepts: ['event', 'range', 'when', 'next'],
+    rejects: ['creature'],
+    answer: answerChanges,
+  },
   { requires: [['event']], accepts: EVENT_FILTERS, answer: answerEventList },
-  { requires: [['bonus']], accepts: [...EVENT_FILTERS, ...BONUS_TAGS, 'event', 'candy'], answer: answerEventList },
-  { requires: [['event'], ['stardust', 'experience']], accepts: EVENT_FILTERS, answer: answerEventList },
-  { requires: [['featured'], ['range', 'now']], accepts: ['shiny', 'obtain'], answer: answerEventList },
-  { requires: [['range', 'now', 'next']], accepts: LIST_TAGS, rejects: ['creature', 'pronoun', 'use'], answer: answerEventList },
+  {
+    requires: [['bonus']],
+    accepts: [...EVENT_FILTERS, ...BONUS_TAGS, 'event', 'candy'],
+    answer: answerEventList,
+  },
+  {
+    requires: [['event'], ['stardust', 'experience']],
+    accepts: EVENT_FILTERS,
+    answer: answerEventList,
+  },
+  {
+    requires: [['featured'], ['range', 'now']],
+    accepts: ['shiny', 'obtain'],
+    answer: answerEventList,
+  },
+  {
+    requires: [['range', 'now', 'next']],
+    accepts: LIST_TAGS,
+    rejects: ['creature', 'pronoun', 'use'],
+    answer: answerEventList,
+  },
 ];

@@ -11,10 +11,19 @@ function answerEggs(question: Question, facts: Facts): Answer | undefined {
   const { texts } = facts;
   const pools = selectGuides(facts.guides, 'egg')
     .filter(({ payload }) => (question.distanceKm ?? payload.distanceKm) === payload.distanceKm)
-    .filter(({ payload }) => !hasTag(question, 'adventureSync') || payload.source === 'adventure_sync')
+    .filter(
+      ({ payload }) => !hasTag(question, 'adventureSync') || payload.source === 'adventure_sync',
+    )
     .map(guide => {
-      const entries = guide.payload.entries.filter(entry => entry.shinyAvailable || !hasTag(question, 'shiny'));
-      return { guide, entries, source: citeGuide(guide, texts), names: entries.map(texts.getSpeciesName) };
+      const entries = guide.payload.entries.filter(
+        entry => entry.shinyAvailable || !hasTag(question, 'shiny'),
+      );
+      return {
+        guide,
+        entries,
+        source: citeGuide(guide, texts),
+        names: entries.map(texts.getSpeciesName),
+      };
     })
     .filter(pool => pool.entries.length > 0);
   if (pools.length === 0) {
@@ -23,47 +32,84 @@ function answerEggs(question: Question, facts: Facts): Answer | undefined {
   const sources = pools.map(pool => pool.source);
   if (!hasTag(question, 'distance', 'adventureSync')) {
     return {
-      sentences: [texts.formatMessage('eggPools', { names: texts.formatList(sources.map(source => source.label)) })],
-      rows: pools.map(({ source, names, entries }) => ({ title: source.label, subtitle: texts.formatSummary(names), species: entries[0], source })),
+      sentences: [
+        texts.formatMessage('eggPools', {
+          names: texts.formatList(sources.map(source => source.label)),
+        }),
+      ],
+      rows: pools.map(({ source, names, entries }) => ({
+        title: source.label,
+        subtitle: texts.formatSummary(names),
+        species: entries[0],
+        source,
+      })),
       sources,
     };
   }
-  const getLabel = (label: string) => (hasTag(question, 'shiny') ? texts.formatAnnotated(label, texts.formatMessage('canBeShiny')) : label);
+  const getLabel = (label: string) =>
+    hasTag(question, 'shiny')
+      ? texts.formatAnnotated(label, texts.formatMessage('canBeShiny'))
+      : label;
   return {
-    sentences: pools.map(({ source, names }) => texts.formatLabeled(getLabel(source.label), names, EGG_SUMMARY_COUNT)),
+    sentences: pools.map(({ source, names }) =>
+      texts.formatLabeled(getLabel(source.label), names, EGG_SUMMARY_COUNT),
+    ),
     rows: pools.flatMap(({ guide, entries, source }) =>
-      entries.map(entry => createSpeciesRow(entry, `${source.label} · ${formatEncounterCp(guide, entry, facts)}`, texts, entry.shinyAvailable)),
+      entries.map(entry =>
+        createSpeciesRow(
+          entry,
+          `${source.label} · ${formatEncounterCp(guide, entry, facts)}`,
+          texts,
+          entry.shinyAvailable,
+        ),
+      ),
     ),
     sources,
   };
 }
 
 function listRewards({ payload }: ResearchGuide, texts: Texts): string[] {
-  return [...payload.encounters.map(texts.getSpeciesName), ...payload.items.map(item => `${texts.localize(item.name)} ×${item.amount}`)];
+  return [
+    ...payload.encounters.map(texts.getSpeciesName),
+    ...payload.items.map(item => `${texts.localize(item.name)} ×${item.amount}`),
+  ];
 }
 
 function isTaskAsked({ id, payload }: ResearchGuide, question: Question): boolean {
   return (
     (question.recordIds?.includes(id) ?? true) &&
     (!hasTag(question, 'event') || payload.category === 'event') &&
-    (!hasTag(question, 'shiny') || payload.encounters.some(encounter => encounter.shinyAvailable)) &&
+    (!hasTag(question, 'shiny') ||
+      payload.encounters.some(encounter => encounter.shinyAvailable)) &&
     (!hasTag(question, 'stardust') || payload.items.some(item => /stardust/i.test(item.name.en)))
   );
 }
 
 function answerResearch(question: Question, facts: Facts): Answer | undefined {
   const { texts } = facts;
-  const tasks = selectGuides(facts.guides, 'research').filter(guide => isTaskAsked(guide, question));
+  const tasks = selectGuides(facts.guides, 'research').filter(guide =>
+    isTaskAsked(guide, question),
+  );
   const [first] = tasks;
   if (!first) {
     return undefined;
   }
   const sources = tasks.map(guide => citeGuide(guide, texts));
   if (tasks.length === 1) {
-    const values = { task: sources[0]!.label, rewards: texts.formatAlternatives(listRewards(first, texts)) };
+    const values = {
+      task: sources[0]!.label,
+      rewards: texts.formatAlternatives(listRewards(first, texts)),
+    };
     return {
       sentences: [texts.formatMessage('researchReward', values)],
-      rows: first.payload.encounters.map(entry => createSpeciesRow(entry, formatEncounterCp(first, entry, facts), texts, entry.shinyAvailable)),
+      rows: first.payload.encounters.map(entry =>
+        createSpeciesRow(
+          entry,
+          formatEncounterCp(first, entry, facts),
+          texts,
+          entry.shinyAvailable,
+        ),
+      ),
       sources,
     };
   }
@@ -74,23 +120,45 @@ function answerResearch(question: Question, facts: Facts): Answer | undefined {
     source: sources[index]!,
   }));
   const summaries = rows.map(row => texts.formatAnnotated(row.title, row.subtitle));
-  return { sentences: [texts.formatLabeled(texts.formatMessage('researchTasks'), summaries, 2)], rows, sources };
+  return {
+    sentences: [texts.formatLabeled(texts.formatMessage('researchTasks'), summaries, 2)],
+    rows,
+    sources,
+  };
 }
 
 function answerPromoCodes(_question: Question, { guides, texts }: Facts): Answer | undefined {
   const rows = selectGuides(guides, 'promo').map(guide => {
-    const expiry = guide.validTo && texts.formatMessage('until', { time: texts.formatInstant(Date.parse(guide.validTo)) });
+    const expiry =
+      guide.validTo &&
+      texts.formatMessage('until', { time: texts.formatInstant(Date.parse(guide.validTo)) });
     const subtitle = [texts.localize(guide.payload.reward), expiry].filter(Boolean).join(' · ');
     return { title: guide.payload.code, subtitle, source: citeGuide(guide, texts) };
   });
   const codes = rows.map(row => texts.formatAnnotated(row.title, row.subtitle));
   return rows.length > 0
-    ? { sentences: [texts.formatLabeled(texts.formatMessage('promoCodes'), codes, 4)], rows, sources: rows.map(row => row.source) }
+    ? {
+        sentences: [texts.formatLabeled(texts.formatMessage('promoCodes'), codes, 4)],
+        rows,
+        sources: rows.map(row => row.source),
+      }
     : undefined;
 }
 
 export const guideRules: Rule[] = [
-  { requires: [['egg', 'distance', 'adventureSync']], accepts: ['obtain', 'featured', 'shiny', 'range', 'season', 'reward'], answer: answerEggs },
-  { requires: [['research', 'taskName']], accepts: ['reward', 'obtain', 'featured', 'event', 'shiny', 'stardust', 'range'], answer: answerResearch },
-  { requires: [['promo']], accepts: ['free', 'reward', 'change', 'when', 'end', 'obtain', 'range', 'best'], answer: answerPromoCodes },
+  {
+    requires: [['egg', 'distance', 'adventureSync']],
+    accepts: ['obtain', 'featured', 'shiny', 'range', 'season', 'reward'],
+    answer: answerEggs,
+  },
+  {
+    requires: [['research', 'taskName']],
+    accepts: ['reward', 'obtain', 'featured', 'event', 'shiny', 'stardust', 'range'],
+    answer: answerResearch,
+  },
+  {
+    requires: [['promo']],
+    accepts: ['free', 'reward', 'change', 'when', 'end', 'obtain', 'range', 'best'],
+    answer: answerPromoCodes,
+  },
 ];

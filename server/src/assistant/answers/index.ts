@@ -36,7 +36,10 @@ function isTriggered({ requires, rejects = [] }: Rule, question: Question): bool
 }
 
 function accountsFor(rules: Rule[], question: Question): boolean {
-  const knownTags: Tag[] = [...IGNORED_TAGS, ...rules.flatMap(rule => [...rule.requires.flat(), ...rule.accepts])];
+  const knownTags: Tag[] = [
+    ...IGNORED_TAGS,
+    ...rules.flatMap(rule => [...rule.requires.flat(), ...rule.accepts]),
+  ];
   return [...question.tags].every(tag => knownTags.includes(tag));
 }
 
@@ -50,7 +53,9 @@ export function selectRules(question: Question): Rule[][] {
   if (singles.length > 0 || !hasTag(question, 'conjunction')) {
     return singles;
   }
-  const topics = triggered.filter(({ requires }) => requires.length > 1 && requires[0]![0] === 'species');
+  const topics = triggered.filter(
+    ({ requires }) => requires.length > 1 && requires[0]![0] === 'species',
+  );
   return topics
     .flatMap((first, index) => topics.slice(index + 1).map(second => [first, second]))
     .filter(rules => accountsFor(rules, question));

@@ -1,5 +1,11 @@
 import {
-  CREATURE_TYPES, type CreatureType, getEffectiveness, listResistances, listWeaknesses, type TypeMultiplier, WEATHER_BOOSTED_TYPES,
+  CREATURE_TYPES,
+  type CreatureType,
+  getEffectiveness,
+  listResistances,
+  listWeaknesses,
+  type TypeMultiplier,
+  WEATHER_BOOSTED_TYPES,
 } from '../../../../domain/src/index.ts';
 import type { Source } from '../assistant.schemas.ts';
 import type { Texts } from '../messages/texts.ts';
@@ -32,44 +38,88 @@ function listSides({ species, types, isDualType }: Question, texts: Texts): Side
 }
 
 function formatMultipliers(multipliers: TypeMultiplier[], texts: Texts): string {
-  return texts.formatList(multipliers.map(({ type, multiplier }) => texts.formatAnnotated(texts.getTypeName(type), texts.formatMultiplier(multiplier))));
+  return texts.formatList(
+    multipliers.map(({ type, multiplier }) =>
+      texts.formatAnnotated(texts.getTypeName(type), texts.formatMultiplier(multiplier)),
+    ),
+  );
 }
 
-function describeOffense(attackType: CreatureType, includesResisted: boolean, texts: Texts): string[] {
+function describeOffense(
+  attackType: CreatureType,
+  includesResisted: boolean,
+  texts: Texts,
+): string[] {
   const type = texts.getTypeName(attackType);
   const listTargets = (isMatch: (multiplier: number) => boolean) =>
-    texts.formatList(CREATURE_TYPES.filter(target => isMatch(getEffectiveness(attackType, [target]))).map(texts.getTypeName));
+    texts.formatList(
+      CREATURE_TYPES.filter(target => isMatch(getEffectiveness(attackType, [target]))).map(
+        texts.getTypeName,
+      ),
+    );
   const types = listTargets(multiplier => multiplier > 1);
   return [
     texts.formatMessage(types ? 'strongAgainst' : 'strongAgainstNone', { type, types }),
-    ...(includesResisted ? [texts.formatMessage('resistedBy', { type, types: listTargets(multiplier => multiplier < 1) })] : []),
+    ...(includesResisted
+      ? [
+          texts.formatMessage('resistedBy', {
+            type,
+            types: listTargets(multiplier => multiplier < 1),
+          }),
+        ]
+      : []),
   ];
 }
 
 function describeDamage(type: CreatureType, defender: Side, texts: Texts): string {
   const multiplier = getEffectiveness(type, defender.types);
-  const verdict = texts.formatMessage(multiplier > 1 ? 'superEffective' : multiplier < 1 ? 'notEffective' : 'neutral');
-  return texts.formatMessage('damageTo', { type: texts.getTypeName(type), name: defender.name, multiplier, verdict });
+  const verdict = texts.formatMessage(
+    multiplier > 1 ? 'superEffective' : multiplier < 1 ? 'notEffective' : 'neutral',
+  );
+  return texts.formatMessage('damageTo', {
+    type: texts.getTypeName(type),
+    name: defender.name,
+    multiplier,
+    verdict,
+  });
 }
 
 function answerOneSide(question: Question, { texts }: Facts): Answer {
   const [{ name, types, sources }] = listSides(question, texts) as [Side];
   const isTyping = question.species.length === 0;
   const asksResistance = hasTag(question, 'resistance');
-  const weaknesses = texts.formatMessage('weakTo', { name, types: formatMultipliers(listWeaknesses(types), texts) });
-  const resistances = texts.formatMessage('resists', { name, types: formatMultipliers(listResistances(types), texts) });
+  const weaknesses = texts.formatMessage('weakTo', {
+    name,
+    types: formatMultipliers(listWeaknesses(types), texts),
+  });
+  const resistances = texts.formatMessage('resists', {
+    name,
+    types: formatMultipliers(listResistances(types), texts),
+  });
   const offense = types.flatMap(type => describeOffense(type, asksResistance, texts));
-  const typing = texts.formatMessage('speciesTypes', { name, types: types.map(texts.getTypeName).join('/') });
+  const typing = texts.formatMessage('speciesTypes', {
+    name,
+    types: types.map(texts.getTypeName).join('/'),
+  });
   // A type attacks and defends, so both directions are stated.
-  const defense = [...(asksResistance ? [resistances, weaknesses] : [weaknesses]), ...(isTyping ? offense : [])];
+  const defense = [
+    ...(asksResistance ? [resistances, weaknesses] : [weaknesses]),
+    ...(isTyping ? offense : []),
+  ];
   return {
-    sentences: [...(isTyping ? [] : [typing]), ...(hasTag(question, 'offense') ? [...offense, weaknesses] : defense)],
+    sentences: [
+      ...(isTyping ? [] : [typing]),
+      ...(hasTag(question, 'offense') ? [...offense, weaknesses] : defense),
+    ],
     sources,
   };
 }
 
 function answerTwoSides(question: Question, { texts }: Facts): Answer {
-  const [first, second] = listSides({ ...question, isDualType: question.isDualType && question.species.length > 0 }, texts) as [Side, Side];
+  const [first, second] = listSides(
+    { ...question, isDualType: question.isDualType && question.species.length > 0 },
+    texts,
+  ) as [Side, Side];
   return {
     sentences: [
       ...first.types.map(type => describeDamage(type, second, texts)),
@@ -89,30 +139,94 @@ function answerMoveMatchup(question: Question, { texts }: Facts): Answer {
 
 function answerWeather({ weather }: Question, { texts }: Facts): Answer {
   const types = WEATHER_BOOSTED_TYPES[weather!];
-  const values = { weather: texts.getWeatherName(weather!), types: texts.formatList(types.map(texts.getTypeName)) };
+  const values = {
+    weather: texts.getWeatherName(weather!),
+    types: texts.formatList(types.map(texts.getTypeName)),
+  };
   return {
     sentences: [texts.formatMessage('weatherBoosts', values)],
     sources: types.map(type => ({ ...citeTypes([type], texts), label: texts.getTypeName(type) })),
   };
 }
 
-const DETAIL_TAGS: Tag[] = [...VARIANT_TAGS, 'type', 'moves', 'attack', 'power', 'how', 'amount', 'mine', 'raid', 'best'];
+const DETAIL_TAGS: Tag[] = [
+  ...VARIANT_TAGS,
+  'type',
+  'moves',
+  'attack',
+  'power',
+  'how',
+  'amount',
+  'mine',
+  'raid',
+  'best',
+];
 const PAIR_TAGS: Tag[] = [...DETAIL_TAGS, ...MATCHUP_TAGS];
 
 export const matchupRules: Rule[] = [
-  { requires: [['species'], ['weakness', 'resistance']], accepts: [...DETAIL_TAGS, 'effective', 'offense', 'range'], answer: answerOneSide },
-  { requires: [['species'], ['resistance'], ['beats']], accepts: [...PAIR_TAGS], answer: answerOneSide },
-  { requires: [['species'], ['offense']], accepts: [...DETAIL_TAGS, 'beats', 'effective'], answer: answerOneSide },
-  { requires: [['species'], ['effective'], ['type', 'moves', 'power']], accepts: [...VARIANT_TAGS, 'best'], answer: answerOneSide },
-  { requires: [['typeName'], MATCHUP_TAGS.filter(tag => tag !== 'effective')], accepts: PAIR_TAGS, answer: answerOneSide },
-  { requires: [['typeName'], ['effective']], accepts: ['type', 'moves'], rejects: ['creature'], answer: answerOneSide },
+  {
+    requires: [['species'], ['weakness', 'resistance']],
+    accepts: [...DETAIL_TAGS, 'effective', 'offense', 'range'],
+    answer: answerOneSide,
+  },
+  {
+    requires: [['species'], ['resistance'], ['beats']],
+    accepts: [...PAIR_TAGS],
+    answer: answerOneSide,
+  },
+  {
+    requires: [['species'], ['offense']],
+    accepts: [...DETAIL_TAGS, 'beats', 'effective'],
+    answer: answerOneSide,
+  },
+  {
+    requires: [['species'], ['effective'], ['type', 'moves', 'power']],
+    accepts: [...VARIANT_TAGS, 'best'],
+    answer: answerOneSide,
+  },
+  {
+    requires: [['typeName'], MATCHUP_TAGS.filter(tag => tag !== 'effective')],
+    accepts: PAIR_TAGS,
+    answer: answerOneSide,
+  },
+  {
+    requires: [['typeName'], ['effective']],
+    accepts: ['type', 'moves'],
+    rejects: ['creature'],
+    answer: answerOneSide,
+  },
   {
     requires: [['typePair'], [...MATCHUP_TAGS, 'compare']],
     accepts: DETAIL_TAGS,
-    answer: (question, facts) => (question.isDualType && !hasTag(question, 'compare') ? answerOneSide : answerTwoSides)(question, facts),
+    answer: (question, facts) =>
+      (question.isDualType && !hasTag(question, 'compare') ? answerOneSide : answerTwoSides)(
+        question,
+        facts,
+      ),
   },
-  { requires: [['species'], ['typeName'], ['beats', 'weakness', 'resistance', 'effective', 'compare', 'power']], accepts: PAIR_TAGS, rejects: ['creature'], answer: answerTwoSides },
-  { requires: [['speciesPair'], ['beats', 'effective', 'weakness']], accepts: PAIR_TAGS, answer: answerTwoSides },
-  { requires: [['move'], ['species', 'typeName'], MATCHUP_TAGS], accepts: DETAIL_TAGS, answer: answerMoveMatchup },
-  { requires: [['weatherName'], ['weather', 'type']], accepts: ['effective', 'bonus'], answer: answerWeather },
+  {
+    requires: [
+      ['species'],
+      ['typeName'],
+      ['beats', 'weakness', 'resistance', 'effective', 'compare', 'power'],
+    ],
+    accepts: PAIR_TAGS,
+    rejects: ['creature'],
+    answer: answerTwoSides,
+  },
+  {
+    requires: [['speciesPair'], ['beats', 'effective', 'weakness']],
+    accepts: PAIR_TAGS,
+    answer: answerTwoSides,
+  },
+  {
+    requires: [['move'], ['species', 'typeName'], MATCHUP_TAGS],
+    accepts: DETAIL_TAGS,
+    answer: answerMoveMatchup,
+  },
+  {
+    requires: [['weatherName'], ['weather', 'type']],
+    accepts: ['effective', 'bonus'],
+    answer: answerWeather,
+  },
 ];

@@ -1,4 +1,11 @@
-import { type Catalog, findBestMoveset, getSpeciesReference, type Move, SECOND_MS, type Species } from '../../../../domain/src/index.ts';
+import {
+  type Catalog,
+  findBestMoveset,
+  getSpeciesReference,
+  type Move,
+  SECOND_MS,
+  type Species,
+} from '../../../../domain/src/index.ts';
 import type { Row } from '../assistant.schemas.ts';
 import type { MessageKey, Texts } from '../messages/texts.ts';
 import { hasTag, type Question } from '../parser/question.ts';
@@ -9,7 +16,11 @@ import { VARIANT_TAGS } from './tag-groups.ts';
 
 function createMoveRow(move: Move, texts: Texts): Row {
   const source = citeMove(move, texts);
-  const subtitle = texts.formatMessage('moveRow', { type: texts.getTypeName(move.type), power: move.power, energy: move.energy });
+  const subtitle = texts.formatMessage('moveRow', {
+    type: texts.getTypeName(move.type),
+    power: move.power,
+    energy: move.energy,
+  });
   return { title: source.label, subtitle, type: move.type, source };
 }
 
@@ -19,11 +30,15 @@ function findMoves(moveIds: string[], catalog: Catalog): Move[] {
 
 function canLearn({ fastMoves, chargedMoves, eliteMoves, shadow }: Species, move: Move): boolean {
   const statusMoves = shadow?.isReleased ? [shadow.shadowMove, shadow.purifiedMove] : [];
-  return [fastMoves, chargedMoves, eliteMoves, statusMoves].some(moveIds => moveIds.includes(move.id));
+  return [fastMoves, chargedMoves, eliteMoves, statusMoves].some(moveIds =>
+    moveIds.includes(move.id),
+  );
 }
 
 function describeEliteMoves(species: Species, moves: Move[], texts: Texts): string[] {
-  return moves.filter(move => species.eliteMoves.includes(move.id)).map(move => texts.formatMessage('needsElite', { move: texts.localize(move.name) }));
+  return moves
+    .filter(move => species.eliteMoves.includes(move.id))
+    .map(move => texts.formatMessage('needsElite', { move: texts.localize(move.name) }));
 }
 
 function answerMovePool(question: Question, { texts, catalog }: Facts): Answer {
@@ -37,12 +52,24 @@ function answerMovePool(question: Question, { texts, catalog }: Facts): Answer {
   const isFiltered = hasTag(question, 'fast', 'charged', 'elite');
   const isAsked = (tag: Tag, move: Move) => !isFiltered || hasTag(question, tag, move.kind);
   const groups = pools
-    .map(([tag, label, moveIds]) => ({ label, moves: findMoves(moveIds, catalog).filter(move => isAsked(tag, move)) }))
+    .map(([tag, label, moveIds]) => ({
+      label,
+      moves: findMoves(moveIds, catalog).filter(move => isAsked(tag, move)),
+    }))
     .filter(group => group.moves.length > 0);
-  const lists = groups.map(({ label, moves }) => texts.formatLabeled(texts.formatMessage(label), moves.map(move => texts.localize(move.name))));
+  const lists = groups.map(({ label, moves }) =>
+    texts.formatLabeled(
+      texts.formatMessage(label),
+      moves.map(move => texts.localize(move.name)),
+    ),
+  );
   const lacksElite = hasTag(question, 'elite') && species.eliteMoves.length === 0;
   return {
-    sentences: [texts.formatMessage('movesOf', { name }), ...lists, ...(lacksElite ? [texts.formatMessage('noEliteMoves')] : [])],
+    sentences: [
+      texts.formatMessage('movesOf', { name }),
+      ...lists,
+      ...(lacksElite ? [texts.formatMessage('noEliteMoves')] : []),
+    ],
     rows: groups.flatMap(group => group.moves.map(move => createMoveRow(move, texts))),
     sources: [source],
   };
@@ -58,7 +85,11 @@ function answerBestMoveset(question: Question, { texts, catalog }: Facts): Answe
   const moves = findMoves([moveset.fast, moveset.charged], catalog);
   return {
     sentences: [
-      texts.formatMessage('bestMoveset', { name, fast: texts.getMoveName(moveset.fast), charged: texts.getMoveName(moveset.charged) }),
+      texts.formatMessage('bestMoveset', {
+        name,
+        fast: texts.getMoveName(moveset.fast),
+        charged: texts.getMoveName(moveset.charged),
+      }),
       ...describeEliteMoves(species, moves, texts),
     ],
     rows: moves.map(move => createMoveRow(move, texts)),
@@ -69,7 +100,13 @@ function answerBestMoveset(question: Question, { texts, catalog }: Facts): Answe
 function answerMoveData({ moves }: Question, { texts }: Facts): Answer {
   return {
     sentences: moves.map(({ name, type, kind, power, energy, durationMs }) =>
-      texts.formatMessage(`move_${kind}`, { name: texts.localize(name), type: texts.getTypeName(type), power, energy, seconds: durationMs / SECOND_MS }),
+      texts.formatMessage(`move_${kind}`, {
+        name: texts.localize(name),
+        type: texts.getTypeName(type),
+        power,
+        energy,
+        seconds: durationMs / SECOND_MS,
+      }),
     ),
     sources: moves.map(move => citeMove(move, texts)),
   };
@@ -79,7 +116,12 @@ function answerCanLearn({ species: [species], moves }: Question, { texts }: Fact
   const { name, source } = describeSpecies(species!, texts);
   return {
     sentences: [
-      ...moves.map(move => texts.formatMessage(canLearn(species!, move) ? 'canLearn' : 'cannotLearn', { name, move: texts.localize(move.name) })),
+      ...moves.map(move =>
+        texts.formatMessage(canLearn(species!, move) ? 'canLearn' : 'cannotLearn', {
+          name,
+          move: texts.localize(move.name),
+        }),
+      ),
       ...describeEliteMoves(species!, moves, texts),
     ],
     sources: [source, ...moves.map(move => citeMove(move, texts))],
@@ -88,12 +130,28 @@ function answerCanLearn({ species: [species], moves }: Question, { texts }: Fact
 
 function answerLearners({ moves }: Question, { texts, catalog }: Facts): Answer | undefined {
   const rows = catalog.species
-    .filter(species => species.isReleased && !species.mega && moves.every(move => canLearn(species, move)))
+    .filter(
+      species =>
+        species.isReleased && !species.mega && moves.every(move => canLearn(species, move)),
+    )
     .sort((first, second) => second.baseAtk - first.baseAtk)
-    .map(species => createSpeciesRow(getSpeciesReference(species), species.types.map(texts.getTypeName).join(' · '), texts));
-  const values = { move: texts.formatList(moves.map(move => texts.localize(move.name))), names: texts.formatSummary(rows.map(row => row.title)) };
+    .map(species =>
+      createSpeciesRow(
+        getSpeciesReference(species),
+        species.types.map(texts.getTypeName).join(' · '),
+        texts,
+      ),
+    );
+  const values = {
+    move: texts.formatList(moves.map(move => texts.localize(move.name))),
+    names: texts.formatSummary(rows.map(row => row.title)),
+  };
   return rows.length > 0
-    ? { sentences: [texts.formatMessage('learners', values)], rows, sources: moves.map(move => citeMove(move, texts)) }
+    ? {
+        sentences: [texts.formatMessage('learners', values)],
+        rows,
+        sources: moves.map(move => citeMove(move, texts)),
+      }
     : undefined;
 }
 
@@ -102,11 +160,26 @@ const MOVE_TAGS: Tag[] = [...MOVE_WORDS, ...VARIANT_TAGS, 'attack', 'mine', 'rai
 
 export const moveRules: Rule[] = [
   { requires: [['species'], ['move']], accepts: [...MOVE_TAGS, 'obtain'], answer: answerCanLearn },
-  { requires: [['species'], ['best', 'use'], [...MOVE_WORDS, 'attack']], accepts: [...MOVE_TAGS, 'power', 'effective'], answer: answerBestMoveset },
-  { requires: [['species'], MOVE_WORDS], accepts: [...MOVE_TAGS, 'obtain'], answer: answerMovePool },
-  { requires: [['move'], ['learn', 'creature']], accepts: ['moves', 'attack', 'obtain'], answer: answerLearners },
   {
-    requires: [['move'], ['power', 'type', 'stats', 'moves', 'attack', 'fast', 'charged', 'compare']],
+    requires: [['species'], ['best', 'use'], [...MOVE_WORDS, 'attack']],
+    accepts: [...MOVE_TAGS, 'power', 'effective'],
+    answer: answerBestMoveset,
+  },
+  {
+    requires: [['species'], MOVE_WORDS],
+    accepts: [...MOVE_TAGS, 'obtain'],
+    answer: answerMovePool,
+  },
+  {
+    requires: [['move'], ['learn', 'creature']],
+    accepts: ['moves', 'attack', 'obtain'],
+    answer: answerLearners,
+  },
+  {
+    requires: [
+      ['move'],
+      ['power', 'type', 'stats', 'moves', 'attack', 'fast', 'charged', 'compare'],
+    ],
     accepts: ['amount', 'how', 'price', 'when', 'end', 'effective', 'raid', 'typeName', 'obtain'],
     answer: answerMoveData,
   },

@@ -1,5 +1,12 @@
 import type {
-  BossDefinition, Catalog, CounterEntry, CounterList, CounterOptions, Guide, ResolvedBoss, ResolvedEvent,
+  BossDefinition,
+  Catalog,
+  CounterEntry,
+  CounterList,
+  CounterOptions,
+  Guide,
+  ResolvedBoss,
+  ResolvedEvent,
 } from '../../../../domain/src/index.ts';
 import type { ConversationContext, Row, Source, Suggestion } from '../assistant.schemas.ts';
 import type { Texts } from '../messages/texts.ts';
@@ -15,7 +22,10 @@ export interface Facts {
   nowMs: number;
   isSubscriber: boolean;
   texts: Texts;
-  getCounters(boss: BossDefinition & { id?: string }, options: CounterOptions): Promise<CounterList>;
+  getCounters(
+    boss: BossDefinition & { id?: string },
+    options: CounterOptions,
+  ): Promise<CounterList>;
 }
 
 export interface Answer {

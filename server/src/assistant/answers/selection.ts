@@ -1,6 +1,16 @@
 import {
-  type EventType, getDaysInterval, getEventStatus, type Interval, isMaxBattle, LEAGUES, overlapsInterval,
-  RAID_TIERS, type RaidTier, type ResolvedBoss, type ResolvedEvent, type SpeciesReference,
+  type EventType,
+  getDaysInterval,
+  getEventStatus,
+  type Interval,
+  isMaxBattle,
+  LEAGUES,
+  overlapsInterval,
+  RAID_TIERS,
+  type RaidTier,
+  type ResolvedBoss,
+  type ResolvedEvent,
+  type SpeciesReference,
 } from '../../../../domain/src/index.ts';
 import { hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
@@ -25,19 +35,24 @@ const TIERS_BY_TAG: [Tag, RaidTier[]][] = [
 ];
 
 /** Without a named form, "Vulpix" also matches Alolan Vulpix. */
-export function matchesSpecies({ species: [species], hasForm }: Question, reference: SpeciesReference): boolean {
-  return !species || (reference.speciesId === species.id && (!hasForm || reference.form === species.form));
+export function matchesSpecies(
+  { species: [species], hasForm }: Question,
+  reference: SpeciesReference,
+): boolean {
+  return (
+    !species ||
+    (reference.speciesId === species.id && (!hasForm || reference.form === species.form))
+  );
 }
 
-/** Returns the instants of the question's days. "Until Friday" starts now. */
-export function getInterval(question: Question, { texts, nowMs }: Facts): Interval | undefined {
-  const { days } = question;
-  const interval = days && getDaysInterval(days.firstDayMs, days.dayCount, texts.timeZone);
-  return interval && hasTag(question, 'until') ? { ...interval, startMs: Math.min(nowMs, interval.startMs) } : interval;
+export function getInterval({ days }: Question, { texts }: Facts): Interval | undefined {
+  return days && getDaysInterval(days.firstDayMs, days.dayCount, texts.timeZone);
 }
 
 function listEventTypes(question: Question): EventType[] {
-  const types = EVENT_TYPES_BY_TAG.flatMap(([tags, eventTypes]) => (hasTag(question, ...tags) ? eventTypes : []));
+  const types = EVENT_TYPES_BY_TAG.flatMap(([tags, eventTypes]) =>
+    hasTag(question, ...tags) ? eventTypes : [],
+  );
   if (types.length > 0 || hasTag(question, 'eventName', ...EVENT_KINDS)) {
     return types;
   }
@@ -54,8 +69,10 @@ export function selectEvents(question: Question, facts: Facts): ResolvedEvent[] 
     ({ event }) =>
       (!isNamed || question.recordIds!.includes(event.id)) &&
       (types.length === 0 || types.includes(event.type)) &&
-      (leagues.length === 0 || leagues.some(league => event.name.en.toLowerCase().includes(league))) &&
-      (question.species.length === 0 || event.featured.some(entry => matchesSpecies(question, entry))),
+      (leagues.length === 0 ||
+        leagues.some(league => event.name.en.toLowerCase().includes(league))) &&
+      (question.species.length === 0 ||
+        event.featured.some(entry => matchesSpecies(question, entry))),
   );
   if (interval) {
     return matches.filter(resolved => overlapsInterval(resolved, interval));
@@ -68,7 +85,9 @@ export function selectEvents(question: Question, facts: Facts): ResolvedEvent[] 
 
 function matchesCategory(question: Question, boss: ResolvedBoss, { catalog }: Facts): boolean {
   const tiers = TIERS_BY_TAG.flatMap(([tag, tagTiers]) => (hasTag(question, tag) ? tagTiers : []));
-  const starTier = tiers.some(isMaxBattle) ? `max_${question.starCount}`.replace('_5', '') : `${question.starCount}`;
+  const starTier = tiers.some(isMaxBattle)
+    ? `max_${question.starCount}`.replace('_5', '')
+    : `${question.starCount}`;
   return (
     (tiers.length === 0 || tiers.includes(boss.tier)) &&
     (question.starCount === undefined || boss.tier === starTier) &&
@@ -80,14 +99,28 @@ function matchesCategory(question: Question, boss: ResolvedBoss, { catalog }: Fa
 /** Lists the current and upcoming bosses that fit the question's species and category, by start. */
 export function selectBosses(question: Question, facts: Facts): ResolvedBoss[] {
   return facts.bosses
-    .filter(boss => boss.endMs > facts.nowMs && matchesSpecies(question, boss) && matchesCategory(question, boss, facts))
-    .sort((first, second) => Math.max(first.startMs, facts.nowMs) - Math.max(second.startMs, facts.nowMs));
+    .filter(
+      boss =>
+        boss.endMs > facts.nowMs &&
+        matchesSpecies(question, boss) &&
+        matchesCategory(question, boss, facts),
+    )
+    .sort(
+      (first, second) =>
+        Math.max(first.startMs, facts.nowMs) - Math.max(second.startMs, facts.nowMs),
+    );
 }
 
 /** Keeps the bosses of the question's days, the upcoming ones for "next", or else the current ones. */
-export function filterByTime(bosses: ResolvedBoss[], question: Question, facts: Facts): ResolvedBoss[] {
+export function filterByTime(
+  bosses: ResolvedBoss[],
+  question: Question,
+  facts: Facts,
+): ResolvedBoss[] {
   const interval = getInterval(question, facts);
   return bosses.filter(boss =>
-    interval ? overlapsInterval(boss, interval) : boss.startMs > facts.nowMs === hasTag(question, 'next'),
+    interval
+      ? overlapsInterval(boss, interval)
+      : boss.startMs > facts.nowMs === hasTag(question, 'next'),
   );
 }

@@ -1,17 +1,35 @@
 import {
-  type CreatureType, type EggGuide, getSpeciesName, getSpeciesReference, type Guide, isMaxBattle, type Move,
-  type RaidBoss, type RaidTier, type ResolvedEvent, type Species, type SpeciesReference,
+  type CreatureType,
+  type EggGuide,
+  getSpeciesName,
+  getSpeciesReference,
+  type Guide,
+  isMaxBattle,
+  type Move,
+  type RaidBoss,
+  type RaidTier,
+  type ResolvedEvent,
+  type Species,
+  type SpeciesReference,
 } from '../../../../domain/src/index.ts';
 import type { Row, Source } from '../assistant.schemas.ts';
 import type { Texts } from '../messages/texts.ts';
 
 export function citeSpecies(reference: SpeciesReference, texts: Texts): Source {
-  return { kind: 'species', id: `${reference.speciesId}:${reference.form}`, label: texts.getSpeciesName(reference) };
+  return {
+    kind: 'species',
+    id: `${reference.speciesId}:${reference.form}`,
+    label: texts.getSpeciesName(reference),
+  };
 }
 
 export function describeSpecies(species: Species, texts: Texts) {
   const reference = getSpeciesReference(species);
-  return { name: getSpeciesName(species, texts.language), reference, source: citeSpecies(reference, texts) };
+  return {
+    name: getSpeciesName(species, texts.language),
+    reference,
+    source: citeSpecies(reference, texts),
+  };
 }
 
 export function citeMove(move: Move, texts: Texts): Source {
@@ -27,7 +45,9 @@ export function citeEvent({ event }: ResolvedEvent, texts: Texts): Source {
 }
 
 export function citeBoss(boss: RaidBoss, texts: Texts): Source {
-  const label = texts.formatMessage(isMaxBattle(boss.tier) ? 'maxSource' : 'raidSource', { name: getVariantName(boss, texts) });
+  const label = texts.formatMessage(isMaxBattle(boss.tier) ? 'maxSource' : 'raidSource', {
+    name: getVariantName(boss, texts),
+  });
   return { kind: 'boss', id: boss.id, label };
 }
 
@@ -44,7 +64,9 @@ function getGuideName(guide: Guide, texts: Texts): string {
     case 'rocket': {
       const { name, quote, type } = guide.payload;
       // Grunts without a type differ only in what they say.
-      return quote && !type ? texts.formatAnnotated(texts.localize(name), texts.localize(quote)) : texts.localize(name);
+      return quote && !type
+        ? texts.formatAnnotated(texts.localize(name), texts.localize(quote))
+        : texts.localize(name);
     }
     case 'promo':
       return guide.payload.code;
@@ -56,15 +78,25 @@ export function citeGuide(guide: Guide, texts: Texts): Source {
 }
 
 /** Returns the name with "Shadow", "Dynamax" or "Gigantamax" where one applies. */
-export function getVariantName(variant: SpeciesReference & { shadow: boolean; tier?: RaidTier }, texts: Texts): string {
+export function getVariantName(
+  variant: SpeciesReference & { shadow: boolean; tier?: RaidTier },
+  texts: Texts,
+): string {
   const name = texts.getSpeciesName(variant);
   if (variant.tier && isMaxBattle(variant.tier)) {
-    return texts.formatMessage(variant.tier === 'gigantamax' ? 'gigantamaxName' : 'dynamaxName', { name });
+    return texts.formatMessage(variant.tier === 'gigantamax' ? 'gigantamaxName' : 'dynamaxName', {
+      name,
+    });
   }
   return variant.shadow ? texts.formatMessage('shadowName', { name }) : name;
 }
 
-export function createSpeciesRow({ speciesId, form }: SpeciesReference, subtitle: string, texts: Texts, canBeShiny?: boolean): Row {
+export function createSpeciesRow(
+  { speciesId, form }: SpeciesReference,
+  subtitle: string,
+  texts: Texts,
+  canBeShiny?: boolean,
+): Row {
   const source = citeSpecies({ speciesId, form }, texts);
   return { title: source.label, subtitle, species: { speciesId, form }, canBeShiny, source };
 }
@@ -72,5 +104,10 @@ export function createSpeciesRow({ speciesId, form }: SpeciesReference, subtitle
 export function createEventRow(resolved: ResolvedEvent, texts: Texts, detail?: string): Row {
   const source = citeEvent(resolved, texts);
   const schedule = texts.formatSchedule(resolved, resolved.event.localTime);
-  return { title: source.label, subtitle: detail ? `${detail} · ${schedule}` : schedule, species: resolved.event.featured[0], source };
+  return {
+    title: source.label,
+    subtitle: detail ? `${detail} · ${schedule}` : schedule,
+    species: resolved.event.featured[0],
+    source,
+  };
 }

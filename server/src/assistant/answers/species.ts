@@ -1,5 +1,12 @@
 import {
-  calculateCp, type Catalog, getSpeciesReference, listEvolutions, listMegaForms, MAX_POWER_UP_LEVEL, PERFECT_IVS, type Species,
+  calculateCp,
+  type Catalog,
+  getSpeciesReference,
+  listEvolutions,
+  listMegaForms,
+  MAX_POWER_UP_LEVEL,
+  PERFECT_IVS,
+  type Species,
 } from '../../../../domain/src/index.ts';
 import type { Texts } from '../messages/texts.ts';
 import { hasTag, type Question } from '../parser/question.ts';
@@ -13,7 +20,11 @@ export function getStats(species: Species) {
 }
 
 export function createStatsRow(species: Species, texts: Texts) {
-  return createSpeciesRow(getSpeciesReference(species), texts.formatMessage('statsRow', getStats(species)), texts);
+  return createSpeciesRow(
+    getSpeciesReference(species),
+    texts.formatMessage('statsRow', getStats(species)),
+    texts,
+  );
 }
 
 function answerProfile(question: Question, { texts }: Facts): Answer {
@@ -23,9 +34,20 @@ function answerProfile(question: Question, { texts }: Facts): Answer {
   const asksForStats = hasTag(question, 'stats', 'attack');
   return {
     sentences: [
-      ...(asksForType || !asksForStats ? [texts.formatMessage('speciesTypes', { name, types: species.types.map(texts.getTypeName).join('/') })] : []),
-      ...(asksForStats || !asksForType ? [texts.formatMessage('stats', { name, ...getStats(species) })] : []),
-      ...(asksForType || asksForStats ? [] : [texts.formatMessage('dexNumber', { dex: species.dex })]),
+      ...(asksForType || !asksForStats
+        ? [
+            texts.formatMessage('speciesTypes', {
+              name,
+              types: species.types.map(texts.getTypeName).join('/'),
+            }),
+          ]
+        : []),
+      ...(asksForStats || !asksForType
+        ? [texts.formatMessage('stats', { name, ...getStats(species) })]
+        : []),
+      ...(asksForType || asksForStats
+        ? []
+        : [texts.formatMessage('dexNumber', { dex: species.dex })]),
     ],
     rows: [createStatsRow(species, texts)],
     sources: [source],
@@ -35,7 +57,9 @@ function answerProfile(question: Question, { texts }: Facts): Answer {
 function describeOrigin(species: Species, catalog: Catalog, texts: Texts): string[] {
   return catalog.species.flatMap(base =>
     base.evolutions
-      .filter(({ speciesId, form }) => speciesId === species.id && form === species.form && !base.mega)
+      .filter(
+        ({ speciesId, form }) => speciesId === species.id && form === species.form && !base.mega,
+      )
       .map(({ candyCost }) =>
         texts.formatMessage('evolvesFrom', {
           name: describeSpecies(species, texts).name,
@@ -47,16 +71,24 @@ function describeOrigin(species: Species, catalog: Catalog, texts: Texts): strin
 }
 
 function answerEvolutions(question: Question, { texts, catalog }: Facts): Answer | undefined {
-  const isAncestorOf = (base: Species, target: Species) => listEvolutions(catalog, base).some(stage => stage.species === target);
+  const isAncestorOf = (base: Species, target: Species) =>
+    listEvolutions(catalog, base).some(stage => stage.species === target);
   const [first, second] = question.species as [Species, Species?];
-  const [species, target] = second && isAncestorOf(second, first) ? [second, first] : [first, second];
-  const stages = listEvolutions(catalog, species).filter(stage => !target || stage.species === target);
+  const [species, target] =
+    second && isAncestorOf(second, first) ? [second, first] : [first, second];
+  const stages = listEvolutions(catalog, species).filter(
+    stage => !target || stage.species === target,
+  );
   if (species.mega || (target && stages.length === 0)) {
     return undefined;
   }
   const { name, source } = describeSpecies(species, texts);
   const rows = stages.map(stage =>
-    createSpeciesRow(getSpeciesReference(stage.species), texts.formatMessage('candy', { count: stage.candyCost }), texts),
+    createSpeciesRow(
+      getSpeciesReference(stage.species),
+      texts.formatMessage('candy', { count: stage.candyCost }),
+      texts,
+    ),
   );
   const origins = target ? [] : describeOrigin(species, catalog, texts);
   const megas = listMegaForms(catalog, species).filter(form => form.isReleased);
@@ -66,8 +98,12 @@ function answerEvolutions(question: Question, { texts, catalog }: Facts): Answer
     sentences: [
       texts.formatMessage(rows.length > 0 ? 'evolvesInto' : 'noEvolution', { name, names }),
       ...origins,
-      ...(megas.length > 0 ? [texts.formatLabeled(texts.formatMessage('megaForms'), megaNames)] : []),
-      ...(megas.length === 0 && hasTag(question, 'mega') ? [texts.formatMessage('noMegaForm')] : []),
+      ...(megas.length > 0
+        ? [texts.formatLabeled(texts.formatMessage('megaForms'), megaNames)]
+        : []),
+      ...(megas.length === 0 && hasTag(question, 'mega')
+        ? [texts.formatMessage('noMegaForm')]
+        : []),
       ...(rows.length + origins.length > 0 ? [texts.formatMessage('evolutionCaveat')] : []),
     ],
     rows: [...rows, ...megas.map(form => createStatsRow(form, texts))],
@@ -76,11 +112,37 @@ function answerEvolutions(question: Question, { texts, catalog }: Facts): Answer
 }
 
 export const speciesRules: Rule[] = [
-  { requires: [['species', 'speciesPair'], ['evolve']], accepts: ['candy', 'amount', 'how', 'price', 'mine', 'obtain', 'mega', 'next'], answer: answerEvolutions },
-  { requires: [['species', 'speciesPair'], ['candy'], ['amount', 'price']], accepts: ['mine'], answer: answerEvolutions },
-  { requires: [['species'], ['stats', 'attack']], accepts: [...VARIANT_TAGS, 'type', 'amount', 'cp', 'how', 'power'], answer: answerProfile },
-  { requires: [['species'], ['type']], accepts: [...VARIANT_TAGS, 'typeName', 'typePair'], answer: answerProfile },
-  { requires: [['species'], ['typeName', 'typePair']], accepts: [], rejects: ['incidental', 'use', 'creature'], answer: answerProfile },
+  {
+    requires: [['species', 'speciesPair'], ['evolve']],
+    accepts: ['candy', 'amount', 'how', 'price', 'mine', 'obtain', 'mega', 'next'],
+    answer: answerEvolutions,
+  },
+  {
+    requires: [['species', 'speciesPair'], ['candy'], ['amount', 'price']],
+    accepts: ['mine'],
+    answer: answerEvolutions,
+  },
+  {
+    requires: [['species'], ['stats', 'attack']],
+    accepts: [...VARIANT_TAGS, 'type', 'amount', 'cp', 'how', 'power'],
+    answer: answerProfile,
+  },
+  {
+    requires: [['species'], ['type']],
+    accepts: [...VARIANT_TAGS, 'typeName', 'typePair'],
+    answer: answerProfile,
+  },
+  {
+    requires: [['species'], ['typeName', 'typePair']],
+    accepts: [],
+    rejects: ['incidental', 'use', 'creature'],
+    answer: answerProfile,
+  },
   // With no topic, any other word could be the point of the question.
-  { requires: [['species']], accepts: [], rejects: ['incidental', 'use', 'now', 'alternative', 'possessive'], answer: answerProfile },
+  {
+    requires: [['species']],
+    accepts: [],
+    rejects: ['incidental', 'use', 'now', 'alternative', 'possessive'],
+    answer: answerProfile,
+  },
 ];

@@ -7,14 +7,34 @@ export const IGNORED_TAGS: Tag[] = [
 ];
 
 export const LEAGUE_TAGS: Tag[] = ['league', 'great', 'ultra', 'master'];
-export const EVENT_KINDS: Tag[] = ['community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season'];
+export const EVENT_KINDS: Tag[] = [
+  'community',
+  'raidHour',
+  'spotlight',
+  'raidDay',
+  'maxMonday',
+  'season',
+];
 export const TIME_TAGS: Tag[] = ['when', 'start', 'end', 'until'];
 export const TICKET_TAGS: Tag[] = ['ticket', 'price', 'free'];
 export const BONUS_TAGS: Tag[] = ['bonus', 'stardust', 'experience'];
-export const EVENT_ASPECTS: Tag[] = [...TIME_TAGS, ...TICKET_TAGS, ...BONUS_TAGS, 'featured', 'amount'];
+export const EVENT_ASPECTS: Tag[] = [
+  ...TIME_TAGS,
+  ...TICKET_TAGS,
+  ...BONUS_TAGS,
+  'featured',
+  'amount',
+];
 
 /** Variants that have the types, stats and moves of the plain species. */
 export const VARIANT_TAGS: Tag[] = ['shadow', 'dynamax', 'gigantamax', 'legendary'];
 export const BOSS_CATEGORIES: Tag[] = [...VARIANT_TAGS, 'mega', 'primal', 'tier'];
 export const VILLAIN_TAGS: Tag[] = ['villain', 'grunt', 'leader', 'villainName'];
-export const MATCHUP_TAGS: Tag[] = ['counter', 'beats', 'weakness', 'resistance', 'offense', 'effective'];
+export const MATCHUP_TAGS: Tag[] = [
+  'counter',
+  'beats',
+  'weakness',
+  'resistance',
+  'offense',
+  'effective',
+];

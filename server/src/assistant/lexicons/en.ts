@@ -16,12 +16,19 @@ export const en: Lexicon = {
     ghost: 'ghosts',
     psychic: 'psychics',
   },
-  weathers: { clear: 'sunny', rainy: 'rain(y|ing)', snow: 'snow(y|ing)', fog: 'foggy', windy: 'wind' },
+  weathers: {
+    clear: 'sunny',
+    rainy: 'rain(y|ing)',
+    snow: 'snow(y|ing)',
+    fog: 'foggy',
+    windy: 'wind',
+  },
   concepts: {
     when: `when(s|), (what|which) (time|day|date)(s|), time(s|), timing(s|), date(s|), hours, duration,
       how long (until|till|til|before), how (soon|long (is|does|will|do|are)), countdown,
       how many (days|hours) (until|till|til|before|), (how long|how many (days|hours)) does it last`,
-    start: 'start(s|ing|ed|), begin(s|ning|), kick(s|ing|) off, arriv(e|es|ing), launch(es|), go(es|) live',
+    start:
+      'start(s|ing|ed|), begin(s|ning|), kick(s|ing|) off, arriv(e|es|ing), launch(es|), go(es|) live',
     end: `end(s|ing|ed|), finish(es|ing|), (until|till|til) (when|what (time|day)), is (it|) over, be over,
       leav(e|es|ing), go(es|ing|) away, expir(e|es|ing|y|ation), (time|days|) left, how (much longer|long),
       how much time, last day, deadline, lasts, last (for|until), stay(s|ing|), wrap(s|) up, stop(s|),
@@ -40,8 +47,10 @@ export const en: Lexicon = {
     about: `about, (what|how) about, info(rmation|), detail(s|), data, overview, summary, rundown, describe,
       profile, deal with the, (poke|)dex (number|), same`,
     definition: '(what is|whats|what are) (a|an|)',
-    creature: 'pokemon(s|), mon(s|), poke(s|), pkmn, creature(s|), species, who(s|m|), attacker(s|)',
-    pronoun: 'it, him, her, he, she, they, them, (that|this) (one|thing|guy|pokemon|boss|event|move)',
+    creature:
+      'pokemon(s|), mon(s|), poke(s|), pkmn, creature(s|), species, who(s|m|), attacker(s|)',
+    pronoun:
+      'it, him, her, he, she, they, them, (that|this) (one|thing|guy|pokemon|boss|event|move)',
     possessive: 'its, his, their',
     mine: 'my, mine, our',
     conjunction: 'and, plus, n',
@@ -71,7 +80,8 @@ export const en: Lexicon = {
     legendary: 'legendar(y|ies), legend(s|)',
     mega: 'mega(s|)',
     primal: 'primal(s|)',
-    dynamax: 'dynamax, dmax, d max, dyna, max (battle|battles|raid|raids|boss|bosses), power spot(s|)',
+    dynamax:
+      'dynamax, dmax, d max, dyna, max (battle|battles|raid|raids|boss|bosses), power spot(s|)',
     gigantamax: 'gigantamax, gigamax, gmax, g max, giga',
     shadow: 'shadow(s|)',
     counter: `counter(s|ing|), (how|best way|way|tips) to (beat|defeat|kill|fight|take down|win),
@@ -86,7 +96,8 @@ export const en: Lexicon = {
     use: '(use|bring|run|take|pick|picks|pokemon|mons|attackers|recommend) (for|to|in)',
     agent: 'does',
     weakness: 'weak, weakness(es|), weak (spot|point)(s|), vulnerabilit(y|ies)',
-    resistance: 'resist(s|ed|ant|ance|ances|), immun(e|ity|ities), not (very|) effective, ineffective',
+    resistance:
+      'resist(s|ed|ant|ance|ances|), immun(e|ity|ities), not (very|) effective, ineffective',
     offense: 'strengths, coverage',
     effective: `effective(ness|), supereffective, strong, matchup(s|), match up(s|), multiplier, advantage,
       work(s|) (well|) on, hardest, hard`,
@@ -99,7 +110,8 @@ export const en: Lexicon = {
     level: '(level|lvl|lv|l) #',
     weather: `weather, boost(s|ed|), wb, unboosted, (non|not|no|without) (weather|) (boost|boosted),
       (with|) (and|or) without`,
-    stats: 'stat(s|), statistics, defen(s|c)e, def, stamina, hp, health, bulk(y|), tanky, atk, how strong',
+    stats:
+      'stat(s|), statistics, defen(s|c)e, def, stamina, hp, health, bulk(y|), tanky, atk, how strong',
     attack: 'attack',
     moves: 'move(s|), moveset(s|), move set(s|), movepool, attacks, skill(s|), teach, tm(s|)',
     fast: 'fast, quick (move|moves|attacks)',
@@ -128,7 +140,8 @@ export const en: Lexicon = {
     villain: '(team|) (go|) rocket(s|), tgr, villain(s|), rocket boss',
     grunt: 'grunt(s|)',
     leader: 'leader(s|)',
-    promo: '(promo|promotional|gift|offer|) code(s|), promo(s|), promocode(s|), coupon(s|), freebie(s|)',
+    promo:
+      '(promo|promotional|gift|offer|) code(s|), promo(s|), promocode(s|), coupon(s|), freebie(s|)',
     today: 'today(s|), tonight(s|), tonite, this (morning|afternoon|evening)',
     tomorrow: 'tomorrow(s|), tmrw, tmr, tmw',
     dayAfterTomorrow: 'day after tomorrow',

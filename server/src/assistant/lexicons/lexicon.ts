@@ -63,6 +63,8 @@ export interface Lexicon extends CommonWords {
   /** Synonyms of the catalog's names. */
   types: Partial<Record<CreatureType, Phrases>>;
   weathers: Partial<Record<Weather, Phrases>>;
+  /** For a language in which chrono-node does not read a month on its own. */
+  monthNames?: string[];
   /** Matches a question that repeats the previous topic, such as "and Dialga?". */
   followUpPattern: RegExp;
   parseDates(text: string, reference: ParsingReference): ParsedResult[];

@@ -7,6 +7,10 @@ export const ptBr: Lexicon = {
   followUpPattern: /^\W*((ok|valeu|beleza|obrigad[oa])\W+)?(e|que tal|o mesmo|agora)\b/i,
   // chrono-node requires the cedilla.
   parseDates: (text, reference) => chrono.pt.parse(text.replace(/marco/gi, 'março'), reference),
+  monthNames:
+    'janeiro fevereiro março abril maio junho julho agosto setembro outubro novembro dezembro'.split(
+      ' ',
+    ),
   types: {
     bug: 'insetos',
     dark: 'noturno, sombrios',
@@ -49,7 +53,8 @@ export const ptBr: Lexicon = {
     alternative: 'ou',
     event: `evento(s|), acontec(e|em|er|endo), rol(a|am|ar|ando), agenda, calendário, programação,
       atividade(s|), programad(o|a|os|as), marcado, previsto, tem (pra|para) fazer, qual (é|) a boa`,
-    bonus: 'bônus, bonificaç(ão|ões), benefício(s|), vantagens, (em|) dobro, dobrad(o|a), triplo, (2|3|4) x',
+    bonus:
+      'bônus, bonificaç(ão|ões), benefício(s|), vantagens, (em|) dobro, dobrad(o|a), triplo, (2|3|4) x',
     stardust: 'poeira (estelar|)',
     experience: 'pe, experiência',
     ticket: 'ingresso(s|), ticket(s|), bilhete(s|), pag(o|a|os|ar), comprar',
@@ -84,9 +89,11 @@ export const ptBr: Lexicon = {
     use: '(uso|usar|levo|levar|pokémon|pokémons|atacantes|recomenda) (para|pra|pro|na|no)',
     weakness: `frac(o|a|os), fraqueza(s|), ponto(s|) fraco(s|), vulneráv(el|eis), vulnerabilidade(s|),
       (a|contra) (o|) (que|qual|quais) (tipo|tipos|) é fraco`,
-    resistance: 'resist(e|em|ente|entes|ência|ências), imun(e|idade|idades), pouco (eficaz|efetivo), aguenta',
+    resistance:
+      'resist(e|em|ente|entes|ência|ências), imun(e|idade|idades), pouco (eficaz|efetivo), aguenta',
     offense: 'pontos fortes, contra (o que|quem|quais|qual|que), de quem (o|a|) ganha',
-    effective: '(super|)(eficaz|eficazes|efetivo|efetiva|efetivos), efetividade, eficácia, forte(s|), vantagem',
+    effective:
+      '(super|)(eficaz|eficazes|efetivo|efetiva|efetivos), efetividade, eficácia, forte(s|), vantagem',
     team: 'time(s|), equipe(s|), escalaç(ão|ões), formaç(ão|ões)',
     type: 'tipo(s|), tipagem, elemento',
     cp: 'pc(s|), (poder|pontos) de combate',
@@ -130,7 +137,8 @@ export const ptBr: Lexicon = {
     dayAfterTomorrow: 'depois de amanhã',
     yesterday: 'ontem',
     weekend: '(fim|final) de semana, fds, findi',
-    nextWeekend: 'próximo (fim de semana|final de semana|fds), (fim de semana|final de semana|fds) que vem',
+    nextWeekend:
+      'próximo (fim de semana|final de semana|fds), (fim de semana|final de semana|fds) que vem',
     thisWeek: 'semana(l|)',
     nextWeek: '(próxima|outra) semana, semana (que|q) vem, semana seguinte',
     lastWeek: 'semana (passada|anterior)',

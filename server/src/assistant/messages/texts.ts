@@ -1,6 +1,16 @@
 import {
-  type Catalog, createTimeFormatter, type CreatureType, DAY_MS, getLocalizedText, getSpeciesName,
-  type Language, type LocalizedText, type ResolvedSchedule, type SpeciesReference, type TimeFormatOptions, type Weather,
+  type Catalog,
+  createTimeFormatter,
+  type CreatureType,
+  DAY_MS,
+  getLocalizedText,
+  getSpeciesName,
+  type Language,
+  type LocalizedText,
+  type ResolvedSchedule,
+  type SpeciesReference,
+  type TimeFormatOptions,
+  type Weather,
 } from '../../../../domain/src/index.ts';
 import type { DayRange } from '../parser/token.ts';
 import { en, type Messages } from './en.ts';
@@ -18,7 +28,10 @@ export type Texts = ReturnType<typeof createTexts>;
 export function createTexts(catalog: Catalog, options: TimeFormatOptions) {
   const { language } = options;
   const time = createTimeFormatter(options);
-  const numberFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 2, useGrouping: false });
+  const numberFormat = new Intl.NumberFormat(language, {
+    maximumFractionDigits: 2,
+    useGrouping: false,
+  });
   const conjunctionFormat = new Intl.ListFormat(language);
   const disjunctionFormat = new Intl.ListFormat(language, { type: 'disjunction' });
   const localize = (text: LocalizedText) => getLocalizedText(text, language);
@@ -33,7 +46,9 @@ export function createTexts(catalog: Catalog, options: TimeFormatOptions) {
   /** Names the first `maxCount` items and counts the rest. */
   function formatSummary(items: string[], maxCount = DEFAULT_SUMMARY_COUNT): string {
     const rest = formatMessage('more', { count: items.length - maxCount });
-    return conjunctionFormat.format(items.length > maxCount + 1 ? [...items.slice(0, maxCount), rest] : items);
+    return conjunctionFormat.format(
+      items.length > maxCount + 1 ? [...items.slice(0, maxCount), rest] : items,
+    );
   }
 
   function formatInstant(instantMs: number, timeText = time.formatTime(instantMs)): string {
@@ -41,9 +56,12 @@ export function createTexts(catalog: Catalog, options: TimeFormatOptions) {
   }
 
   function formatSchedule({ startMs, endMs }: ResolvedSchedule, isLocal: boolean): string {
-    const markLocal = (text: string) => (isLocal ? formatMessage('localTime', { time: text }) : text);
+    const markLocal = (text: string) =>
+      isLocal ? formatMessage('localTime', { time: text }) : text;
     if (startMs === null) {
-      return endMs === null ? formatMessage('unannounced') : formatMessage('until', { time: markLocal(formatInstant(endMs)) });
+      return endMs === null
+        ? formatMessage('unannounced')
+        : formatMessage('until', { time: markLocal(formatInstant(endMs)) });
     }
     if (endMs === null) {
       return formatMessage('from', { time: markLocal(formatInstant(startMs)) });
@@ -71,9 +89,13 @@ export function createTexts(catalog: Catalog, options: TimeFormatOptions) {
     formatAnnotated: (name: string, note: string) => formatMessage('annotated', { name, note }),
     formatMultiplier: (multiplier: number) => `${numberFormat.format(multiplier)}×`,
     formatDays: ({ firstDayMs, dayCount }: DayRange) =>
-      [...new Set([firstDayMs, firstDayMs + (dayCount - 1) * DAY_MS])].map(dayMs => time.formatWallClock(dayMs, 'day')).join(' – '),
+      [...new Set([firstDayMs, firstDayMs + (dayCount - 1) * DAY_MS])]
+        .map(dayMs => time.formatWallClock(dayMs, 'day'))
+        .join(' – '),
     joinSentences: (sentences: string[]) =>
-      sentences.map(sentence => sentence.charAt(0).toUpperCase() + sentence.slice(1)).join(language === 'ja' ? '' : ' '),
+      sentences
+        .map(sentence => sentence.charAt(0).toUpperCase() + sentence.slice(1))
+        .join(language === 'ja' ? '' : ' '),
 
     getSpeciesName(reference: SpeciesReference): string {
       const species = catalog.findSpecies(reference);

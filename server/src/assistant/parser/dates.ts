@@ -29,17 +29,26 @@ function convertCalendarDate({ text, start, end }: ParsedResult): DayRange | und
     return createMonthRange(start.get('year')!, start.get('month')! - 1);
   }
   // The lexicons have the dates without digits, since chrono-node misses many outside English.
-  return /\d/.test(text) ? createRange(getDay(start), (getDay(end ?? start) - getDay(start)) / DAY_MS + 1) : undefined;
+  return /\d/.test(text)
+    ? createRange(getDay(start), (getDay(end ?? start) - getDay(start)) / DAY_MS + 1)
+    : undefined;
 }
 
 /** Finds calendar dates such as "20 de enero". `todayMs` is the wall clock of local midnight. */
-export function listCalendarDates(text: string, units: Unit[], lexicon: Lexicon, todayMs: number): Match[] {
+export function listCalendarDates(
+  text: string,
+  units: Unit[],
+  lexicon: Lexicon,
+  todayMs: number,
+): Match[] {
   const reference = { instant: new Date(todayMs + DAY_MS / 2), timezone: 0 };
   return lexicon.parseDates(text, reference).flatMap(result => {
     const days = convertCalendarDate(result);
     const startIndex = units.findIndex(unit => unit.start >= result.index);
     const endIndex = units.findLastIndex(unit => unit.end <= result.index + result.text.length) + 1;
-    return days && startIndex >= 0 && endIndex > startIndex ? { startIndex, endIndex, meaning: { tags: ['range' as const], days } } : [];
+    return days && startIndex >= 0 && endIndex > startIndex
+      ? { startIndex, endIndex, meaning: { tags: ['range' as const], days } }
+      : [];
   });
 }
 
@@ -76,7 +85,9 @@ function resolveRelativeDate({ tags, value }: Token, todayMs: number): DayRange 
     case 'inDays':
       return count <= MAX_DAY_COUNT ? createRange(todayMs + Math.floor(count) * DAY_MS) : undefined;
     case 'monthOfYear':
-      return count >= 1 && count <= 12 ? createMonthRange(count > monthIndex ? year : year + 1, count - 1) : undefined;
+      return count >= 1 && count <= 12
+        ? createMonthRange(count > monthIndex ? year : year + 1, count - 1)
+        : undefined;
     default: {
       const dayMs = Date.UTC(year, count < today.getUTCDate() ? monthIndex + 1 : monthIndex, count);
       return new Date(dayMs).getUTCDate() === count ? createRange(dayMs) : undefined;
@@ -86,7 +97,8 @@ function resolveRelativeDate({ tags, value }: Token, todayMs: number): DayRange 
 
 /** Returns the first such weekday from `fromMs`. */
 function resolveWeekday(token: Token, fromMs: number): DayRange {
-  const dayMs = getWeekStart(fromMs) + WEEKDAYS.findIndex(weekday => hasAnyTag(token, weekday)) * DAY_MS;
+  const dayMs =
+    getWeekStart(fromMs) + WEEKDAYS.findIndex(weekday => hasAnyTag(token, weekday)) * DAY_MS;
   return createRange(dayMs < fromMs ? dayMs + WEEK_MS : dayMs);
 }
 
@@ -100,8 +112,7 @@ export function isDateToken(token: Token): boolean {
   return hasAnyTag(token, 'range', ...DATE_CONCEPTS);
 }
 
-/** Returns the days that the date tokens span, or undefined if one of them is not a valid date. */
-export function resolveDays(tokens: Token[], todayMs: number): DayRange | undefined {
+function resolveSpan(tokens: Token[], todayMs: number): DayRange | undefined {
   const dateTokens = tokens.filter(isDateToken);
   const weekdays = dateTokens.filter(token => hasAnyTag(token, ...WEEKDAYS));
   const ranges = dateTokens
@@ -119,4 +130,11 @@ export function resolveDays(tokens: Token[], todayMs: number): DayRange | undefi
   const first = resolveWeekday(weekdays[0]!, fromMs);
   const others = weekdays.slice(1).map(token => resolveWeekday(token, first.firstDayMs));
   return joinRanges([first, ...others, ...ranges.filter(range => range.dayCount === 1)]);
+}
+
+/** Returns the days that the date tokens span, or undefined if one of them is not a valid date. */
+export function resolveDays(tokens: Token[], todayMs: number): DayRange | undefined {
+  const days = resolveSpan(tokens, todayMs);
+  const isDeadline = days?.dayCount === 1 && tokens.some(token => hasAnyTag(token, 'until'));
+  return isDeadline ? joinRanges([createRange(todayMs), days]) : days;
 }

@@ -1,15 +1,29 @@
 import { hasAnyTag, type Tag, type Token } from './token.ts';
 
 function isParticipant(token: Token): boolean {
-  return hasAnyTag(token, 'species', 'typeName', 'pronoun', 'villainName', 'grunt', 'leader', 'raid');
+  return hasAnyTag(
+    token,
+    'species',
+    'typeName',
+    'pronoun',
+    'villainName',
+    'grunt',
+    'leader',
+    'raid',
+  );
 }
 
 function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
   const hasObject = after.some(isParticipant);
   switch (tag) {
     case 'beats': {
-      const isBattle = before.some(token => hasAnyTag(token, 'raid', 'villainName', 'grunt', 'leader'));
-      return ['beats', before.some(isParticipant) && !hasObject && !isBattle ? 'offense' : 'counter'];
+      const isBattle = before.some(token =>
+        hasAnyTag(token, 'raid', 'villainName', 'grunt', 'leader'),
+      );
+      return [
+        'beats',
+        before.some(isParticipant) && !hasObject && !isBattle ? 'offense' : 'counter',
+      ];
     }
     case 'losesTo':
       return [hasObject && !before.some(isParticipant) ? 'offense' : 'weakness'];
@@ -31,6 +45,8 @@ function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
 export function resolveDirections(tokens: Token[]): Token[] {
   return tokens.map((token, index) => ({
     ...token,
-    tags: token.tags.flatMap(tag => resolveTag(tag, tokens.slice(0, index), tokens.slice(index + 1))),
+    tags: token.tags.flatMap(tag =>
+      resolveTag(tag, tokens.slice(0, index), tokens.slice(index + 1)),
+    ),
   }));
 }

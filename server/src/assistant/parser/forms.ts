@@ -1,4 +1,9 @@
-import { type Catalog, LANGUAGES, normalizeSearchText, type Species } from '../../../../domain/src/index.ts';
+import {
+  type Catalog,
+  LANGUAGES,
+  normalizeSearchText,
+  type Species,
+} from '../../../../domain/src/index.ts';
 import { expandPhrases } from '../lexicons/lexicon.ts';
 import { FORM_SYNONYMS } from '../lexicons/nicknames.ts';
 import { hasAnyTag, type Token } from './token.ts';
@@ -37,20 +42,25 @@ function isConnective(token: Token): boolean {
 function selectForms(catalog: Catalog, tokens: Token[], index: number) {
   const forms = catalog.listForms(tokens[index]!.species![0]!.id).map(species => {
     const words = listFormWords(species).map(normalizeSearchText);
-    const wordTokens = listNeighbors(tokens, index, ({ text }) => words.includes(normalizeSearchText(text)));
+    const wordTokens = listNeighbors(tokens, index, ({ text }) =>
+      words.includes(normalizeSearchText(text)),
+    );
     return { species, wordTokens: wordTokens.every(isConnective) ? [] : wordTokens };
   });
   const maxCount = Math.max(...forms.map(form => form.wordTokens.length));
   const matches = forms.filter(form => maxCount > 0 && form.wordTokens.length === maxCount);
   // "Galar" means `galar` rather than `galar_zen`.
-  return matches.filter(({ species }) => !matches.some(other => species.form.startsWith(`${other.species.form}_`)));
+  return matches.filter(
+    ({ species }) => !matches.some(other => species.form.startsWith(`${other.species.form}_`)),
+  );
 }
 
 /** Merges each species name with the form words around it, in any order. */
 export function attachForms(catalog: Catalog, tokens: Token[]): Token[] {
   const attachedTokens = new Set<Token>();
   const mergedTokens = tokens.map((token, index) => {
-    const matches = token.species?.length === 1 && !token.hasForm ? selectForms(catalog, tokens, index) : [];
+    const matches =
+      token.species?.length === 1 && !token.hasForm ? selectForms(catalog, tokens, index) : [];
     if (matches.length === 0) {
       return token;
     }

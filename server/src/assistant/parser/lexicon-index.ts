@@ -34,6 +34,9 @@ function createLexiconIndex(lexicon: Lexicon): LexiconIndex {
   for (const [weather, phrases] of Object.entries(lexicon.weathers)) {
     addPhrases(concepts, phrases, { tags: ['weatherName'], weather: weather as Weather });
   }
+  lexicon.monthNames?.forEach((name, index) =>
+    concepts.addPhrase(name, { tags: ['monthOfYear'], value: index + 1 }),
+  );
   // These are never the target of a correction, which could hide a content word.
   const commonWords = new PhraseIndex();
   addPhrases(commonWords, lexicon.filler, { tags: [] });

@@ -36,7 +36,11 @@ export function getTypedMoveName(catalog: Catalog, move: Move, language: Languag
 
 function listSpellings({ ja, ...latinNames }: LocalizedText): string[] {
   const kanaNames = ja
-    ? [ja, toKatakana(ja, { passRomaji: true }), toHiragana(ja, { passRomaji: true, convertLongVowelMark: false })]
+    ? [
+        ja,
+        toKatakana(ja, { passRomaji: true }),
+        toHiragana(ja, { passRomaji: true, convertLongVowelMark: false }),
+      ]
     : [];
   const names = Object.values(latinNames).flatMap(name => [name, name.replace(/[ .:-]/g, '')]);
   return [...new Set([...names, ...kanaNames])];
@@ -49,7 +53,9 @@ function addNames(index: PhraseIndex, names: string[], meaning: Meaning): void {
 function listGenderedNames(name: string): string[] {
   const sign = GENDER_SIGN.exec(name)?.[0].trim() as '♀' | '♂' | undefined;
   const bareName = name.replace(GENDER_SIGN, '');
-  return sign ? [bareName, ...expandPhrases(GENDER_WORDS[sign]).map(word => `${bareName} ${word}`)] : [];
+  return sign
+    ? [bareName, ...expandPhrases(GENDER_WORDS[sign]).map(word => `${bareName} ${word}`)]
+    : [];
 }
 
 function addSpecies(index: PhraseIndex, catalog: Catalog): void {
@@ -76,7 +82,10 @@ function addMoves(index: PhraseIndex, catalog: Catalog): void {
     const typedNames = isNameShared
       ? LANGUAGES.map(language => getTypedMoveName(catalog, move, language))
       : [];
-    addNames(index, [...listSpellings(move.name), ...typedNames], { tags: ['move'], moves: [move] });
+    addNames(index, [...listSpellings(move.name), ...typedNames], {
+      tags: ['move'],
+      moves: [move],
+    });
   }
 }
 
@@ -86,7 +95,10 @@ function createNameIndex(catalog: Catalog): NameIndex {
     addNames(types, listSpellings(catalog.typeNames[type]), { tags: ['typeName'], type });
   }
   for (const weather of WEATHERS) {
-    addNames(types, listSpellings(catalog.weatherNames[weather]), { tags: ['weatherName'], weather });
+    addNames(types, listSpellings(catalog.weatherNames[weather]), {
+      tags: ['weatherName'],
+      weather,
+    });
   }
   const names = new PhraseIndex(MIN_CORRECTION_LENGTH);
   addSpecies(names, catalog);

@@ -26,14 +26,16 @@ function detectLanguage(text: string, vocabulary: Vocabulary): Language {
   const unknownCount = countUnknown(tokenize(text, vocabulary));
   // One word is not evidence: it can be a typo, or mean something else in the other language.
   const isFullyKnownIn = (language: Language) =>
-    language !== vocabulary.language && countUnknown(tokenize(text, { ...vocabulary, language })) === 0;
+    language !== vocabulary.language &&
+    countUnknown(tokenize(text, { ...vocabulary, language })) === 0;
   return (unknownCount > 1 ? LANGUAGES.find(isFullyKnownIn) : undefined) ?? vocabulary.language;
 }
 
 function listHomonymReadings(tokens: Token[], question: Question, todayMs: number): Question[] {
   const isAboutMove =
     hasTag(question, 'learn') ||
-    (question.species.length === 0 && hasTag(question, 'power', 'moves', 'attack', 'stats', 'type'));
+    (question.species.length === 0 &&
+      hasTag(question, 'power', 'moves', 'attack', 'stats', 'type'));
   const homonymToken = tokens.find(({ homonym }) => homonym?.species || (homonym && isAboutMove));
   const renamedTokens = tokens.map(token =>
     token === homonymToken ? { ...token, type: undefined, ...token.homonym } : token,
@@ -42,17 +44,26 @@ function listHomonymReadings(tokens: Token[], question: Question, todayMs: numbe
 }
 
 /** `todayMs` is the wall clock of the player's local midnight. */
-export function parseQuestion(rawText: string, appLanguage: Language, records: Records, todayMs: number): ParsedQuestion {
+export function parseQuestion(
+  rawText: string,
+  appLanguage: Language,
+  records: Records,
+  todayMs: number,
+): ParsedQuestion {
   const text = rawText.normalize('NFKC');
   const indexes = { ...getNameIndex(records.catalog), records: getRecordIndex(records) };
   const language = detectLanguage(text, { ...indexes, language: appLanguage });
   const lexicon = LEXICONS[language];
   const tokens = attachForms(
     records.catalog,
-    tokenize(text, { ...indexes, language }, {
-      correctsSpelling: true,
-      listDateMatches: units => listCalendarDates(text, units, lexicon, todayMs),
-    }),
+    tokenize(
+      text,
+      { ...indexes, language },
+      {
+        correctsSpelling: true,
+        listDateMatches: units => listCalendarDates(text, units, lexicon, todayMs),
+      },
+    ),
   );
   const question = buildQuestion(tokens, todayMs);
   return {

@@ -23,7 +23,9 @@ function getSpelling(keys: string[]): string {
 
 function isTransposition(first: string, second: string): boolean {
   const index = [...first].findIndex((character, position) => character !== second[position]);
-  return first.slice(0, index) + first[index + 1] + first[index] + first.slice(index + 2) === second;
+  return (
+    first.slice(0, index) + first[index + 1] + first[index] + first.slice(index + 2) === second
+  );
 }
 
 function mergeMeanings(stored: Meaning, added: Meaning): Meaning {
@@ -62,7 +64,8 @@ export class PhraseIndex {
     node.meaning = node.meaning ? mergeMeanings(node.meaning, meaning) : meaning;
 
     const spelling = getSpelling(keys);
-    const isCorrectable = this.minCorrectionLength < Infinity && spelling.length >= MIN_TARGET_LENGTH;
+    const isCorrectable =
+      this.minCorrectionLength < Infinity && spelling.length >= MIN_TARGET_LENGTH;
     if (isCorrectable && !this.nodesBySpelling.has(spelling)) {
       this.nodesBySpelling.set(spelling, node);
       this.spellings.add({ id: spelling });

@@ -4,7 +4,13 @@ import { resolveDirections } from './direction.ts';
 import { type DayRange, hasAnyTag, type Tag, type Token } from './token.ts';
 
 const MAX_SUBJECT_COUNT = 2;
-const STAR_COUNT_WORDS = [/one|una|uma/i, /two|dos|duas/i, /three|tr[eê]s/i, /four/i, /five|cinco/i];
+const STAR_COUNT_WORDS = [
+  /one|una|uma/i,
+  /two|dos|duas/i,
+  /three|tr[eê]s/i,
+  /four/i,
+  /five|cinco/i,
+];
 /** "What is a raid?" asks for a definition, which no record holds. */
 // prettier-ignore
 const GAME_TERMS: Tag[] = [
@@ -43,7 +49,9 @@ function listUnique<Item>(items: (Item | undefined)[]): Item[] {
 
 function isDualType(tokens: Token[]): boolean {
   const typeTokens = tokens.filter(token => token.type);
-  const between = tokens.filter(({ start }) => start > typeTokens[0]!.start && start < typeTokens[1]!.start);
+  const between = tokens.filter(
+    ({ start }) => start > typeTokens[0]!.start && start < typeTokens[1]!.start,
+  );
   return between.every(token => hasAnyTag(token, 'conjunction', 'type'));
 }
 
@@ -64,13 +72,16 @@ function intersectRecordIds(tokens: Token[]): string[] | undefined {
 /** The answers use one value of each of these, so a second value would be ignored. */
 function hasRepeatedValue(tokens: Token[]): boolean {
   return (['level', 'distance', 'tier', 'weatherName'] as const).some(
-    tag => listUnique(tokens.filter(token => hasAnyTag(token, tag)).map(token => token.text)).length > 1,
+    tag =>
+      listUnique(tokens.filter(token => hasAnyTag(token, tag)).map(token => token.text)).length > 1,
   );
 }
 
 export function buildQuestion(allTokens: Token[], todayMs: number): Question {
   const tokens = resolveDirections(allTokens);
-  const tags = new Set(tokens.flatMap(token => (isDateToken(token) ? ['range' as const] : token.tags)));
+  const tags = new Set(
+    tokens.flatMap(token => (isDateToken(token) ? ['range' as const] : token.tags)),
+  );
   const species = listUnique(tokens.map(token => token.species?.[0]));
   const moves = listUnique(tokens.map(token => token.moves?.[0]));
   const types = listUnique(tokens.map(token => token.type));
@@ -84,9 +95,15 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
     tags.delete('typeName');
     tags.add('typePair');
   }
-  const isDefinition = tags.delete('definition') && [...tags].every(tag => GAME_TERMS.includes(tag));
+  const isDefinition =
+    tags.delete('definition') && [...tags].every(tag => GAME_TERMS.includes(tag));
   const hasTooManySubjects = [species, moves, types].some(list => list.length > MAX_SUBJECT_COUNT);
-  if (isDefinition || hasTooManySubjects || hasRepeatedValue(tokens) || (tags.has('range') && !days)) {
+  if (
+    isDefinition ||
+    hasTooManySubjects ||
+    hasRepeatedValue(tokens) ||
+    (tags.has('range') && !days)
+  ) {
     tags.add('unknown');
   }
 

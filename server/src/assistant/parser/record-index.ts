@@ -32,12 +32,23 @@ function listDistinctiveParts(title: string, tokens: Token[]): string[] {
   // Japanese has one unknown token per character, and a part must not split a word.
   const isBoundary = (index: number) => {
     const [previous, next] = [tokens[index - 1], tokens[index]];
-    return !(previous && next && previous.end === next.start && isUnknown(previous) && isUnknown(next));
+    return !(
+      previous &&
+      next &&
+      previous.end === next.start &&
+      isUnknown(previous) &&
+      isUnknown(next)
+    );
   };
   return tokens.flatMap((first, start) =>
     tokens.slice(start, start + MAX_PART_TOKEN_COUNT).flatMap((last, offset) => {
-      const unknownText = tokens.slice(start, start + offset + 1).filter(isUnknown).map(token => token.text).join('');
-      const isPart = isBoundary(start) && isBoundary(start + offset + 1) && DISTINCTIVE_TEXT.test(unknownText);
+      const unknownText = tokens
+        .slice(start, start + offset + 1)
+        .filter(isUnknown)
+        .map(token => token.text)
+        .join('');
+      const isPart =
+        isBoundary(start) && isBoundary(start + offset + 1) && DISTINCTIVE_TEXT.test(unknownText);
       return isPart ? title.slice(first.start, last.end) : [];
     }),
   );
@@ -66,7 +77,10 @@ function createRecordIndex({ catalog, events, guides }: Records): PhraseIndex {
   for (const guide of guides) {
     if (guide.kind === 'rocket') {
       const { name, quote } = guide.payload;
-      addRecord('villainName', guide.id, [...listNamePhrases(name, nameIndex), ...Object.values(quote ?? {})]);
+      addRecord('villainName', guide.id, [
+        ...listNamePhrases(name, nameIndex),
+        ...Object.values(quote ?? {}),
+      ]);
     } else if (guide.kind === 'research') {
       addRecord('taskName', guide.id, Object.values(guide.payload.task));
     }

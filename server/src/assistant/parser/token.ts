@@ -35,6 +35,8 @@ export interface Meaning {
   weather?: Weather;
   recordIds?: string[];
   days?: DayRange;
+  /** The first number in the phrase, or the number of a month. */
+  value?: number;
 }
 
 /** `start` and `end` are character offsets in the question. */
@@ -45,8 +47,6 @@ export interface Span {
 
 export interface Token extends Meaning, Span {
   text: string;
-  /** The first number in the phrase. */
-  value?: number;
   /** A name that is spelled the same, such as the move Counter or the species ゴースト. */
   homonym?: Meaning;
 }

@@ -21,9 +21,16 @@ const MAX_CORRECTION_COUNT = 4;
 function listIndexes({ language, records, types, names, formWords }: Vocabulary): PhraseIndex[] {
   const { concepts, commonWords, unsupported } = LEXICON_INDEXES[language];
   const englishTerms = language === 'en' ? undefined : LEXICON_INDEXES.en.concepts;
-  return [concepts, commonWords, types, records, unsupported, englishTerms, names, formWords].filter(
-    index => index !== undefined,
-  );
+  return [
+    concepts,
+    commonWords,
+    types,
+    records,
+    unsupported,
+    englishTerms,
+    names,
+    formWords,
+  ].filter(index => index !== undefined);
 }
 
 /** Covers every unit with the fewest unknown units, then the fewest phrases, longest first. */
@@ -38,7 +45,9 @@ function selectMatches(units: Unit[], matches: Match[]): Match[] {
       cost: UNKNOWN_COST + paths[index + 1]!.cost,
       match: { startIndex: index, endIndex: index + 1, meaning },
     };
-    for (const match of matchesByStart[index]!.sort((first, second) => second.endIndex - first.endIndex)) {
+    for (const match of matchesByStart[index]!.sort(
+      (first, second) => second.endIndex - first.endIndex,
+    )) {
       const cost = (match.isCorrection ? CORRECTION_COST : 1) + paths[match.endIndex]!.cost;
       best = cost < best.cost ? { cost, match } : best;
     }
@@ -54,8 +63,14 @@ function selectMatches(units: Unit[], matches: Match[]): Match[] {
 /** Lists the unit ranges that a misspelled phrase around the unknown unit at `index` can have. */
 function listCorrectionRanges(units: Unit[], index: number): [number, number][] {
   if (!isKatakana(units[index]!.key)) {
-    const ranges: [number, number][] = [[index, index + 1], [index, index + 2], [index - 1, index + 1]];
-    return /^[a-z]/.test(units[index]!.key) ? ranges.filter(([start, end]) => start >= 0 && end <= units.length) : [];
+    const ranges: [number, number][] = [
+      [index, index + 1],
+      [index, index + 2],
+      [index - 1, index + 1],
+    ];
+    return /^[a-z]/.test(units[index]!.key)
+      ? ranges.filter(([start, end]) => start >= 0 && end <= units.length)
+      : [];
   }
   let [start, end] = [index, index + 1];
   while (isKatakana(units[start - 1]?.key ?? '')) start--;
@@ -64,12 +79,18 @@ function listCorrectionRanges(units: Unit[], index: number): [number, number][] 
 }
 
 function findCorrection(keys: string[], vocabulary: Vocabulary): Meaning | undefined {
-  const corrections = listIndexes(vocabulary).flatMap(index => index.listCorrections(keys, index === vocabulary.names));
+  const corrections = listIndexes(vocabulary).flatMap(index =>
+    index.listCorrections(keys, index === vocabulary.names),
+  );
   const minDistance = Math.min(...corrections.map(correction => correction.distance));
-  const meanings = corrections.filter(({ distance }) => distance === minDistance).map(({ meaning }) => meaning);
+  const meanings = corrections
+    .filter(({ distance }) => distance === minDistance)
+    .map(({ meaning }) => meaning);
   const [first] = meanings;
   // A spelling that is equally close to several species is ambiguous.
-  return first?.species ? { ...first, species: [...new Set(meanings.flatMap(({ species }) => species ?? []))] } : first;
+  return first?.species
+    ? { ...first, species: [...new Set(meanings.flatMap(({ species }) => species ?? []))] }
+    : first;
 }
 
 function listCorrections(units: Unit[], selected: Match[], vocabulary: Vocabulary): Match[] {
@@ -81,7 +102,10 @@ function listCorrections(units: Unit[], selected: Match[], vocabulary: Vocabular
   );
   const ranges = rangesByWord.size > MAX_CORRECTION_COUNT ? [] : [...rangesByWord.values()].flat();
   return ranges.flatMap(([startIndex, endIndex]) => {
-    const meaning = findCorrection(units.slice(startIndex, endIndex).map(unit => unit.key), vocabulary);
+    const meaning = findCorrection(
+      units.slice(startIndex, endIndex).map(unit => unit.key),
+      vocabulary,
+    );
     return meaning ? { startIndex, endIndex, meaning, isCorrection: true } : [];
   });
 }
@@ -92,10 +116,16 @@ export interface TokenizeOptions {
 }
 
 /** Splits NFKC `text` into tokens that cover all of its words. */
-export function tokenize(text: string, vocabulary: Vocabulary, options: TokenizeOptions = {}): Token[] {
+export function tokenize(
+  text: string,
+  vocabulary: Vocabulary,
+  options: TokenizeOptions = {},
+): Token[] {
   const units = splitUnits(text);
   const indexes = listIndexes(vocabulary);
-  const matches = units.flatMap((_unit, start) => indexes.flatMap(index => index.listMatches(units, start)));
+  const matches = units.flatMap((_unit, start) =>
+    indexes.flatMap(index => index.listMatches(units, start)),
+  );
   matches.push(...(options.listDateMatches?.(units) ?? []));
   let selected = selectMatches(units, matches);
   const corrections = options.correctsSpelling ? listCorrections(units, selected, vocabulary) : [];
@@ -114,7 +144,7 @@ export function tokenize(text: string, vocabulary: Vocabulary, options: Tokenize
       start,
       end,
       text: text.slice(start, end),
-      value: number && Number(number.key),
+      value: number ? Number(number.key) : meaning.value,
       homonym: homonym?.meaning,
     };
   });
