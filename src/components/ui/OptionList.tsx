@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
@@ -28,7 +28,7 @@ export function OptionList<Value>({
   isMultiple,
   onSelect,
 }: OptionListProps<Value>) {
-  const [idleIcon, selectedIcon] = isMultiple ? [Square, SquareCheck] : [Circle, CircleDot];
+  const [idleIcon, selectedIcon] = isMultiple ? [Square, SquareCheck] : [Circle, CircleCheck];
   return (
     <RowGroup>
       {options.map(({ value, label, description, leading }) => {

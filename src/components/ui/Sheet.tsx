@@ -92,6 +92,8 @@ export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<Sh
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           animationConfigs={ANIMATION_CONFIG}
           maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
           style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}

@@ -31,7 +31,7 @@ function EggRow({ entry }: { entry: EggEntry }) {
           aria-label={t('egg.rarity', { rarity: entry.rarity, max: MAX_EGG_RARITY })}
           gap="none"
         >
-          {Array.from({ length: entry.rarity }, (_, index) => (
+          {[...Array(entry.rarity).keys()].map(index => (
             <Icon key={index} icon={Egg} size={15} color="secondary" isBold />
           ))}
         </Row>
