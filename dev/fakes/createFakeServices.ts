@@ -10,6 +10,7 @@ import { createFakeFiles } from './files';
 import { createFakeNetwork } from './network';
 import { createFakeDatePicker, createFakeDocumentPicker, createFakeImagePicker } from './pickers';
 import { createFakePush } from './push';
+import { unavailableScanner } from './scanner';
 import { addStorageLimits, createMemoryStorage } from './storage';
 import { createFakeWidgets } from './widgets';
 
@@ -27,6 +28,7 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
   const openUrl = async (url: string) => setState({ openedUrls: [...getState().openedUrls, url] });
 
   return {
+    ...unavailableScanner,
     billing: createFakeBilling(device),
     browser: { openUrl },
     calendar: createFakeCalendar(device),

@@ -5,7 +5,9 @@ import { App } from '../../src/App';
 import type { Services } from '../../src/services';
 import { THEMES } from '../../src/theme';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { canvasImageProcessor } from '../ocr/canvasImageProcessor';
 import { browserDatePicker, browserDocumentPicker, browserImagePicker } from './browserPickers';
+import { browserTextRecognizer } from './browserTextRecognizer';
 import { ControlPanel } from './ControlPanel';
 import { exposeCollection } from './exposeCollection';
 import { createPreviewDevice } from './previewDevice';
@@ -25,6 +27,8 @@ if (window.location.pathname === '/') {
     datePicker: browserDatePicker,
     documentPicker: browserDocumentPicker,
     imagePicker: browserImagePicker,
+    imageProcessor: canvasImageProcessor,
+    textRecognizer: browserTextRecognizer,
   };
   const { textScale, themeName } = device.getState();
   applyTextScale(textScale);

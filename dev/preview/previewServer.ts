@@ -6,7 +6,13 @@ import express, { type RequestHandler } from 'express';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 /** Served under `/files/`. */
-const STATIC_DIRECTORIES = ['src/assets', 'output/preview'];
+const STATIC_DIRECTORIES = [
+  'src/assets',
+  'output/preview',
+  'node_modules/tesseract.js',
+  'node_modules/tesseract.js-core',
+  'node_modules/@tesseract.js-data',
+];
 
 interface PreviewServerOptions {
   port: number;

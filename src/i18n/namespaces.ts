@@ -11,3 +11,4 @@ export { remindersLocales as reminders } from '../features/reminders/locales';
 export { widgetsLocales as widgets } from '../features/widgets/locales';
 export { syncLocales as sync } from '../features/sync/locales';
 export { guidesLocales as guides } from '../features/guides/locales';
+export { importLocales as import } from '../features/import/locales';

@@ -4,6 +4,7 @@ import { collectionRoutes } from '../features/collection/routes';
 import { csvRoutes } from '../features/csv/routes';
 import { eventsRoutes } from '../features/events/routes';
 import { guidesRoutes } from '../features/guides/routes';
+import { importRoutes } from '../features/import/routes';
 import { raidsRoutes } from '../features/raids/routes';
 import { remindersRoutes } from '../features/reminders/routes';
 import { settingsRoutes } from '../features/settings/routes';
@@ -18,6 +19,7 @@ export const ROUTES: { [Name in ScreenName]: Route<Name> } = {
   ...csvRoutes,
   ...eventsRoutes,
   ...guidesRoutes,
+  ...importRoutes,
   ...raidsRoutes,
   ...remindersRoutes,
   ...settingsRoutes,

@@ -8,6 +8,7 @@ import { files } from './files';
 import { datePicker } from './datePicker';
 import { documentPicker } from './documentPicker';
 import { imagePicker } from './imagePicker';
+import { imageProcessor } from './imageProcessor';
 import { keystore } from './keystore';
 import { createLocale } from './locale';
 import { createNetwork } from './network';
@@ -16,6 +17,7 @@ import { createPush } from './push';
 import { randomIds } from './randomIds';
 import { sharing } from './sharing';
 import { storage } from './storage';
+import { textRecognizer } from './textRecognizer';
 import { createAndroidWidgets } from './widgets/androidWidgets';
 import { iosWidgets } from './widgets/iosWidgets';
 
@@ -36,6 +38,7 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     datePicker,
     documentPicker,
     imagePicker,
+    imageProcessor,
     keystore,
     locale: createLocale(),
     network: createNetwork(apiUrl),
@@ -44,6 +47,7 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     randomIds,
     sharing,
     storage,
+    textRecognizer,
     widgets: Platform.OS === 'android' ? createAndroidWidgets(storage) : iosWidgets,
   };
 }

@@ -8,6 +8,7 @@ import type { Files } from './files';
 import type { DatePicker } from './datePicker';
 import type { DocumentPicker } from './documentPicker';
 import type { ImagePicker } from './imagePicker';
+import type { ImageProcessor } from './imageProcessor';
 import type { Keystore } from './keystore';
 import type { DeviceLocale } from './locale';
 import type { Network } from './network';
@@ -16,6 +17,7 @@ import type { Push } from './push';
 import type { RandomIds } from './randomIds';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
+import type { TextRecognizer } from './textRecognizer';
 import type { Widgets } from './widgets';
 
 /** Every device capability. An entry point passes native adapters or fakes to `App`. */
@@ -30,6 +32,7 @@ export interface Services {
   datePicker: DatePicker;
   documentPicker: DocumentPicker;
   imagePicker: ImagePicker;
+  imageProcessor: ImageProcessor;
   keystore: Keystore;
   locale: DeviceLocale;
   network: Network;
@@ -38,5 +41,6 @@ export interface Services {
   randomIds: RandomIds;
   sharing: Sharing;
   storage: KeyValueStorage;
+  textRecognizer: TextRecognizer;
   widgets: Widgets;
 }

@@ -31,7 +31,7 @@ export interface PlannedCreature {
 
 function getTargetId(proposal: MatchProposal, decision: MatchDecision | undefined): string | null {
   if (proposal.kind === 'update') {
-    return proposal.creatureId;
+    return decision?.action === 'keep_both' ? null : proposal.creatureId;
   }
   const isChosen =
     proposal.kind === 'choose' &&

@@ -1,5 +1,8 @@
+export { CollectionPlaceholder } from './components/CollectionPlaceholder';
+export { CreatureBadges } from './components/CreatureBadges';
 export * from './components/fields';
 export { IvBar } from './components/IvBar';
+export { useCollectionEdits } from './hooks/useCollectionEdits';
 export * from './hooks/useFieldErrorTexts';
 export { useToday } from './hooks/useToday';
 export { changeSpecies } from './utils/changeSpecies';

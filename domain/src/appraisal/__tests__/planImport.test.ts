@@ -37,6 +37,13 @@ describe('new creatures', () => {
 });
 
 describe('updates', () => {
+  it('saves a match as a new creature when the player keeps both', () => {
+    const decisions = { scan: { action: 'keep_both' } } as const;
+    expect(planCreatures([createItem('scan')], [createSaved('saved')], decisions)).toMatchObject([
+      { id: 'scan' },
+    ]);
+  });
+
   it('keeps what a scan cannot see', () => {
     const unseen: Partial<Creature> = {
       nickname: 'Sleepy',

@@ -45,12 +45,8 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
     [openScreen],
   );
 
-  function openScreenshotImport() {
-    openScreen('CreatureForm');
-  }
-
   const addActions: AddActions = {
-    onImportScreenshots: openScreenshotImport,
+    onImportScreenshots: () => openScreen('ScreenshotImport'),
     onAddManually: () => openScreen('CreatureForm'),
     onImportCsv: () => openScreen('CsvImport'),
   };

@@ -32,10 +32,21 @@ import { CounterRow } from '../../raids';
 const TILE_SIZE = 44;
 
 function TeamRows({ team }: { team: (RankedCounter & Partial<OwnedPick>)[] }) {
+  const navigation = useAppNavigation();
   return (
     <RowGroup>
-      {team.map(({ isEstimate, ...counter }, index) => (
-        <CounterRow key={index} rank={index + 1} counter={counter} isEstimate={isEstimate} />
+      {team.map(({ creatureId, isEstimate, ...counter }, index) => (
+        <CounterRow
+          key={index}
+          rank={index + 1}
+          counter={counter}
+          isEstimate={isEstimate}
+          onPress={
+            creatureId === undefined
+              ? undefined
+              : () => navigation.navigate('CreatureDetail', { creatureId })
+          }
+        />
       ))}
     </RowGroup>
   );

@@ -1,12 +1,14 @@
 import { isMediaPath } from '../../../../domain/src';
 import type { Services } from '../../../services';
 import { getCollectionStore } from '../../../store/collection';
+import { listDraftScreenshotUris } from '../../import';
 
-/** Deletes the files that no creature uses, and forgets the copies whose file is gone. */
+/** Deletes the files that no creature or import draft uses, and forgets the copies whose file is gone. */
 export async function deleteUnusedScreenshots(services: Services): Promise<void> {
   const { files } = services;
   const store = getCollectionStore(services);
   const fileUris = await files.listPermanentUris();
+  const draftUris = await listDraftScreenshotUris(services);
   const fileLocations = new Set(fileUris.map(files.resolvePermanentUri));
   let unusedUris: string[] = [];
 
@@ -22,6 +24,7 @@ export async function deleteUnusedScreenshots(services: Services): Promise<void>
         uris.includes(mediaPath) && fileLocations.has(files.resolvePermanentUri(uri)),
     );
     const usedUris = [
+      ...draftUris,
       ...uris.filter(uri => !isMediaPath(uri)),
       ...usedCopies.map(([, uri]) => uri),
     ];

@@ -1,0 +1,1 @@
+export { listDraftScreenshotUris } from './store/batchStore';
