@@ -1,0 +1,44 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { Button, IconTile, ListRow, Section } from '../../../components/ui';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useServices } from '../../../services';
+import {
+  requestNotificationPermission,
+  useNotificationPermission,
+} from '../hooks/useNotificationPermission';
+
+const ICONS = { notified: Bell, denied: BellOff, suspended: Smartphone };
+
+/** Says what this phone allows while the player is in the game. */
+export function BackgroundSection() {
+  const { t } = useTranslation('rooms');
+  const services = useServices();
+  const permissionMode = useNotificationPermission() ? 'notified' : 'denied';
+  const mode = services.push.canRunInBackground ? permissionMode : 'suspended';
+  const enableNotifications = useExclusiveAction(async () => {
+    if (!(await requestNotificationPermission(services))) {
+      await services.permissions.openSettings();
+    }
+  });
+
+  return (
+    <Section>
+      <ListRow
+        leading={<IconTile icon={ICONS[mode]} />}
+        title={t(`background.${mode}.title`)}
+        subtitle={t(`background.${mode}.message`)}
+      />
+      {mode === 'denied' && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('background.enable')}
+          onPress={() => enableNotifications.run()}
+        />
+      )}
+    </Section>
+  );
+}
