@@ -4,6 +4,7 @@ import { SyncTasks } from './features/sync';
 import { useBossesRefresh } from './features/raids';
 import { useExpiredSessionNotice } from './features/account';
 import { useNotificationSetup, useReminderScheduling } from './features/reminders';
+import { useRaidTracking } from './features/rooms';
 import { useWidgetUpdates } from './features/widgets';
 import { usePurchaseUpdates } from './features/subscription';
 
@@ -14,6 +15,7 @@ export function BackgroundTasks() {
   useCatalogUpdates();
   useExpiredSessionNotice();
   useNotificationSetup();
+  useRaidTracking();
   useReminderScheduling();
   useWidgetUpdates();
   usePurchaseUpdates();

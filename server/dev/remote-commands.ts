@@ -17,5 +17,6 @@ export function createRemoteCommands({ app, adapters }: DevelopmentServer) {
     saveBosses: (bosses: StoredBoss[]) => app.get(BossesRepository).upsert(bosses),
     saveEvents: (events: StoredEvent[]) => app.get(EventsRepository).upsert(events),
     setNow: (instant: string) => adapters.clock.setNow(instant),
+    advanceClock: (durationMs: number) => adapters.clock.advance(durationMs),
   };
 }

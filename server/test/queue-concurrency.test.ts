@@ -17,6 +17,7 @@ async function startApiProcess() {
     env: {
       ...process.env,
       DATABASE_URL: server.config.DATABASE_URL,
+      INBOX_PORT: '0',
       // No deadline passes, however slow the machine is.
       MATCH_RECEIPT_TIMEOUT_SECONDS: '3600',
       READY_TIMEOUT_SECONDS: '3600',

@@ -160,6 +160,15 @@ describe('validation', () => {
     expect((await player.host(fields)).body.code).toBe('boss_unavailable');
   });
 
+  test('refuses an entry past QUEUE_ENTRIES_PER_USER_PER_HOUR', async () => {
+    const player = await createPlayer();
+    for (let count = 0; count < server.config.QUEUE_ENTRIES_PER_USER_PER_HOUR; count++) {
+      await player.join();
+    }
+
+    expect((await player.join()).body.code).toBe('rate_limited');
+  });
+
   test('stores a code with spaces and full-width digits as 12 digits', async () => {
     await (await createPlayer()).join({ trainerCode: '００００ 1111　2222' });
 

@@ -3,6 +3,7 @@ export { collectionLocales as collection } from '../features/collection/locales'
 export { csvLocales as csv } from '../features/csv/locales';
 export { eventsLocales as events } from '../features/events/locales';
 export { raidsLocales as raids } from '../features/raids/locales';
+export { roomsLocales as rooms } from '../features/rooms/locales';
 export { settingsLocales as settings } from '../features/settings/locales';
 export { assistantLocales as assistant } from '../features/assistant/locales';
 export { accountLocales as account } from '../features/account/locales';

@@ -7,6 +7,7 @@ import { guidesRoutes } from '../features/guides/routes';
 import { importRoutes } from '../features/import/routes';
 import { raidsRoutes } from '../features/raids/routes';
 import { remindersRoutes } from '../features/reminders/routes';
+import { roomsRoutes } from '../features/rooms/routes';
 import { settingsRoutes } from '../features/settings/routes';
 import { subscriptionRoutes } from '../features/subscription/routes';
 import { widgetsRoutes } from '../features/widgets/routes';
@@ -22,6 +23,7 @@ export const ROUTES: { [Name in ScreenName]: Route<Name> } = {
   ...importRoutes,
   ...raidsRoutes,
   ...remindersRoutes,
+  ...roomsRoutes,
   ...settingsRoutes,
   ...subscriptionRoutes,
   ...widgetsRoutes,

@@ -1,10 +1,12 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { HOUR_MS } from '../../../domain/src/index.ts';
 import { hashToken } from '../auth/session-token.ts';
 import type { SessionUser } from '../auth/sessions.repository.ts';
 import { SessionsService } from '../auth/sessions.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { CONFIG, type Config } from '../config/config.ts';
 import { ApiError } from '../http/api-error.ts';
+import { RateLimiter } from '../rate-limit/rate-limiter.ts';
 import { addSeconds } from './add-seconds.ts';
 import type { BossQueue } from './boss-queue.ts';
 import { DeadlinesRepository } from './deadlines.repository.ts';
@@ -37,6 +39,7 @@ export class QueueService {
     private readonly transactions: QueueTransactions,
     private readonly positions: QueuePositions,
     private readonly sessions: SessionsService,
+    private readonly rateLimiter: RateLimiter,
     private readonly clock: Clock,
   ) {}
 
@@ -83,6 +86,12 @@ export class QueueService {
     bossId: string,
     addTicket: (queue: BossQueue) => Promise<string>,
   ): Promise<string> {
+    // Each entry can reveal other players' codes, so the limit bounds how many one user collects.
+    await this.rateLimiter.consume({
+      key: `queue_entry:${user.id}`,
+      maxCount: this.config.QUEUE_ENTRIES_PER_USER_PER_HOUR,
+      windowMs: HOUR_MS,
+    });
     const previous = await this.tickets.findActive(user.id);
     if (previous) {
       // Checked first, so that a request for an unavailable boss leaves no room.

@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { canRankCounters, type ResolvedBoss } from '../../../../domain/src';
+import { canRankCounters, isBossActive, type ResolvedBoss } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { useCatalog } from '../../../catalog';
 import { StaleNotice, useRefreshControl } from '../../../components/content';
@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { spacing, useTheme } from '../../../theme';
+import { BossActions } from '../../rooms';
 import { BossBattle } from '../components/BossBattle';
 import { BossFacts } from '../components/BossFacts';
 import { useBossTexts } from '../hooks/useBossTexts';
@@ -47,6 +48,7 @@ export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailView
       title={name}
       gradient={useTheme().types[usePrimaryType(boss)].gradient}
       artwork={<CreatureArtwork species={boss} size={artworkSize} isOnHero />}
+      actions={isBossActive(boss, nowMs) && <BossActions bossId={boss.id} />}
       refreshControl={useRefreshControl(content.refresh)}
       renderHeaderActions={color => (
         <IconButton icon={Share} label={t('common:share')} color={color} onPress={onShare} />

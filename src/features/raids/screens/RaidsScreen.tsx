@@ -14,6 +14,7 @@ import {
 } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/types';
+import { QueueBanner } from '../../rooms';
 import { BossList } from '../components/BossList';
 import { useBosses } from '../hooks/useBosses';
 
@@ -41,7 +42,7 @@ export function RaidsScreen({ navigation }: ScreenProps<'Raids'>) {
   const groups = content.value && groupBosses(content.value, nowMs);
 
   return (
-    <Screen header={<TabHeader title={t('common:tabs.raids')} />}>
+    <Screen header={<TabHeader title={t('common:tabs.raids')}><QueueBanner /></TabHeader>}>
       {!groups ? (
         <ContentPlaceholder content={content}>
           <TierSkeleton />

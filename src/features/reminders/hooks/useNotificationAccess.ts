@@ -17,16 +17,22 @@ export function useNotificationAccess() {
     staleTime: 0,
   });
 
-  /** Asks for permission and explains a refusal. Resolves to whether it is granted. */
-  async function requestAccess(): Promise<boolean> {
+  /** Shows the system's prompt if it still allows one. Resolves to whether it is granted. */
+  async function promptForAccess(): Promise<boolean> {
     const isGranted = await push.register().catch(crashReporter.reportError);
     await refetch();
+    return Boolean(isGranted);
+  }
+
+  /** Asks for permission and explains a refusal. Resolves to whether it is granted. */
+  async function requestAccess(): Promise<boolean> {
+    const isGranted = await promptForAccess();
     if (!isGranted) {
       const action = { label: t('common:openSettings'), onPress: permissions.openSettings };
       showToast({ message: t('denied'), tone: 'danger', action });
     }
-    return Boolean(isGranted);
+    return isGranted;
   }
 
-  return { isGranted: data?.isGranted, hasExactTiming: data?.hasExactTiming, requestAccess };
+  return { isGranted: data?.isGranted, hasExactTiming: data?.hasExactTiming, promptForAccess, requestAccess };
 }

@@ -5,24 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconTile, ListRow, Section } from '../../../components/ui';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useServices } from '../../../services';
-import {
-  requestNotificationPermission,
-  useNotificationPermission,
-} from '../hooks/useNotificationPermission';
+import { useNotificationAccess } from '../../reminders';
 
 const ICONS = { notified: Bell, denied: BellOff, suspended: Smartphone };
 
 /** Says what this phone allows while the player is in the game. */
 export function BackgroundSection() {
   const { t } = useTranslation('rooms');
-  const services = useServices();
-  const permissionMode = useNotificationPermission() ? 'notified' : 'denied';
-  const mode = services.push.canRunInBackground ? permissionMode : 'suspended';
-  const enableNotifications = useExclusiveAction(async () => {
-    if (!(await requestNotificationPermission(services))) {
-      await services.permissions.openSettings();
-    }
-  });
+  const { canRunInBackground } = useServices().push;
+  const { isGranted, requestAccess } = useNotificationAccess();
+  const enableNotifications = useExclusiveAction(requestAccess);
+  const permissionMode = isGranted ? 'notified' : 'denied';
+  const mode = canRunInBackground ? permissionMode : 'suspended';
 
   return (
     <Section>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isMaxBattle, MAX_BATTLE_PARTY_SIZE, type RankedCounter } from '../../../../domain/src';
 import type { QueueTicket } from '../../../api/schema.generated';
-import { useGameNames } from '../../../catalog';
+import { useCatalog, useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
 import { Icon, Row, Section, Text, Touchable } from '../../../components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
@@ -12,13 +12,12 @@ import { useCopySearch, useOwnedTeam } from '../../raids';
 import { type PrepTask, usePrepTasks } from '../hooks/usePrepTasks';
 import { useRaidBoss } from '../hooks/useRaidBoss';
 
-const MEGA_FORM = /^(mega|primal)/;
-
 function useTaskLabels(picks: RankedCounter[], isMax: boolean, isHost: boolean) {
   const { t } = useTranslation('rooms');
   const { getSpeciesName } = useGameNames();
+  const catalog = useCatalog();
   const names = [...new Set(picks.map(getSpeciesName))].join(t('prep.separator'));
-  const mega = picks.find(({ form }) => MEGA_FORM.test(form));
+  const mega = picks.find(pick => catalog.findSpecies(pick)?.mega);
   const hasPicks = picks.length > 0;
   const labels: [PrepTask, string | undefined][] = [
     ['heal', hasPicks ? t('prep.heal', { names }) : t('prep.healCounters')],

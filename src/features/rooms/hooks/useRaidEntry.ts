@@ -2,22 +2,21 @@ import { useApi } from '../../../api';
 import type { HostRequest, JoinRequest } from '../../../api/schema.generated';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useAppNavigation } from '../../../navigation/types';
-import { useServices } from '../../../services';
 import { useIsSignedIn } from '../../../store/session';
-import { requestNotificationPermission } from './useNotificationPermission';
+import { useNotificationAccess } from '../../reminders';
 import { useRaidRequest } from './useRaidRequest';
 import { useTrainerProfile } from './useTrainerProfile';
 
 /** Both functions resolve to whether the player now has a ticket or room to open. */
 export function useRaidEntry() {
   const api = useApi();
-  const services = useServices();
+  const { promptForAccess } = useNotificationAccess();
   const sendRequest = useRaidRequest();
 
   async function enterRaid(request: Promise<unknown>): Promise<boolean> {
     const errorCode = await sendRequest(request);
     if (errorCode === null) {
-      requestNotificationPermission(services).catch(services.crashReporter.reportError);
+      void promptForAccess();
     }
     return errorCode === null || errorCode === 'ticket_exists';
   }

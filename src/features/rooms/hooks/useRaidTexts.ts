@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../../../domain/src';
 import type { QueueTicket } from '../../../api/schema.generated';
-import { useFormat } from '../../../i18n';
-import { formatDuration } from '../../../i18n/formatDuration';
+import { formatDuration, useFormat } from '../../../i18n';
 import { getRaidPhase } from '../utils/raidPhase';
 import type { RaidState } from '../utils/raidState';
 

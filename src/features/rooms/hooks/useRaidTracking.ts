@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../../../domain/src';
 import { useServices } from '../../../services';
 import type { PushMessage } from '../../../services/push';
+import { useNotificationAccess } from '../../reminders';
 import { getRaidPhase, isBeforeStart } from '../utils/raidPhase';
 import { isTicketActive, type RaidState, toDeviceTimeMs } from '../utils/raidState';
-import { useNotificationPermission } from './useNotificationPermission';
 import { useRaidBoss } from './useRaidBoss';
 import { POLL_INTERVAL_MS, useRaidState } from './useRaidState';
 import { useRaidTexts } from './useRaidTexts';
@@ -90,7 +90,7 @@ export function useRaidTracking(): void {
   // Starts reading the stored profile, so that it is there for the first tap on Join queue.
   useTrainerProfile();
   // A poll receives a match and starts the ready timeout, which is unfair without a notification.
-  const canPollInBackground = useNotificationPermission() && push.canRunInBackground;
+  const canPollInBackground = useNotificationAccess().isGranted && push.canRunInBackground;
   const { data } = useRaidState({
     refetchInterval: ({ state }) =>
       state.data && isTicketActive(state.data.ticket) ? POLL_INTERVAL_MS : false,

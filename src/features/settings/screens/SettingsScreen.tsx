@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup, Screen, ScreenScrollView, Section, TabHeader } from '../../../components/ui';
 import { AccountSection } from '../../account';
 import { RemindersRow } from '../../reminders';
+import { TrainerProfileRow } from '../../rooms';
 import { WidgetsRow } from '../../widgets';
 import { AboutSection } from '../components/AboutSection';
 import { SubscriptionSection } from '../../subscription';
@@ -19,7 +20,8 @@ export function SettingsScreen() {
           <RowGroup>
             <LanguageRow />
             <ThemeRow />
-            <RemindersRow />
+            <TrainerProfileRow />
+<RemindersRow />
             <WidgetsRow />
           </RowGroup>
         </Section>
