@@ -47,8 +47,10 @@ export function createSimulatedPlayer(apiUrl: string, token: string, trainerName
     getRoom: async (id: string) =>
       (await api.GET('/rooms/{id}', { params: { path: { id } } })).data!,
     joinQueue: (bossId: string) => api.POST('/queue', { body: { bossId, ...profile } }),
-    hostRoom: (bossId: string, options: { capacity?: number; admitsAutomatically?: boolean } = {}) =>
-      api.POST('/rooms', { body: { bossId, ...profile, ...options } }),
+    hostRoom: (
+      bossId: string,
+      options: { capacity?: number; admitsAutomatically?: boolean } = {},
+    ) => api.POST('/rooms', { body: { bossId, ...profile, ...options } }),
     markReady: async () => api.POST('/rooms/{id}/ready', await getRoomOptions()),
     startRoom: async () => api.POST('/rooms/{id}/start', await getRoomOptions()),
     leave: async () =>

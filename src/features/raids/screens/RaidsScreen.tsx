@@ -42,7 +42,13 @@ export function RaidsScreen({ navigation }: ScreenProps<'Raids'>) {
   const groups = content.value && groupBosses(content.value, nowMs);
 
   return (
-    <Screen header={<TabHeader title={t('common:tabs.raids')}><QueueBanner /></TabHeader>}>
+    <Screen
+      header={
+        <TabHeader title={t('common:tabs.raids')}>
+          <QueueBanner />
+        </TabHeader>
+      }
+    >
       {!groups ? (
         <ContentPlaceholder content={content}>
           <TierSkeleton />

@@ -34,5 +34,10 @@ export function useNotificationAccess() {
     return isGranted;
   }
 
-  return { isGranted: data?.isGranted, hasExactTiming: data?.hasExactTiming, promptForAccess, requestAccess };
+  return {
+    isGranted: data?.isGranted,
+    hasExactTiming: data?.hasExactTiming,
+    promptForAccess,
+    requestAccess,
+  };
 }

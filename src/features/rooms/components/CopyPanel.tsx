@@ -12,7 +12,12 @@ interface CopyPanelProps {
 }
 
 /** Shows the text that the player takes into the game. */
-export function CopyPanel({ label, copyLabel, onCopy, children }: PropsWithChildren<CopyPanelProps>) {
+export function CopyPanel({
+  label,
+  copyLabel,
+  onCopy,
+  children,
+}: PropsWithChildren<CopyPanelProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (

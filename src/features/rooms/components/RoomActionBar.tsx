@@ -45,7 +45,9 @@ export function RoomActionBar({ membership, actions }: RoomActionBarProps) {
       case 'invited':
         return { primary: { label: t('common:done'), onPress: actions.leaveRoom } };
       case 'inviting':
-        return { primary: { label: t('confirm.finish.action'), onPress: () => askQuestion('finish') } };
+        return {
+          primary: { label: t('confirm.finish.action'), onPress: () => askQuestion('finish') },
+        };
       default:
         return {
           secondary: { label: t('room.close'), onPress: () => askQuestion('close') },

@@ -62,7 +62,9 @@ export function TrainerForm({
 
   return (
     <Form<TrainerProfile>
-      initialValues={stored ? { ...stored, trainerCode: formatTrainerCode(stored.trainerCode) } : {}}
+      initialValues={
+        stored ? { ...stored, trainerCode: formatTrainerCode(stored.trainerCode) } : {}
+      }
       onSubmit={values => void submission.run(values)}
       render={({ form, dirty }) => (
         <Screen
@@ -84,7 +86,7 @@ export function TrainerForm({
             </Section>
             {footer}
           </ScreenScrollView>
-          <UnsavedChangesPrompt hasChanges={dirty && !isDone} />
+          <UnsavedChangesPrompt hasChanges={dirty === true && !isDone} />
         </Screen>
       )}
     />

@@ -13,7 +13,10 @@ export function usePrepTasks(ticketId: string) {
     isCompleted: (task: PrepTask) => completedTasks.includes(task),
     setCompleted(task: PrepTask, isCompleted: boolean) {
       const otherTasks = completedTasks.filter(other => other !== task);
-      store.setState({ ticketId, completedTasks: isCompleted ? [...otherTasks, task] : otherTasks });
+      store.setState({
+        ticketId,
+        completedTasks: isCompleted ? [...otherTasks, task] : otherTasks,
+      });
     },
   };
 }

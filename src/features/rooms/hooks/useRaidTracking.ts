@@ -70,7 +70,11 @@ function useReadyReminder(state: RaidState | undefined): void {
     const timeMs = state && toDeviceTimeMs(state, deadline) - READY_REMINDER_LEAD_MS;
     if (timeMs && timeMs > clock.getNowMs() + SECOND_MS) {
       const text = { title: t('reminder.title'), body: t('reminder.body') };
-      await push.schedule(READY_REMINDER_ID, timeMs, { ...text, path: ROOM_PATH, channel: 'raids' });
+      await push.schedule(READY_REMINDER_ID, timeMs, {
+        ...text,
+        path: ROOM_PATH,
+        channel: 'raids',
+      });
     }
   });
 

@@ -21,7 +21,7 @@ export function SettingsScreen() {
             <LanguageRow />
             <ThemeRow />
             <TrainerProfileRow />
-<RemindersRow />
+            <RemindersRow />
             <WidgetsRow />
           </RowGroup>
         </Section>
