@@ -23,8 +23,11 @@ export function createCatalog(snapshot: CatalogSnapshot): Catalog {
 
   return {
     ...snapshot,
-    findSpecies: ({ speciesId, form }) =>
-      formsById.get(speciesId)?.find(species => species.form === form),
+    findSpecies({ speciesId, form }) {
+      const forms = formsById.get(speciesId);
+      // Most lookups are for the default form, and a pass over a collection makes thousands.
+      return forms?.[0]?.form === form ? forms[0] : forms?.find(species => species.form === form);
+    },
     listForms: speciesId => formsById.get(speciesId) ?? [],
     listFormsByDex: dex => formsByDex.get(dex) ?? [],
     findMove: moveId => movesById.get(moveId),

@@ -2,10 +2,10 @@ import type { Catalog } from '../catalog/createCatalog.ts';
 import type { Creature } from '../collection/creature.ts';
 import { MAX_POWER_UP_LEVEL } from '../stats/cpMultiplier.ts';
 import { listMaxCombatants, listRaidCombatants } from './engine/combatant.ts';
+import { listContenders } from './engine/contenders.ts';
 import { createMaxScorer } from './engine/maxScorers.ts';
 import { createBossOpponent, type Opponent } from './engine/opponent.ts';
 import {
-  listOwnedCombatants,
   listOwnedMaxCombatants,
   listOwnedMegaCombatants,
   type OwnedCombatant,
@@ -62,7 +62,7 @@ function addBestMega(scorer: Scorer, team: OwnedRating[], megas: OwnedCombatant[
 function pickRaidTeam(battle: Battle, creatures: readonly Creature[]): OwnedTeam {
   const { catalog, opponent, tier, level } = battle;
   const scorer = createRaidScorer(catalog, [opponent]);
-  const combatants = listOwnedCombatants(catalog, creatures);
+  const combatants = listContenders(catalog, scorer, creatures, TEAM_SIZE);
   const megas = listOwnedMegaCombatants(catalog, creatures);
   const team = addBestMega(scorer, selectBest(scorer, combatants, TEAM_SIZE), megas);
   const [bestRating] = selectBest(scorer, listRaidCombatants(catalog, level), 1);

@@ -1,9 +1,7 @@
 import type { Catalog } from '../catalog/createCatalog.ts';
-import type { Species } from '../catalog/types.ts';
 import type { Creature } from '../collection/creature.ts';
 import { calculatePowerUpCost, type PowerUpCost } from '../stats/powerUpCost.ts';
-import { createCatalogCombatant } from './engine/combatant.ts';
-import { memoize } from './engine/memoize.ts';
+import { createPotentialCheck } from './engine/contenders.ts';
 import {
   createOwnedCombatant,
   estimateLevel,
@@ -80,20 +78,9 @@ function findMoveChange(
   );
 }
 
-/** The check is false where not even a perfect copy at `targetLevel` could exceed `minScore`. */
-function createPotentialCheck({ scorer, targetLevel }: ImprovementSearch, minScore: number) {
-  const createCheck = (variant: 'plain' | 'shadow') =>
-    memoize((species: Species) =>
-      scorer.canExceed(createCatalogCombatant(species, targetLevel, variant), minScore),
-    );
-  const checkPlain = createCheck('plain');
-  const checkShadow = createCheck('shadow');
-  return ({ species, shadow }: OwnedCombatant) => (shadow ? checkShadow : checkPlain)(species);
-}
-
 /** Returns the one TM or power-up to `targetLevel` that raises the team's total score most. */
 export function findTeamImprovement(search: ImprovementSearch): TeamImprovement | null {
-  const { scorer, team, reserves } = search;
+  const { scorer, team, reserves, targetLevel } = search;
   const totalScore = sumScores(team);
   let best: TeamImprovement | null = null;
   let bestGain = totalScore * MIN_GAIN_SHARE;
@@ -120,9 +107,9 @@ export function findTeamImprovement(search: ImprovementSearch): TeamImprovement 
     tryMoveChanges(combatant, score);
   }
   const lowestScore = team[team.length - 1]?.score ?? Infinity;
-  const hasPotential = createPotentialCheck(search, lowestScore + bestGain);
+  const hasPotential = createPotentialCheck(scorer, targetLevel, lowestScore + bestGain);
   reserves.forEach(combatant => {
-    if (hasPotential(combatant)) {
+    if (hasPotential(combatant.species, combatant.shadow)) {
       tryPowerUp(combatant, lowestScore);
     }
     const { fast, charged } = combatant.creature;

@@ -1,6 +1,11 @@
 import type { Creature } from '../../collection/index.ts';
 import type { GameEvent } from '../../events/index.ts';
-import { listWeeklySuggestions, summarizeOwnedCopies, type RaidBoss } from '../index.ts';
+import {
+  listWeeklySuggestions,
+  resolveBosses,
+  summarizeOwnedCopies,
+  type RaidBoss,
+} from '../index.ts';
 import { buildBoss, buildCopies, buildCreature, catalog, rayquaza } from './fixtures.ts';
 
 const WEEK = { fromMs: Date.parse('2027-01-11'), toMs: Date.parse('2027-01-18') };
@@ -27,7 +32,12 @@ function buildEvent(speciesId: string, exclusiveMove: string | null): GameEvent 
 }
 
 function suggest(creatures: Creature[], events: GameEvent[], bosses: RaidBoss[] = []) {
-  return listWeeklySuggestions(catalog, { creatures, events, bosses, ...WEEK });
+  return listWeeklySuggestions(catalog, {
+    creatures,
+    events,
+    bosses: resolveBosses(bosses, 'UTC'),
+    ...WEEK,
+  });
 }
 
 const treeckoDay = buildEvent('treecko', 'frenzy_plant');

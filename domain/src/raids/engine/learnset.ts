@@ -83,45 +83,60 @@ function listHiddenPowerVariants(species: Species, move: BattleMove): BattleMove
   }));
 }
 
-function createLearnsetIndex(catalog: Catalog): (species: Species) => Learnset {
-  // Most species share their standard moves, so each exists once with STAB and once without.
-  const getPlainMove = memoize((move: Move) => createBattleMove(move, false, 'standard'));
-  const getStabMove = memoize((move: Move) => createBattleMove(move, true, 'standard'));
-
-  function addMove(learnset: Learnset, species: Species, moveId: string, source: MoveSource): void {
+/** Returns the function that adds the moves of one `source` to a learnset. */
+function createMoveAdder(catalog: Catalog, source: MoveSource) {
+  // Species share their moves, so each exists once with STAB and once without.
+  const getVariants = memoize((moveId: string) => {
     const move = catalog.findMove(moveId);
-    if (!move) {
-      return;
+    return (
+      move !== undefined && {
+        kind: move.kind,
+        plain: createBattleMove(move, false, source),
+        stab: createBattleMove(move, true, source),
+      }
+    );
+  });
+
+  return (learnset: Learnset, species: Species, moveIds: string[]) => {
+    const [firstType, secondType] = species.types;
+    for (const moveId of moveIds) {
+      const variants = getVariants(moveId);
+      if (!variants) {
+        continue;
+      }
+      const { type } = variants.plain;
+      const move = type === firstType || type === secondType ? variants.stab : variants.plain;
+      if (source === 'mega') {
+        learnset.charged.push(...listMegaLevelVariants(move));
+      } else if (moveId === HIDDEN_POWER_ID) {
+        learnset.fast.push(move, ...listHiddenPowerVariants(species, move));
+      } else {
+        learnset[variants.kind].push(move);
+      }
     }
-    const hasStab = species.types.includes(move.type);
-    const battleMove =
-      source === 'standard'
-        ? (hasStab ? getStabMove : getPlainMove)(move)
-        : createBattleMove(move, hasStab, source);
-    if (source === 'mega') {
-      learnset.charged.push(...listMegaLevelVariants(battleMove));
-    } else if (moveId === HIDDEN_POWER_ID) {
-      learnset.fast.push(battleMove, ...listHiddenPowerVariants(species, battleMove));
-    } else {
-      learnset[move.kind].push(battleMove);
-    }
-  }
+  };
+}
+
+function createLearnsetIndex(catalog: Catalog): (species: Species) => Learnset {
+  const addStandardMoves = createMoveAdder(catalog, 'standard');
+  const addEliteMoves = createMoveAdder(catalog, 'elite');
+  const addMegaMoves = createMoveAdder(catalog, 'mega');
+  const addShadowMoves = createMoveAdder(catalog, 'shadow');
+  const addPurifiedMoves = createMoveAdder(catalog, 'purified');
 
   return memoize((species: Species) => {
     const learnset: Learnset = { fast: [], charged: [] };
-    const addMoves = (moveIds: string[], source: MoveSource) =>
-      moveIds.forEach(moveId => addMove(learnset, species, moveId, source));
-    addMoves(species.fastMoves, 'standard');
-    addMoves(species.chargedMoves, 'standard');
-    addMoves(species.eliteMoves, 'elite');
+    addStandardMoves(learnset, species, species.fastMoves);
+    addStandardMoves(learnset, species, species.chargedMoves);
+    addEliteMoves(learnset, species, species.eliteMoves);
     if (species.mega?.specialMove) {
-      addMoves([species.mega.specialMove], 'mega');
+      addMegaMoves(learnset, species, [species.mega.specialMove]);
     }
     // A purified creature keeps Return while it is Mega Evolved.
     const base = species.mega ? findBaseSpecies(catalog, getSpeciesReference(species)) : species;
     if (base?.shadow?.isReleased) {
-      addMoves([base.shadow.shadowMove], 'shadow');
-      addMoves([base.shadow.purifiedMove], 'purified');
+      addShadowMoves(learnset, species, [base.shadow.shadowMove]);
+      addPurifiedMoves(learnset, species, [base.shadow.purifiedMove]);
     }
     return learnset;
   });

@@ -42,6 +42,14 @@ function getDpsPerAttack(opponent: Opponent, move: BattleMove): number {
   );
 }
 
+function getMinEnergy(moves: BattleMove[]): number {
+  let minEnergy = Infinity;
+  for (const { energy } of moves) {
+    minEnergy = energy < minEnergy ? energy : minEnergy;
+  }
+  return minEnergy;
+}
+
 export function createThreat(opponent: Opponent, defenderTypes: CreatureType[]): Threat {
   const incomingDamage = listIncomingDamage(opponent, defenderTypes);
   const rateSum = incomingDamage.reduce((sum, { perSecond }) => sum + perSecond, 0);
@@ -56,20 +64,23 @@ export function createMatchup(threat: Threat, learnset: Learnset): Matchup {
   const { opponent } = threat;
   let cycleDps = 0;
   let dpsPerEnergy = 0;
-  let minMovesetEnergy = Infinity;
   const chargedRates = learnset.charged.map(charged => getDpsPerAttack(opponent, charged));
   for (const fast of learnset.fast) {
     const fastRate = getDpsPerAttack(opponent, fast);
     const energyGain = fast.energy / fast.seconds;
+    let maxGainPerEnergy = 0;
     for (let index = 0; index < chargedRates.length; index++) {
       const charged = learnset.charged[index]!;
-      const rateGain = Math.max(0, chargedRates[index]! - fastRate);
+      const rateGain = chargedRates[index]! - fastRate;
       const gainPerEnergy = rateGain / (energyGain + getEnergyDrain(fast, charged));
-      cycleDps = Math.max(cycleDps, fastRate + gainPerEnergy * energyGain);
-      dpsPerEnergy = Math.max(dpsPerEnergy, gainPerEnergy);
-      minMovesetEnergy = Math.min(minMovesetEnergy, fast.energy + charged.energy);
+      if (gainPerEnergy > maxGainPerEnergy) {
+        maxGainPerEnergy = gainPerEnergy;
+      }
     }
+    cycleDps = Math.max(cycleDps, fastRate + maxGainPerEnergy * energyGain);
+    dpsPerEnergy = Math.max(dpsPerEnergy, maxGainPerEnergy);
   }
+  const minMovesetEnergy = getMinEnergy(learnset.fast) + getMinEnergy(learnset.charged);
   return { threat, cycleDps, dpsPerEnergy, minMovesetEnergy };
 }
 

@@ -5,9 +5,9 @@ import { findBaseSpecies } from '../baseSpecies.ts';
 import { createCatalogCombatant, listRaidCombatants, type Combatant } from '../engine/combatant.ts';
 import { UNKNOWN_TYPE_INDEX, type BattleMove } from '../engine/learnset.ts';
 import type { Opponent } from '../engine/opponent.ts';
-import { listOwnedCombatants } from '../engine/ownedCombatant.ts';
+import { createOwnedCombatant, type OwnedCombatant } from '../engine/ownedCombatant.ts';
 import { createRaidScorer } from '../engine/raidScorer.ts';
-import { selectBest } from '../engine/scorer.ts';
+import { selectBest, type Rating, type Scorer } from '../engine/scorer.ts';
 import type { RaidBoss } from '../raidBoss.ts';
 import { isMaxBattle, RAID_TIER_RULES } from '../raidTier.ts';
 import { DEFAULT_COUNTER_LEVEL } from '../rankCounters.ts';
@@ -56,6 +56,28 @@ function createGenericOpponent(weakness: CreatureType): Opponent {
   };
 }
 
+/** Returns the best of `creatures` that have `type`, or the first that reaches `targetScore`. */
+function findOwnedAttacker(
+  catalog: Catalog,
+  scorer: Scorer,
+  creatures: readonly Creature[],
+  type: CreatureType,
+  targetScore: number,
+): Rating<OwnedCombatant> | null {
+  let best: Rating<OwnedCombatant> | null = null;
+  for (const creature of creatures) {
+    const species = catalog.findSpecies(creature);
+    if (species?.types.includes(type)) {
+      const minScore: number = best?.score ?? 0;
+      best = scorer.rate(createOwnedCombatant(catalog, creature, species), minScore) ?? best;
+      if (best && best.score >= targetScore) {
+        break;
+      }
+    }
+  }
+  return best;
+}
+
 /** Lists the types in which a catch from `bosses` beats the collection, the weakest type first. */
 export function listWeakTypeSuggestions(
   catalog: Catalog,
@@ -75,7 +97,6 @@ export function listWeakTypeSuggestions(
   const catalogCombatants = listRaidCombatants(catalog, DEFAULT_COUNTER_LEVEL).filter(
     ({ species }) => !species.mega,
   );
-  const ownedCombatants = listOwnedCombatants(catalog, creatures);
 
   function suggestForType(type: CreatureType): WeakTypeSuggestion[] {
     const scorer = createRaidScorer(catalog, [createGenericOpponent(type)]);
@@ -87,13 +108,17 @@ export function listWeakTypeSuggestions(
       )[0];
 
     const caught = findBest(catches);
+    if (caught?.charged.type !== type) {
+      return [];
+    }
+    const sufficientScore = MAX_OWNED_SHARE * caught.score;
+    const owned = findOwnedAttacker(catalog, scorer, creatures, type, sufficientScore);
     if (
-      caught?.charged.type !== type ||
+      (owned?.score ?? 0) >= sufficientScore ||
       caught.score < MIN_SHARE_OF_BEST * (findBest(catalogCombatants)?.score ?? 0)
     ) {
       return [];
     }
-    const owned = findBest(ownedCombatants);
     return [
       {
         kind: 'improve_type',
@@ -109,6 +134,5 @@ export function listWeakTypeSuggestions(
   // No defender is weak to the normal type.
   return CREATURE_TYPES.filter(type => type !== 'normal')
     .flatMap(suggestForType)
-    .filter(({ ownedShare }) => ownedShare < MAX_OWNED_SHARE)
     .sort((first, second) => first.ownedShare - second.ownedShare);
 }

@@ -1,6 +1,7 @@
 import type { Catalog } from '../../catalog/createCatalog.ts';
 import type { Creature } from '../../collection/creature.ts';
 import type { GameEvent } from '../../events/gameEvent.ts';
+import type { ResolvedBoss } from '../bossSchedule.ts';
 import { canRankCounters } from '../rankCounters.ts';
 import { pickOwnedTeam } from '../pickOwnedTeam.ts';
 import type { RaidBoss } from '../raidBoss.ts';
@@ -42,7 +43,7 @@ export interface WeeklySuggestionInput {
   /** The week's events that have not ended. */
   events: readonly GameEvent[];
   /** Any bosses. Those that are not active between `fromMs` and `toMs` are ignored. */
-  bosses: readonly RaidBoss[];
+  bosses: readonly ResolvedBoss[];
   /** The start of the week, or the current time when that is later. */
   fromMs: number;
   toMs: number;
@@ -81,8 +82,7 @@ export function listWeeklySuggestions(
   }
   const weekBosses = bosses.filter(
     boss =>
-      Math.max(Date.parse(boss.activeFrom), fromMs) < Math.min(Date.parse(boss.activeTo), toMs) &&
-      canRankCounters(catalog, boss),
+      Math.max(boss.startMs, fromMs) < Math.min(boss.endMs, toMs) && canRankCounters(catalog, boss),
   );
   const [evolution, ...otherEvolutions] = listEvolutionSuggestions(catalog, creatures, events);
   const [weakType, ...otherWeakTypes] = listWeakTypeSuggestions(
