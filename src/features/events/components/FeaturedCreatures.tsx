@@ -6,6 +6,7 @@ import { CreatureTile } from '../../../components/creature';
 import { Card, Column, Section, Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import { spacing } from '../../../theme';
+import { OwnedCopiesText } from '../../raids';
 
 const CARD_WIDTH = 140;
 
@@ -29,6 +30,7 @@ function FeaturedCard({ entry }: { entry: FeaturedEntry }) {
             {localize(entry.note)}
           </Text>
         )}
+        <OwnedCopiesText species={entry} />
       </Column>
     </Card>
   );

@@ -19,6 +19,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useShareText } from '../../../hooks/useShareText';
 import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
+import { WeeklySuggestions } from '../../raids';
 import { BriefDay } from '../components/BriefDay';
 import { WeekSwitcher } from '../components/WeekSwitcher';
 import { useBriefEntryText } from '../hooks/useBriefEntryText';
@@ -79,6 +80,7 @@ export function WeeklyBriefScreen({ navigation }: ScreenProps<'WeeklyBrief'>) {
               ))}
             </Row>
           </Section>
+          <WeeklySuggestions events={content.value} weekStartMs={week.startMs} nowMs={nowMs} />
           {brief.days.map(day => (
             <BriefDay
               key={day.dayStartMs}

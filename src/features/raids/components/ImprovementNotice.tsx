@@ -4,11 +4,13 @@ import type { TeamImprovement } from '../../../../domain/src';
 import { useGameNames } from '../../../catalog';
 import { Notice } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
+import { useAppNavigation } from '../../../navigation/types';
 import { useCreature } from '../../../store/collection';
 import { formatShare } from '../utils/formatShare';
 
 export function ImprovementNotice({ improvement }: { improvement: TeamImprovement }) {
   const { t } = useTranslation('raids');
+  const navigation = useAppNavigation();
   const { formatNumber } = useFormat();
   const { getMoveName, getSpeciesName } = useGameNames();
   const creature = useCreature(improvement.creatureId);
@@ -30,5 +32,11 @@ export function ImprovementNotice({ improvement }: { improvement: TeamImprovemen
           message: t('team.powerUp', { name, level: improvement.toLevel }),
           detail: `${gain} · ${t('team.stardust', { amount: formatNumber(improvement.cost.stardust) })}`,
         };
-  return <Notice icon={TrendingUp} {...texts} />;
+  return (
+    <Notice
+      icon={TrendingUp}
+      {...texts}
+      onPress={() => navigation.navigate('CreatureDetail', { creatureId: creature.id })}
+    />
+  );
 }

@@ -1,3 +1,6 @@
+import { useLinkTo } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Swords from 'lucide-react-native/icons/swords';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +11,7 @@ import {
   type OwnedTeam,
 } from '../../../../domain/src';
 import {
+  Button,
   IconTile,
   ListRow,
   Notice,
@@ -17,7 +21,8 @@ import {
   Text,
 } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
-import { useCreature, useCreatures } from '../../../store/collection';
+import { useAppNavigation } from '../../../navigation/types';
+import { useCollectionStatus, useCreature, useCreatures } from '../../../store/collection';
 import { useCopySearch } from '../hooks/useCopySearch';
 import { useOwnedTeam } from '../hooks/useOwnedTeam';
 import { useTrainerCountText } from '../hooks/useTrainerCountText';
@@ -28,6 +33,7 @@ import { ImprovementNotice } from './ImprovementNotice';
 
 function ImportInvitation() {
   const { t } = useTranslation('raids');
+  const linkTo = useLinkTo();
   return (
     <>
       <ListRow
@@ -35,12 +41,19 @@ function ImportInvitation() {
         title={t('team.empty.title')}
         subtitle={t('team.empty.message')}
       />
+      <Button
+        variant="secondary"
+        icon={ImagePlus}
+        label={t('team.empty.import')}
+        onPress={() => linkTo('/collection')}
+      />
     </>
   );
 }
 
 function PickRow({ pick, rank }: { pick: OwnedPick; rank: number }) {
   const { t } = useTranslation('raids');
+  const navigation = useAppNavigation();
   const { formatNumber } = useFormat();
   const cp = useCreature(pick.creatureId)?.cp;
   return (
@@ -50,6 +63,7 @@ function PickRow({ pick, rank }: { pick: OwnedPick; rank: number }) {
       share={pick.shareOfBest}
       detail={cp ? t('cp', { value: formatNumber(cp) }) : undefined}
       isEstimate={pick.isEstimate}
+      onPress={() => navigation.navigate('CreatureDetail', { creatureId: pick.creatureId })}
     />
   );
 }
@@ -89,6 +103,18 @@ interface OwnedTeamSectionProps {
   conditions: CounterConditions;
 }
 
+function TeamPlaceholder() {
+  const { t } = useTranslation('raids');
+  const { status, retry } = useCollectionStatus();
+  return status === 'failed' ? (
+    <Notice tone="danger" icon={CircleAlert} message={t('team.loadFailed')} onPress={retry} />
+  ) : (
+    <Skeleton>
+      <SkeletonRows rowCount={6} tileSize={COUNTER_TILE_SIZE} />
+    </Skeleton>
+  );
+}
+
 export function OwnedTeamSection({ boss, conditions }: OwnedTeamSectionProps) {
   const { t } = useTranslation('raids');
   const isCollectionEmpty = useCreatures()?.length === 0;
@@ -100,9 +126,7 @@ export function OwnedTeamSection({ boss, conditions }: OwnedTeamSectionProps) {
       ) : team ? (
         <TeamDetails team={team} isMax={isMaxBattle(boss.tier)} />
       ) : (
-        <Skeleton>
-          <SkeletonRows rowCount={6} tileSize={COUNTER_TILE_SIZE} />
-        </Skeleton>
+        <TeamPlaceholder />
       )}
     </Section>
   );

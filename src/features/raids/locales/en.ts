@@ -95,6 +95,7 @@ export const en = {
     },
     noMaxCreatures:
       'Only Dynamax and Gigantamax Pokémon can join. Tag yours in My Collection to see them here.',
+    loadFailed: 'Couldn’t open your collection. Tap to try again.',
     noPicks: 'None of your saved Pokémon can be ranked for this boss.',
   },
   forYou: {

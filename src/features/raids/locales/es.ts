@@ -99,6 +99,7 @@ export const es: Translation<typeof en> = {
     },
     noMaxCreatures:
       'Solo participan Pokémon Dinamax y Gigamax. Márcalos en tu colección para verlos aquí.',
+    loadFailed: 'No se pudo abrir tu colección. Toca para reintentarlo.',
     noPicks: 'Ninguno de tus Pokémon guardados se puede valorar contra este jefe.',
   },
   forYou: {

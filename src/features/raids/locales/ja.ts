@@ -97,6 +97,7 @@ export const ja: Translation<typeof en> = {
     },
     noMaxCreatures:
       '参加できるのはダイマックスとキョダイマックスのポケモンだけです。コレクションでタグを付けると表示されます。',
+    loadFailed: 'コレクションを開けませんでした。タップして再試行してください。',
     noPicks: 'このボスに対して評価できるポケモンがいません。',
   },
   forYou: {

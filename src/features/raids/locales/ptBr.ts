@@ -99,6 +99,7 @@ export const ptBr: Translation<typeof en> = {
     },
     noMaxCreatures:
       'Só Pokémon Dinamax e Gigamax participam. Marque os seus na coleção para vê-los aqui.',
+    loadFailed: 'Não foi possível abrir sua coleção. Toque para tentar de novo.',
     noPicks: 'Nenhum dos seus Pokémon salvos pode ser avaliado contra este chefe.',
   },
   forYou: {
