@@ -35,7 +35,6 @@ if (window.location.pathname === '/') {
   if (themeName) {
     THEMES.light = THEMES[themeName];
   }
-  applyTextScale(device.getState().textScale);
   exposeCollection(services);
   root.render(<App services={services} />);
 }
