@@ -16,6 +16,7 @@ module.exports = {
       displayName: 'domain',
       roots: ['<rootDir>/domain', '<rootDir>/dev'],
       testMatch: ['**/*.test.ts'],
+      transformIgnorePatterns: ['node_modules/(?!plist/)'],
     },
     {
       displayName: 'app',

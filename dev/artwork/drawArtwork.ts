@@ -9,7 +9,14 @@ function createSvg(content: string, width = 100, height = 100): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${content}</svg>`;
 }
 
-function drawRectangle(x: number, y: number, width: number, height: number, radius: number, fill: string): string {
+function drawRectangle(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius: number,
+  fill: string,
+): string {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}" />`;
 }
 
@@ -32,7 +39,12 @@ export function drawIcon({ markSize, cornerRadius }: IconOptions): string {
   const layers = cornerRadius === undefined ? [] : [drawBackground(cornerRadius)];
   if (markSize !== undefined) {
     const margin = (100 - markSize) / 2;
-    layers.push(MARK.replace('<svg', `<svg x="${margin}" y="${margin}" width="${markSize}" height="${markSize}"`));
+    layers.push(
+      MARK.replace(
+        '<svg',
+        `<svg x="${margin}" y="${margin}" width="${markSize}" height="${markSize}"`,
+      ),
+    );
   }
   return createSvg(layers.join(''));
 }
@@ -40,8 +52,16 @@ export function drawIcon({ markSize, cornerRadius }: IconOptions): string {
 // The two previews for Android's widget picker draw text as bars, so they suit every language.
 
 export function drawNextEventPreview(): string {
-  const bars = [[10, 30, 5], [21, 72, 9], [34, 48, 9], [73, 44, 7], [84, 56, 5]] as const;
-  const shapes = bars.map(([y, width, height]) => drawRectangle(10, y, width, height, height / 2, colors.onHero));
+  const bars = [
+    [10, 30, 5],
+    [21, 72, 9],
+    [34, 48, 9],
+    [73, 44, 7],
+    [84, 56, 5],
+  ] as const;
+  const shapes = bars.map(([y, width, height]) =>
+    drawRectangle(10, y, width, height, height / 2, colors.onHero),
+  );
   return createSvg(drawBackground(13) + shapes.join(''));
 }
 

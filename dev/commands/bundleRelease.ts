@@ -14,7 +14,9 @@ const HERMESC_PATHS: Record<string, string> = {
 };
 
 function getHermescPath(): string {
-  const packagePath = require.resolve('hermes-compiler/package.json', { paths: [REACT_NATIVE_DIRECTORY] });
+  const packagePath = require.resolve('hermes-compiler/package.json', {
+    paths: [REACT_NATIVE_DIRECTORY],
+  });
   return path.join(path.dirname(packagePath), 'hermesc', HERMESC_PATHS[process.platform]!);
 }
 

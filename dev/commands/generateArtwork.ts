@@ -29,10 +29,18 @@ async function writeAndroidImages(): Promise<void> {
     // A launcher may crop the 108 dp layers to a circle of 66 dp.
     await writeResource(`${launcherName}_foreground`, drawIcon({ markSize: 43 }), 108 * scale);
     await writeResource(`${launcherName}_background`, drawIcon({ cornerRadius: 0 }), 108 * scale);
-    await writeResource(`drawable-${density}/ic_notification`, drawIcon({ markSize: 96 }), 24 * scale);
+    await writeResource(
+      `drawable-${density}/ic_notification`,
+      drawIcon({ markSize: 96 }),
+      24 * scale,
+    );
   }
   await writeResource('drawable-nodpi/widget_next_event_preview', drawNextEventPreview(), 400);
-  await writeResource('drawable-nodpi/widget_upcoming_events_preview', drawUpcomingEventsPreview(), 800);
+  await writeResource(
+    'drawable-nodpi/widget_upcoming_events_preview',
+    drawUpcomingEventsPreview(),
+    800,
+  );
 }
 
 async function writeIosImages(): Promise<void> {

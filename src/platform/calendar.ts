@@ -1,10 +1,18 @@
 import { Platform } from 'react-native';
-import CalendarEvents from 'react-native-calendar-events';
+import type CalendarLibrary from 'react-native-calendar-events';
 import type { Calendar } from '../services/calendar';
+
+/**
+ * On iOS, loading the library creates its EKEventStore, which it never resets. A store from before
+ * the permission was granted can lack the calendars, so the library loads on first use.
+ */
+function loadLibrary(): typeof CalendarLibrary {
+  return require('react-native-calendar-events').default;
+}
 
 /** Without a calendar id, the Android module writes to calendar 1, which may not exist. */
 async function findAndroidCalendarId(): Promise<string> {
-  const calendars = (await CalendarEvents.findCalendars()).filter(
+  const calendars = (await loadLibrary().findCalendars()).filter(
     ({ allowsModifications }) => allowsModifications,
   );
   const writableCalendar = calendars.find(({ isPrimary }) => isPrimary) ?? calendars[0];
@@ -16,6 +24,7 @@ async function findAndroidCalendarId(): Promise<string> {
 
 export const calendar: Calendar = {
   async saveEntry({ title, notes, startMs, endMs }, existingId) {
+    const CalendarEvents = loadLibrary();
     const details = {
       startDate: new Date(startMs).toISOString(),
       endDate: new Date(endMs).toISOString(),

@@ -12,7 +12,7 @@ import { permissions } from './permissions';
 
 const BACKGROUND_RUN_ID = 'background-run';
 /** A drawable in android/app/src/main/res. */
-export const SMALL_ICON_NAME = 'ic_notification';
+const SMALL_ICON_NAME = 'ic_notification';
 
 function createNotification(id: string, channelId: PushChannel, message: PushMessage) {
   const { title, body, path } = message;

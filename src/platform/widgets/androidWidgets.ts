@@ -14,7 +14,7 @@ import { renderAndroidWidget } from './androidWidgetViews';
 
 const STORAGE_KEY = 'widgetTimeline:v1';
 /** The provider classes in android/app/src/main/java/app/dexday/Widgets.kt. */
-export const WIDGET_NAMES: Record<WidgetSize, string> = {
+const WIDGET_NAMES: Record<WidgetSize, string> = {
   small: 'NextEventWidget',
   medium: 'UpcomingEventsWidget',
 };
