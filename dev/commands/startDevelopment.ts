@@ -8,11 +8,13 @@ async function startDevelopment(): Promise<void> {
 
   const { commands, result } = concurrently(
     [
+      { name: 'admin', command: 'npm run --silent build:admin --prefix server -- --watch' },
       { name: 'metro', command: 'react-native start --no-interactive --host 127.0.0.1' },
       { name: 'preview', command: `tsx dev/commands/startPreview.ts ${url}` },
     ],
     { killOthersOn: ['failure', 'success'], raw: true },
   );
+  console.log(`Admin tool: ${url}/admin/`);
   console.log('Metro: http://localhost:8081');
   server.once('exit', () => commands.forEach(command => command.kill()));
   await result.catch(() => (process.exitCode = 1));

@@ -27,6 +27,9 @@ function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
   if (issue.code === 'invalid_format' && issue.format === 'url') {
     return 'Enter a full address that starts with https://.';
   }
+  if (issue.code === 'invalid_format' && issue.format === 'datetime') {
+    return 'Enter a valid date and time.';
+  }
   return undefined;
 }
 

@@ -25,7 +25,7 @@ function checkMassChange<Entry>(noun: string, changes: EntryChanges<Entry>, guar
     fields.some(field => guarded.includes(field)),
   );
   return length > changes.previousCount * MAX_CHANGED_SHARE
-    ? [`The battle values of ${length} ${noun} change: pass --allow-rebalance if that is correct.`]
+    ? [`The battle values of ${length} ${noun} change.`]
     : [];
 }
 
@@ -45,7 +45,7 @@ function hasPlausibleValues({ power, energy, durationMs }: Move): boolean {
 export function checkPlausibility(
   snapshot: CatalogSnapshot,
   { forms, moves }: CatalogChanges,
-  allowsRebalance: boolean,
+  allowsLargeChange: boolean,
 ): string[] {
   const outliers = [
     ...snapshot.species.filter(species => !hasPlausibleStats(species)),
@@ -54,15 +54,15 @@ export function checkPlausibility(
   const formsWithoutMoves = forms.changed
     .filter(({ before, after }) => before.fastMoves.length > 0 && after.fastMoves.length === 0)
     .map(({ after }) => after);
-  const massChanges = [
+  const largeChanges = [
+    ...checkMissing('forms', forms),
+    ...checkMissing('moves', moves),
     ...checkMassChange('forms', forms, GUARDED_FORM_FIELDS),
     ...checkMassChange('moves', moves, GUARDED_MOVE_FIELDS),
   ];
   return [
-    ...checkMissing('forms', forms),
-    ...checkMissing('moves', moves),
     ...checkMissing('fast move pools', { ...forms, missing: formsWithoutMoves }),
     ...outliers.map(entry => `${getEntryKey(entry)} has a value outside the plausible range.`),
-    ...(allowsRebalance ? [] : massChanges),
+    ...(allowsLargeChange ? [] : largeChanges),
   ];
 }

@@ -43,7 +43,7 @@ function keepReleaseStatus(forms: Species[], current: CatalogSnapshot): Species[
 export function planCatalogImport(
   source: GameMasterSource,
   current: CatalogSnapshot,
-  allowsRebalance: boolean,
+  allowsLargeChange: boolean,
 ): CatalogImportPlan {
   const result = catalogSnapshotSchema.safeParse(
     normalizeGameMaster({ ...source, names: keepEnglishNames(source.names, current) }),
@@ -53,7 +53,7 @@ export function planCatalogImport(
   }
   const next = { ...result.data, species: keepReleaseStatus(result.data.species, current) };
   const changes = compareCatalogs(current, next);
-  const problems = checkPlausibility(next, changes, allowsRebalance);
+  const problems = checkPlausibility(next, changes, allowsLargeChange);
   if (Date.parse(next.version) <= Date.parse(current.version)) {
     problems.push(`The version ${next.version} is not later than ${current.version}.`);
   }

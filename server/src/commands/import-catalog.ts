@@ -6,7 +6,7 @@ import { CatalogRepository } from '../catalog/catalog.repository.ts';
 import { runCommand } from './run-command.ts';
 
 const USAGE =
-  'Usage: import-catalog --game-master PATH_OR_URL --names DIRECTORY_OR_URL [--dry-run] [--allow-rebalance]';
+  'Usage: import-catalog --game-master PATH_OR_URL --names DIRECTORY_OR_URL [--dry-run] [--allow-large-change]';
 
 await runCommand(async database => {
   const { values } = parseArgs({
@@ -14,7 +14,7 @@ await runCommand(async database => {
       'game-master': { type: 'string' },
       names: { type: 'string' },
       'dry-run': { type: 'boolean', default: false },
-      'allow-rebalance': { type: 'boolean', default: false },
+      'allow-large-change': { type: 'boolean', default: false },
     },
   });
   if (values['game-master'] === undefined || values.names === undefined) {
@@ -32,7 +32,7 @@ await runCommand(async database => {
   const { snapshot, changes, problems } = planCatalogImport(
     source,
     current,
-    values['allow-rebalance'],
+    values['allow-large-change'],
   );
   console.log(formatChanges(changes));
 
