@@ -19,7 +19,7 @@ async function getRemaining() {
   return (await server.request('GET', '/assistant/quota', user)).body.remaining;
 }
 
-function useQuestions(count) {
+function setQuestionCount(count) {
   return server.query("INSERT INTO assistant_usage VALUES ($1, '2027-01-13', $2)", [
     user.id,
     count,
@@ -93,7 +93,7 @@ describe('quota', () => {
   });
 
   test('resets at midnight UTC', async () => {
-    await useQuestions(20);
+    await setQuestionCount(20);
     server.adapters.clock.setNow('2027-01-14T00:00:00Z');
 
     expect((await getReply('Promo codes?')).quota.remaining).toBe(19);
@@ -109,7 +109,7 @@ describe('quota', () => {
   });
 
   test('answers a retry of the last question of the day', async () => {
-    await useQuestions(19);
+    await setQuestionCount(19);
     await ask('Promo codes?', { requestId: 'first' });
 
     expect((await ask('Promo codes?', { requestId: 'first' })).status).toBe(200);

@@ -3,11 +3,11 @@ import { AssistantScreen } from './screens/AssistantScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    /** `question` is asked on opening. A deep link cannot set it, since it spends the quota. */
+    /** `question` is asked on opening. */
     Assistant: { question?: string } | undefined;
   }
 }
 
 export const assistantRoutes = {
-  Assistant: { component: AssistantScreen },
+  Assistant: { component: AssistantScreen, link: { tab: 'guides', path: 'assistant' } },
 } satisfies Routes;

@@ -5,3 +5,4 @@ export { useBosses, useBossesRefresh } from './hooks/useBosses';
 export { useBossTexts } from './hooks/useBossTexts';
 export { useCopySearch } from './hooks/useCopySearch';
 export { useOwnedTeam } from './hooks/useOwnedTeam';
+export { CounterGroups } from './components/CounterGroups';

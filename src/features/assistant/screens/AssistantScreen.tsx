@@ -1,7 +1,56 @@
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, StackHeader } from '../../../components/ui';
+import { MAX_QUESTION_LENGTH } from '../../../../domain/src';
+import { Button, EmptyState, Screen, StackHeader } from '../../../components/ui';
+import { refreshAccount } from '../../../api';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { ScreenProps } from '../../../navigation/types';
+import { useServices } from '../../../services';
+import { useAccount, useIsSignedIn } from '../../../store/session';
+import { SignInPrompt } from '../../account';
+import { useChat } from '../hooks/useChat';
+import { AssistantView } from './AssistantScreen.view';
 
-export function AssistantScreen() {
-  const { t } = useTranslation('assistant');
-  return <Screen isPlain header={<StackHeader title={t('title')} />} />;
+function ChatScreen({ accountId, navigation, route }: ScreenProps<'Assistant'> & { accountId: string }) {
+  const chat = useChat(accountId);
+  const question = route.params?.question?.trim().slice(0, MAX_QUESTION_LENGTH);
+
+  useEffect(() => {
+    if (question && chat.isLoaded) {
+      navigation.setParams({ question: undefined });
+      if (chat.canAsk) {
+        chat.askQuestion(question);
+      } else {
+        chat.chatStore.setState({ draft: question });
+      }
+    }
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- Each question is asked once.
+  }, [question, chat.isLoaded]);
+
+  return <AssistantView chat={chat} />;
+}
+
+export function AssistantScreen(props: ScreenProps<'Assistant'>) {
+  const { t } = useTranslation(['assistant', 'common']);
+  const services = useServices();
+  const account = useAccount();
+  const isSignedIn = useIsSignedIn();
+  const isOnline = useIsOnline();
+  if (account) {
+    return <ChatScreen key={account.id} {...props} accountId={account.id} />;
+  }
+  return (
+    <Screen isPlain header={<StackHeader title={t('title')} />}>
+      {isSignedIn ? (
+        // The history is stored per account, so the chat waits for the first GET /account.
+        <EmptyState icon={isOnline ? MessageCircleQuestionMark : WifiOff} title={t(isOnline ? 'common:loading' : 'common:needsConnection.title')}>
+          <Button variant="secondary" label={t('common:retry')} onPress={() => refreshAccount(services)} />
+        </EmptyState>
+      ) : (
+        <SignInPrompt icon={MessageCircleQuestionMark} title={t('signIn.title')} message={t('signIn.message')} />
+      )}
+    </Screen>
+  );
 }

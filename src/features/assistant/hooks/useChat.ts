@@ -1,0 +1,44 @@
+import { useStore } from 'zustand';
+import { useDeviceLocale } from '../../../hooks/useDeviceLocale';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLanguage } from '../../../i18n';
+import { useServices } from '../../../services';
+import { clearHistory, type Exchange, getConversation } from '../utils/conversation';
+import { sendQuestion } from '../utils/sendQuestion';
+import { useQuota } from './useQuota';
+
+export type Chat = ReturnType<typeof useChat>;
+
+export function useChat(accountId: string) {
+  const services = useServices();
+  const language = useLanguage();
+  const { timeZone, uses24HourClock } = useDeviceLocale();
+  const isOnline = useIsOnline();
+  const quota = useQuota(accountId);
+  const { history, chat } = getConversation(services, accountId);
+  const exchanges = useStore(history, state => state.exchanges);
+  const isLoaded = useStore(chat, state => state.isLoaded);
+  const pendingId = useStore(chat, state => state.pendingId);
+  const isReady = isLoaded && isOnline && pendingId === null;
+
+  function askQuestion(question: string): void {
+    const context = exchanges.filter(exchange => exchange.reply).pop()?.reply?.context;
+    const requestId = services.randomIds.generateUuid();
+    sendQuestion(services, accountId, { question, language, timeZone, uses24HourClock, context, requestId });
+  }
+
+  return {
+    exchanges,
+    isLoaded,
+    isOnline,
+    pendingId,
+    quota,
+    chatStore: chat,
+    canAsk: isReady && quota?.remaining !== 0,
+    /** The last question of the day can be retried after the server has counted it. */
+    canRetry: ({ errorCode }: Exchange) => isReady && (errorCode !== 'rate_limited' || quota?.remaining !== 0),
+    askQuestion,
+    retryQuestion: ({ request }: Exchange) => sendQuestion(services, accountId, request),
+    clearHistory: () => clearHistory(services, accountId),
+  };
+}

@@ -1,0 +1,1 @@
+export { clearHistory } from './utils/conversation';
