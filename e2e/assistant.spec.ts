@@ -12,7 +12,11 @@ test('an answer lists counters and cites a boss that opens', async ({ page, phon
   await expect(page).toHaveURL(/sample-rayquaza/);
 });
 
-test('a follow-up keeps the creature, and a cited move opens its data', async ({ page, phone, server }) => {
+test('a follow-up keeps the creature, and a cited move opens its data', async ({
+  page,
+  phone,
+  server,
+}) => {
   await openAssistant(phone, await server.call('createUser', {}));
   await askQuestion(page, 'What is Metagross weak to?');
 
@@ -22,7 +26,11 @@ test('a follow-up keeps the creature, and a cited move opens its data', async ({
   await expect(page.getByText('Charged attack, in raids')).toBeVisible();
 });
 
-test('an unsure answer suggests a question that gets an answer', async ({ page, phone, server }) => {
+test('an unsure answer suggests a question that gets an answer', async ({
+  page,
+  phone,
+  server,
+}) => {
   await openAssistant(phone, await server.call('createUser', {}));
 
   await askQuestion(page, 'How tall is Snorlax?');
@@ -32,7 +40,11 @@ test('an unsure answer suggests a question that gets an answer', async ({ page, 
   await expect(page.getByText(/Use Fighting attacks/)).toBeVisible();
 });
 
-test('the last question of the day replaces the input with the reset time', async ({ page, phone, server }) => {
+test('the last question of the day replaces the input with the reset time', async ({
+  page,
+  phone,
+  server,
+}) => {
   const user = await server.call('createUser', {});
   await setQuestionCount(server, user, 19);
   await openAssistant(phone, user, { locale: { timeZone: 'America/New_York' } });
@@ -47,10 +59,14 @@ test('the last question of the day replaces the input with the reset time', asyn
 
 test('retrying a question whose reply was lost counts it once', async ({ page, phone, server }) => {
   await openAssistant(phone, await server.call('createUser', {}));
-  await page.route(`${server.url}/assistant`, async route => {
-    await route.fetch();
-    await route.abort();
-  }, { times: 1 });
+  await page.route(
+    `${server.url}/assistant`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
   await askQuestion(page, 'Any promo codes?');
 
   await page.getByRole('button', { name: 'Try again' }).click();
@@ -95,4 +111,13 @@ test('a signed-out player is asked to sign in', async ({ page, phone }) => {
   await phone.launch('/assistant');
 
   await expect(page.getByText('Sign in to ask the assistant')).toBeVisible();
+});
+
+test('the question of the route is asked once', async ({ page, phone, server }) => {
+  const { token } = await server.call('createUser', {});
+
+  await phone.launch('/assistant?question=promo%20codes', { token });
+
+  await expect(page.getByText(/Active promo codes/)).toHaveCount(1);
+  await expect(page.getByText('19 left')).toBeVisible();
 });

@@ -9,7 +9,13 @@ import { DEFAULT_COUNTER_LEVEL, toRankedCounter } from './rankCounters.ts';
 
 const WEAKNESS_MULTIPLIER = 1.6;
 /** Supplies the stats and the move timings of a typical five-star boss. Its types are not used. */
-const REFERENCE_BOSS: BossDefinition = { speciesId: 'xerneas', form: 'normal', tier: '5', shadow: false, moves: [] };
+const REFERENCE_BOSS: BossDefinition = {
+  speciesId: 'xerneas',
+  form: 'normal',
+  tier: '5',
+  shadow: false,
+  moves: [],
+};
 
 function removeType(move: BattleMove): BattleMove {
   return { ...move, typeIndex: UNKNOWN_TYPE_INDEX };
@@ -22,10 +28,15 @@ function removeType(move: BattleMove): BattleMove {
  */
 export function findBestMoveset(catalog: Catalog, species: Species): RankedCounter | undefined {
   const opponent = createBossOpponent(catalog, REFERENCE_BOSS, {});
-  const moves = { fast: opponent.moves.fast.map(removeType), charged: opponent.moves.charged.map(removeType) };
+  const moves = {
+    fast: opponent.moves.fast.map(removeType),
+    charged: opponent.moves.charged.map(removeType),
+  };
   const combatant = createCatalogCombatant(species, DEFAULT_COUNTER_LEVEL, 'plain');
   function rateMovesets(weakTypeIndex?: number) {
-    const multipliers = opponent.multipliers.map((_value, index) => (index === weakTypeIndex ? WEAKNESS_MULTIPLIER : 1));
+    const multipliers = opponent.multipliers.map((_value, index) =>
+      index === weakTypeIndex ? WEAKNESS_MULTIPLIER : 1,
+    );
     return createRaidScorer(catalog, [{ ...opponent, moves, multipliers }]).rate(combatant, 0);
   }
 

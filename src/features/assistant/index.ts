@@ -1,1 +1,1 @@
-export { clearHistory } from './utils/conversation';
+export { clearAssistantHistory } from './utils/conversation';

@@ -20,6 +20,7 @@ import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services';
 import { endSession, useAccount, useIsSignedIn } from '../../../store/session';
 import { useTheme } from '../../../theme';
+import { clearAssistantHistory } from '../../assistant';
 import { RequestErrorNotice } from '../components/RequestErrorNotice';
 import { SignInPrompt } from '../components/SignInPrompt';
 import { useAccountRequest } from '../hooks/useAccountRequest';
@@ -44,6 +45,9 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       navigation.goBack();
     }
     await endSession(services);
+    if (account) {
+      await clearAssistantHistory(services, account.id);
+    }
     showToast({ message: t('deletion.done') });
   });
 

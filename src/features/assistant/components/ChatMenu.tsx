@@ -2,7 +2,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ConfirmSheet, IconButton, ProgressBar, Sheet, Text, Touchable } from '../../../components/ui';
+import {
+  Column,
+  ConfirmSheet,
+  IconButton,
+  ProgressBar,
+  Sheet,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import type { Chat } from '../hooks/useChat';
 
@@ -16,7 +24,11 @@ export function ChatMenu({ chat: { quota, exchanges, clearHistory } }: { chat: C
       {quota && (
         <>
           <Touchable onPress={() => setOpenSheet('quota')} style={styles.remaining}>
-            <Text variant="secondary" color={quota.remaining === 0 ? 'warning' : 'secondary'} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <Text
+              variant="secondary"
+              color={quota.remaining === 0 ? 'warning' : 'secondary'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {t('remaining', { count: quota.remaining })}
             </Text>
           </Touchable>
@@ -30,7 +42,13 @@ export function ChatMenu({ chat: { quota, exchanges, clearHistory } }: { chat: C
         </>
       )}
       {exchanges.length > 0 && (
-        <IconButton icon={Trash} size={20} color="secondary" label={t('clear.action')} onPress={() => setOpenSheet('clear')} />
+        <IconButton
+          icon={Trash}
+          size={20}
+          color="secondary"
+          label={t('clear.action')}
+          onPress={() => setOpenSheet('clear')}
+        />
       )}
       <ConfirmSheet
         isOpen={openSheet === 'clear'}
@@ -45,5 +63,10 @@ export function ChatMenu({ chat: { quota, exchanges, clearHistory } }: { chat: C
 }
 
 const styles = StyleSheet.create({
-  remaining: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  remaining: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+  },
 });

@@ -28,11 +28,25 @@ export function Composer({ chat }: { chat: Chat }) {
   }
 
   if (quota?.remaining === 0) {
-    return <Notice icon={Hourglass} tone="warning" message={t('quota.usedUp', { limit: quota.limit })} detail={quota.resetText} />;
+    return (
+      <Notice
+        icon={Hourglass}
+        tone="warning"
+        message={t('quota.usedUp', { limit: quota.limit })}
+        detail={quota.resetText}
+      />
+    );
   }
   return (
     <Column gap="s">
-      {!chat.isOnline && <Notice icon={WifiOff} tone="neutral" message={t('common:needsConnection.title')} detail={t('offline')} />}
+      {!chat.isOnline && (
+        <Notice
+          icon={WifiOff}
+          tone="neutral"
+          message={t('common:needsConnection.title')}
+          detail={t('offline')}
+        />
+      )}
       <Row>
         <InputBox
           aria-label={t('question')}
@@ -46,12 +60,21 @@ export function Composer({ chat }: { chat: Chat }) {
           maxLength={MAX_QUESTION_LENGTH}
           boxStyle={styles.input}
         />
-        <Touchable aria-label={t('send')} disabled={!canSend} onPress={sendDraft} style={styles.send}>
+        <Touchable
+          aria-label={t('send')}
+          disabled={!canSend}
+          onPress={sendDraft}
+          style={styles.send}
+        >
           <Icon icon={ArrowUp} size={22} tintColor={colors.onAccentFill} isBold />
         </Touchable>
       </Row>
       {draft.length >= COUNTER_MIN_LENGTH && (
-        <Text variant="caption" color="secondary" align="right">{`${draft.length}/${MAX_QUESTION_LENGTH}`}</Text>
+        <Text
+          variant="caption"
+          color="secondary"
+          align="right"
+        >{`${draft.length}/${MAX_QUESTION_LENGTH}`}</Text>
       )}
     </Column>
   );

@@ -37,7 +37,13 @@ export function CounterCard({ reply, onOpenSource }: CounterCardProps) {
       rank={rank}
       counter={counter}
       share={isTeam ? undefined : getShareOfBest(counter, counters)}
-      onPress={() => onOpenSource({ kind: 'species', id: `${counter.speciesId}:${counter.form}`, label: getSpeciesName(counter) })}
+      onPress={() =>
+        onOpenSource({
+          kind: 'species',
+          id: `${counter.speciesId}:${counter.form}`,
+          label: getSpeciesName(counter),
+        })
+      }
     />
   );
   const renderCounters = (visibleCounters: CounterEntry[]) => (
@@ -53,9 +59,19 @@ export function CounterCard({ reply, onOpenSource }: CounterCardProps) {
 
   return (
     <>
-      {first && <ExpandableCard items={counters} collapsedCount={first.maxBattle ? COLLAPSED_MAX_BATTLE_COUNT : COLLAPSED_COUNT} renderItems={renderCounters} />}
+      {first && (
+        <ExpandableCard
+          items={counters}
+          collapsedCount={first.maxBattle ? COLLAPSED_MAX_BATTLE_COUNT : COLLAPSED_COUNT}
+          renderItems={renderCounters}
+        />
+      )}
       {lockedCounterCount > 0 && !isSubscriber && (
-        <Notice icon={Lock} message={isTeam ? t('lockedTeam') : t('lockedCounters', { total: lockedCounterCount })} onPress={() => navigation.navigate('Paywall')} />
+        <Notice
+          icon={Lock}
+          message={isTeam ? t('lockedTeam') : t('lockedCounters', { total: lockedCounterCount })}
+          onPress={() => navigation.navigate('Paywall')}
+        />
       )}
     </>
   );

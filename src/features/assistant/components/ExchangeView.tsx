@@ -21,9 +21,20 @@ function FailedReply({ exchange, chat }: Pick<ExchangeViewProps, 'exchange' | 'c
   const isOverLimit = exchange.errorCode === 'rate_limited';
   return (
     <Column gap="s">
-      <Notice icon={CircleAlert} tone={isOverLimit ? 'warning' : 'danger'} message={t(isOverLimit ? 'failed.limit' : 'failed.error')} />
+      <Notice
+        icon={CircleAlert}
+        tone={isOverLimit ? 'warning' : 'danger'}
+        message={t(isOverLimit ? 'failed.limit' : 'failed.error')}
+      />
       <Row>
-        <Button isCompact variant="secondary" icon={RotateCw} label={t('common:retry')} isDisabled={!chat.canRetry(exchange)} onPress={() => chat.retryQuestion(exchange)} />
+        <Button
+          isCompact
+          variant="secondary"
+          icon={RotateCw}
+          label={t('common:retry')}
+          isDisabled={!chat.canRetry(exchange)}
+          onPress={() => chat.retryQuestion(exchange)}
+        />
       </Row>
     </Column>
   );
@@ -36,10 +47,18 @@ export function ExchangeView({ exchange, chat, isLatest, onOpenSource }: Exchang
   return (
     <Column gap="m">
       <View style={styles.bubble}>
-        <Text selectable style={styles.question}>{request.question}</Text>
+        <Text selectable style={styles.question}>
+          {request.question}
+        </Text>
       </View>
       <View aria-live={isLatest ? 'polite' : undefined}>
-        {reply && <ReplyView reply={reply} onOpenSource={onOpenSource} onAsk={isLatest && chat.canAsk ? chat.askQuestion : undefined} />}
+        {reply && (
+          <ReplyView
+            reply={reply}
+            onOpenSource={onOpenSource}
+            onAsk={isLatest && chat.canAsk ? chat.askQuestion : undefined}
+          />
+        )}
         {!reply && isPending && (
           <Skeleton>
             <Column gap="s">

@@ -9,7 +9,11 @@ interface ExpandableCardProps<Item> {
   renderItems(items: Item[]): ReactNode;
 }
 
-export function ExpandableCard<Item>({ items, collapsedCount, renderItems }: ExpandableCardProps<Item>) {
+export function ExpandableCard<Item>({
+  items,
+  collapsedCount,
+  renderItems,
+}: ExpandableCardProps<Item>) {
   const { t } = useTranslation('assistant');
   const [isExpanded, setIsExpanded] = useState(false);
   // The button takes as much room as one more row.
@@ -20,7 +24,12 @@ export function ExpandableCard<Item>({ items, collapsedCount, renderItems }: Exp
       {canExpand && (
         <>
           <Divider />
-          <Button isCompact variant="text" label={isExpanded ? t('showLess') : t('showAll', { total: items.length })} onPress={() => setIsExpanded(!isExpanded)} />
+          <Button
+            isCompact
+            variant="text"
+            label={isExpanded ? t('showLess') : t('showAll', { total: items.length })}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
         </>
       )}
     </Card>

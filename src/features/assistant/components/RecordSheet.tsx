@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import {
-  calculateCp, type CreatureType, getSpeciesReference, MAX_POWER_UP_LEVEL, type Move, PERFECT_IVS, SECOND_MS, type Species, CREATURE_TYPES,
+  calculateCp,
+  type CreatureType,
+  getSpeciesReference,
+  MAX_POWER_UP_LEVEL,
+  type Move,
+  PERFECT_IVS,
+  SECOND_MS,
+  type Species,
+  CREATURE_TYPES,
 } from '../../../../domain/src';
 import type { AnswerSource } from '../../../api/schema.generated';
 import { useCatalog, useGameNames } from '../../../catalog';
@@ -14,7 +22,9 @@ const MOVE_POOLS = ['fastMoves', 'chargedMoves', 'eliteMoves'] as const;
 function TypeChips({ types }: { types: CreatureType[] }) {
   return (
     <Row wrap>
-      {types.map(type => <TypeChip key={type} type={type} />)}
+      {types.map(type => (
+        <TypeChip key={type} type={type} />
+      ))}
     </Row>
   );
 }
@@ -30,7 +40,9 @@ function SpeciesData({ species }: { species: Species }) {
         <CreatureTile species={getSpeciesReference(species)} size={72} />
         <Column fill gap="s">
           <TypeChips types={species.types} />
-          <Text variant="secondary" color="secondary">{t('record.maxCp', { cp, level: MAX_POWER_UP_LEVEL })}</Text>
+          <Text variant="secondary" color="secondary">
+            {t('record.maxCp', { cp, level: MAX_POWER_UP_LEVEL })}
+          </Text>
         </Column>
       </Row>
       <Row wrap align="stretch">
@@ -60,11 +72,16 @@ function MoveData({ move }: { move: Move }) {
     <>
       <Row wrap>
         <TypeChip type={move.type} />
-        <Text variant="secondary" color="secondary">{t(`record.${move.kind}`)}</Text>
+        <Text variant="secondary" color="secondary">
+          {t(`record.${move.kind}`)}
+        </Text>
       </Row>
       <Row wrap align="stretch">
         <StatTile label={t('record.power')} value={formatNumber(move.power)} />
-        <StatTile label={t('record.energy')} value={`${move.kind === 'fast' ? '+' : '−'}${move.energy}`} />
+        <StatTile
+          label={t('record.energy')}
+          value={`${move.kind === 'fast' ? '+' : '−'}${move.energy}`}
+        />
         <StatTile label={t('record.seconds')} value={formatNumber(move.durationMs / SECOND_MS)} />
       </Row>
       <OffenseMatchups type={move.type} />

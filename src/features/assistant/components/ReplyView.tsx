@@ -20,20 +20,34 @@ export function ReplyView({ reply, onOpenSource, onAsk }: ReplyViewProps) {
   return (
     <Column gap="s">
       <Text selectable>{answer}</Text>
-      {counters.length + lockedCounterCount > 0 && <CounterCard reply={reply} onOpenSource={onOpenSource} />}
+      {counters.length + lockedCounterCount > 0 && (
+        <CounterCard reply={reply} onOpenSource={onOpenSource} />
+      )}
       {rows.length > 0 && <RowCard rows={rows} onOpenSource={onOpenSource} />}
       {sources.length > 0 && (
         <Row wrap style={styles.chips}>
-          <Text variant="caption" color="secondary">{t('sources')}</Text>
+          <Text variant="caption" color="secondary">
+            {t('sources')}
+          </Text>
           {sources.map(source => (
-            <Chip key={source.kind + source.id} icon={SOURCE_ICONS[source.kind]} label={source.label} onPress={() => onOpenSource(source)} />
+            <Chip
+              key={source.kind + source.id}
+              icon={SOURCE_ICONS[source.kind]}
+              label={source.label}
+              onPress={() => onOpenSource(source)}
+            />
           ))}
         </Row>
       )}
       {onAsk && suggestions.length > 0 && (
         <Row wrap style={styles.chips}>
           {suggestions.map(({ label, question }) => (
-            <Chip key={question} icon={CornerDownRight} label={label} onPress={() => onAsk(question)} />
+            <Chip
+              key={question}
+              icon={CornerDownRight}
+              label={label}
+              onPress={() => onAsk(question)}
+            />
           ))}
         </Row>
       )}

@@ -1,6 +1,5 @@
 import type { AnswerRow, AnswerSource } from '../../../api/schema.generated';
-import { CreatureTile } from '../../../components/creature';
-import { TYPE_ICONS } from '../../../components/creature/typeIcons';
+import { CreatureTile, TYPE_ICONS } from '../../../components/creature';
 import { IconTile, ListRow, RowGroup } from '../../../components/ui';
 import { useTheme } from '../../../theme';
 import { SOURCE_ICONS } from '../utils/sourceIcons';
@@ -14,7 +13,11 @@ function RowTile({ row: { species, canBeShiny, type, source } }: { row: AnswerRo
   return species ? (
     <CreatureTile species={species} canBeShiny={canBeShiny} size={TILE_SIZE} />
   ) : (
-    <IconTile icon={type ? TYPE_ICONS[type] : SOURCE_ICONS[source.kind]} tone={type && types[type]} size={TILE_SIZE} />
+    <IconTile
+      icon={type ? TYPE_ICONS[type] : SOURCE_ICONS[source.kind]}
+      tone={type && types[type]}
+      size={TILE_SIZE}
+    />
   );
 }
 
@@ -27,7 +30,13 @@ export function RowCard({ rows, onOpenSource }: RowCardProps) {
   const renderRows = (visibleRows: AnswerRow[]) => (
     <RowGroup>
       {visibleRows.map((row, index) => (
-        <ListRow key={index} leading={<RowTile row={row} />} title={row.title} subtitle={row.subtitle} onPress={() => onOpenSource(row.source)} />
+        <ListRow
+          key={index}
+          leading={<RowTile row={row} />}
+          title={row.title}
+          subtitle={row.subtitle}
+          onPress={() => onOpenSource(row.source)}
+        />
       ))}
     </RowGroup>
   );

@@ -1,13 +1,22 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CREATURE_TYPES, type CreatureType, getEffectiveness, listResistances, listWeaknesses, type TypeMultiplier } from '../../../../domain/src';
+import {
+  CREATURE_TYPES,
+  type CreatureType,
+  getEffectiveness,
+  listResistances,
+  listWeaknesses,
+  type TypeMultiplier,
+} from '../../../../domain/src';
 import { TypeChip } from '../../../components/creature';
 import { Column, Row, Text } from '../../../components/ui';
 
 export function LabeledGroup({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
     <Column gap="s">
-      <Text variant="label" color="secondary" role="heading">{label}</Text>
+      <Text variant="label" color="secondary" role="heading">
+        {label}
+      </Text>
       <Row wrap>{children}</Row>
     </Column>
   );
@@ -35,6 +44,14 @@ export function DefenseMatchups({ types }: { types: CreatureType[] }) {
 
 export function OffenseMatchups({ type }: { type: CreatureType }) {
   const { t } = useTranslation('assistant');
-  const multipliers = CREATURE_TYPES.map(target => ({ type: target, multiplier: getEffectiveness(type, [target]) }));
-  return <MultiplierGroup label={t('record.strongAgainst')} multipliers={multipliers.filter(({ multiplier }) => multiplier > 1)} />;
+  const multipliers = CREATURE_TYPES.map(target => ({
+    type: target,
+    multiplier: getEffectiveness(type, [target]),
+  }));
+  return (
+    <MultiplierGroup
+      label={t('record.strongAgainst')}
+      multipliers={multipliers.filter(({ multiplier }) => multiplier > 1)}
+    />
+  );
 }

@@ -14,8 +14,12 @@ export function Welcome({ chat }: { chat: Chat }) {
     <Column fill gap="xl" justify="center">
       <Column gap="s" align="center">
         <IconTile icon={MessageCircleQuestionMark} size={64} />
-        <Text variant="figure" role="heading" align="center">{t('welcome.title')}</Text>
-        <Text color="secondary" align="center">{t('welcome.message')}</Text>
+        <Text variant="figure" role="heading" align="center">
+          {t('welcome.title')}
+        </Text>
+        <Text color="secondary" align="center">
+          {t('welcome.message')}
+        </Text>
       </Column>
       <Card style={styles.examples}>
         <RowGroup>

@@ -3,7 +3,7 @@ import { useDeviceLocale } from '../../../hooks/useDeviceLocale';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLanguage } from '../../../i18n';
 import { useServices } from '../../../services';
-import { clearHistory, type Exchange, getConversation } from '../utils/conversation';
+import { clearAssistantHistory, type Exchange, getConversation } from '../utils/conversation';
 import { sendQuestion } from '../utils/sendQuestion';
 import { useQuota } from './useQuota';
 
@@ -24,7 +24,14 @@ export function useChat(accountId: string) {
   function askQuestion(question: string): void {
     const context = exchanges.filter(exchange => exchange.reply).pop()?.reply?.context;
     const requestId = services.randomIds.generateUuid();
-    sendQuestion(services, accountId, { question, language, timeZone, uses24HourClock, context, requestId });
+    sendQuestion(services, accountId, {
+      question,
+      language,
+      timeZone,
+      uses24HourClock,
+      context,
+      requestId,
+    });
   }
 
   return {
@@ -36,9 +43,10 @@ export function useChat(accountId: string) {
     chatStore: chat,
     canAsk: isReady && quota?.remaining !== 0,
     /** The last question of the day can be retried after the server has counted it. */
-    canRetry: ({ errorCode }: Exchange) => isReady && (errorCode !== 'rate_limited' || quota?.remaining !== 0),
+    canRetry: ({ errorCode }: Exchange) =>
+      isReady && (errorCode !== 'rate_limited' || quota?.remaining !== 0),
     askQuestion,
     retryQuestion: ({ request }: Exchange) => sendQuestion(services, accountId, request),
-    clearHistory: () => clearHistory(services, accountId),
+    clearHistory: () => clearAssistantHistory(services, accountId),
   };
 }

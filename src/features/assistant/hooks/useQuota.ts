@@ -28,6 +28,9 @@ export function useQuota(accountId: string): Quota | undefined {
   }
   const { limit, remaining } = data;
   const resetMs = Date.parse(data.resetsAt);
-  const resetText = t('quota.reset', { day: formatDate(resetMs, 'weekday'), time: formatTime(resetMs) });
+  const resetText = t('quota.reset', {
+    day: formatDate(resetMs, 'weekday'),
+    time: formatTime(resetMs),
+  });
   return resetMs > nowMs ? { limit, remaining, resetText } : { limit, remaining: limit };
 }

@@ -17,7 +17,9 @@ export function useSourceOpener() {
       case 'boss':
         return navigation.navigate('BossDetail', { bossId: source.id });
       case 'egg':
-        return navigation.navigate('EggGuide', { query: source.label.match(/\d+/)?.[0].concat(' km') });
+        return navigation.navigate('EggGuide', {
+          query: source.label.match(/\d+/)?.[0].concat(' km'),
+        });
       case 'research':
         return navigation.navigate('ResearchGuide', { query: source.label });
       case 'rocket':
@@ -29,5 +31,9 @@ export function useSourceOpener() {
     }
   }
 
-  return { openSource, sheet, closeSheet: () => setSheet(current => current && { ...current, isOpen: false }) };
+  return {
+    openSource,
+    sheet,
+    closeSheet: () => setSheet(current => current && { ...current, isOpen: false }),
+  };
 }

@@ -13,9 +13,14 @@ import { SignInPrompt } from '../../account';
 import { useChat } from '../hooks/useChat';
 import { AssistantView } from './AssistantScreen.view';
 
-function ChatScreen({ accountId, navigation, route }: ScreenProps<'Assistant'> & { accountId: string }) {
+function ChatScreen({
+  accountId,
+  navigation,
+  route,
+}: ScreenProps<'Assistant'> & { accountId: string }) {
   const chat = useChat(accountId);
-  const question = route.params?.question?.trim().slice(0, MAX_QUESTION_LENGTH);
+  // A link that repeats the parameter gives an array.
+  const question = route.params?.question?.toString().trim().slice(0, MAX_QUESTION_LENGTH);
 
   useEffect(() => {
     if (question && chat.isLoaded) {
@@ -45,11 +50,22 @@ export function AssistantScreen(props: ScreenProps<'Assistant'>) {
     <Screen isPlain header={<StackHeader title={t('title')} />}>
       {isSignedIn ? (
         // The history is stored per account, so the chat waits for the first GET /account.
-        <EmptyState icon={isOnline ? MessageCircleQuestionMark : WifiOff} title={t(isOnline ? 'common:loading' : 'common:needsConnection.title')}>
-          <Button variant="secondary" label={t('common:retry')} onPress={() => refreshAccount(services)} />
+        <EmptyState
+          icon={isOnline ? MessageCircleQuestionMark : WifiOff}
+          title={t(isOnline ? 'common:loading' : 'common:needsConnection.title')}
+        >
+          <Button
+            variant="secondary"
+            label={t('common:retry')}
+            onPress={() => refreshAccount(services)}
+          />
         </EmptyState>
       ) : (
-        <SignInPrompt icon={MessageCircleQuestionMark} title={t('signIn.title')} message={t('signIn.message')} />
+        <SignInPrompt
+          icon={MessageCircleQuestionMark}
+          title={t('signIn.title')}
+          message={t('signIn.message')}
+        />
       )}
     </Screen>
   );

@@ -24,17 +24,36 @@ export function AssistantView({ chat }: { chat: Chat }) {
     const animated = scrolledKeyRef.current !== undefined;
     if (scrolledKeyRef.current !== key) {
       scrolledKeyRef.current = key;
-      requestAnimationFrame(() => scrollRef.current?.scrollTo({ y: layout.y - spacing.l, animated }));
+      requestAnimationFrame(() =>
+        scrollRef.current?.scrollTo({ y: layout.y - spacing.l, animated }),
+      );
     }
   }
 
   return (
-    <Screen isPlain header={<StackHeader title={t('title')} actions={<ChatMenu chat={chat} />} />} actions={<Composer chat={chat} />}>
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
+    <Screen
+      isPlain
+      header={<StackHeader title={t('title')} actions={<ChatMenu chat={chat} />} />}
+      actions={<Composer chat={chat} />}
+    >
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      >
         {chat.isLoaded && !latest && <Welcome chat={chat} />}
         {chat.exchanges.map(exchange => (
-          <View key={exchange.request.requestId} onLayout={exchange === latest ? scrollToLatest : undefined}>
-            <ExchangeView exchange={exchange} chat={chat} isLatest={exchange === latest} onOpenSource={openSource} />
+          <View
+            key={exchange.request.requestId}
+            onLayout={exchange === latest ? scrollToLatest : undefined}
+          >
+            <ExchangeView
+              exchange={exchange}
+              chat={chat}
+              isLatest={exchange === latest}
+              onOpenSource={openSource}
+            />
           </View>
         ))}
       </ScrollView>

@@ -7,7 +7,8 @@ import { createPersistedStore } from '../../../storage/createPersistedStore';
 /** Keeps the stored value well below the 2 MB that Android allows. */
 export const MAX_EXCHANGE_COUNT = 40;
 
-export type QuestionRequest = paths['/assistant']['post']['requestBody']['content']['application/json'];
+export type QuestionRequest =
+  paths['/assistant']['post']['requestBody']['content']['application/json'];
 
 /** A question that has no reply and is not pending has failed. */
 export interface Exchange {
@@ -24,7 +25,11 @@ interface ChatState {
 }
 
 function createConversation(services: Services, accountId: string) {
-  const history = createPersistedStore<{ exchanges: Exchange[] }>(services, `assistantHistory/${accountId}`, { exchanges: [] });
+  const history = createPersistedStore<{ exchanges: Exchange[] }>(
+    services,
+    `assistantHistory/${accountId}`,
+    { exchanges: [] },
+  );
   // The draft and the pending request outlive the screen, but not the process.
   const chat = createStore<ChatState>(() => ({ isLoaded: false, draft: '', pendingId: null }));
   history.loaded.then(() => chat.setState({ isLoaded: true }));
@@ -43,7 +48,7 @@ export function getConversation(services: Services, accountId: string): Conversa
   return conversations.get(accountId)!;
 }
 
-export async function clearHistory(services: Services, accountId: string): Promise<void> {
+export async function clearAssistantHistory(services: Services, accountId: string): Promise<void> {
   const { history } = getConversation(services, accountId);
   await history.loaded;
   history.setState({ exchanges: [] });

@@ -8,14 +8,20 @@ export function getQuotaQueryKey(accountId: string) {
 }
 
 /** Sends `request` as the latest exchange, unless another one is pending. It never rejects. */
-export async function sendQuestion(services: Services, accountId: string, request: Exchange['request']): Promise<void> {
+export async function sendQuestion(
+  services: Services,
+  accountId: string,
+  request: Exchange['request'],
+): Promise<void> {
   const { history, chat } = getConversation(services, accountId);
   const queryClient = getQueryClient(services);
   const queryKey = getQuotaQueryKey(accountId);
   const isSameRequest = (exchange: Exchange) => exchange.request.requestId === request.requestId;
   const saveResult = (result: Omit<Exchange, 'request'>) =>
     history.setState(({ exchanges }) => ({
-      exchanges: exchanges.map(exchange => (isSameRequest(exchange) ? { request, ...result } : exchange)),
+      exchanges: exchanges.map(exchange =>
+        isSameRequest(exchange) ? { request, ...result } : exchange,
+      ),
     }));
   if (chat.getState().pendingId !== null) {
     return;
@@ -23,7 +29,9 @@ export async function sendQuestion(services: Services, accountId: string, reques
 
   chat.setState({ pendingId: request.requestId });
   history.setState(({ exchanges }) => ({
-    exchanges: [...exchanges.filter(exchange => !isSameRequest(exchange)), { request }].slice(-MAX_EXCHANGE_COUNT),
+    exchanges: [...exchanges.filter(exchange => !isSameRequest(exchange)), { request }].slice(
+      -MAX_EXCHANGE_COUNT,
+    ),
   }));
   try {
     const reply = await readData(getApi(services).POST('/assistant', { body: request }));
