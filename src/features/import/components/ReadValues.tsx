@@ -12,8 +12,15 @@ import { formatIvs } from '../hooks/useStatsText';
 
 const TILE_SIZE = 64;
 
+interface ReadValuesProps {
+  appraisal: Appraisal;
+  matchText?: string;
+  /** Leaves out the values, so that a tall question starts on the screen. */
+  isCompact: boolean;
+}
+
 /** The creature and the values that are already certain. */
-export function ReadValues({ appraisal, matchText }: { appraisal: Appraisal; matchText?: string }) {
+export function ReadValues({ appraisal, matchText, isCompact }: ReadValuesProps) {
   const { t } = useTranslation('import');
   const { formatNumber, formatIsoDate } = useFormat();
   const { getSpeciesName } = useGameNames();
@@ -27,7 +34,7 @@ export function ReadValues({ appraisal, matchText }: { appraisal: Appraisal; mat
     { label: t('fields.hp'), text: hp !== null && formatNumber(hp) },
     { label: t('fields.ivs'), text: ivs && formatIvs(ivs) },
     { label: t('fields.caughtDate'), text: caughtDate && formatIsoDate(caughtDate) },
-  ].filter(({ text }) => text);
+  ].filter(({ text }) => text && !isCompact);
 
   return (
     <RowGroup>

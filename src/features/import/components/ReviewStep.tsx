@@ -89,6 +89,7 @@ function ReviewForm({
             />
           )}
           <ReadValues
+            isCompact={field !== 'cp' && field !== 'hp'}
             appraisal={appraisal}
             matchText={
               updatedDate ? t('summary.updates', { date: formatIsoDate(updatedDate) }) : undefined
