@@ -32,7 +32,7 @@ export class AssociationController {
         relation: ['delegate_permission/common.handle_all_urls'],
         target: {
           namespace: 'android_app',
-          package_name: this.config.ANDROID_APP_ID,
+          package_name: this.config.STORE_APP_ID,
           sha256_cert_fingerprints: fingerprints,
         },
       },

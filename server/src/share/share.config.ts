@@ -10,7 +10,6 @@ export const shareSettings = {
     .string()
     .regex(/^[A-Z0-9]{10}\.[\w.-]+$/)
     .optional(),
-  ANDROID_APP_ID: z.string().default('app.dexday'),
   ANDROID_CERTIFICATE_FINGERPRINTS: z
     .string()
     .transform(value => value.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))

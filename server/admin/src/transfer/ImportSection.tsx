@@ -1,7 +1,7 @@
 import { Alert, AlertTitle, Box, Button, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { Upload } from 'lucide-react';
-import type { ChangeEvent } from 'react';
+import { type ChangeEvent, useRef } from 'react';
 import { api, getData } from '../api/client.ts';
 import { Row } from '../components/Page.tsx';
 import { Section } from '../components/Section.tsx';
@@ -19,6 +19,7 @@ async function sendImport({ text, mode }: ImportRequest) {
 }
 
 export function ImportSection() {
+  const fileInput = useRef<HTMLInputElement>(null);
   const {
     mutate,
     data: report,
@@ -47,10 +48,21 @@ export function ImportSection() {
       hint="The file is checked first. Either every record is saved or none is, and nothing is deleted."
     >
       <Row>
-        <Button component="label" variant="outlined" startIcon={<Upload />} loading={isPending}>
+        <Button
+          onClick={() => fileInput.current?.click()}
+          variant="outlined"
+          startIcon={<Upload />}
+          loading={isPending}
+        >
           Choose a JSON file
-          <input type="file" accept=".json,application/json" onChange={handleFile} hidden />
         </Button>
+        <input
+          ref={fileInput}
+          type="file"
+          accept=".json,application/json"
+          onChange={handleFile}
+          hidden
+        />
         <Typography color="textSecondary">{variables?.fileName}</Typography>
       </Row>
       {error && <ImportFailure error={error} text={variables.text} />}
