@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { type ArtworkStyle, RETRO_SHADES } from '../../../domain/src/index.ts';
 import type { SourceImage } from './artwork-source.ts';
 
@@ -8,7 +8,7 @@ const RETRO_GRID_SIZE = 64;
 const RETRO_THRESHOLDS = [60, 115, 185];
 const RETRO_CHANNELS = RETRO_SHADES.map(shade => Buffer.from(shade.slice(1), 'hex'));
 
-function fitSquare(image: SourceImage, size: number): sharp.Sharp {
+function fitSquare(image: SourceImage, size: number): Sharp {
   const kernel = image.isPixelArt ? 'nearest' : 'lanczos3';
   return sharp(image.data)
     .ensureAlpha()
@@ -17,7 +17,7 @@ function fitSquare(image: SourceImage, size: number): sharp.Sharp {
 }
 
 /** Redraws the image on a coarse grid in the four shades, with a dark outline. */
-async function drawRetro(image: SourceImage, size: number): Promise<sharp.Sharp> {
+async function drawRetro(image: SourceImage, size: number): Promise<Sharp> {
   const source = await fitSquare(image, RETRO_GRID_SIZE).toColourspace('srgb').raw().toBuffer();
   const pixels = Buffer.alloc(source.length);
   const isOpaque = (offset: number) => (source[offset + 3] ?? 0) >= 128;
