@@ -1,1 +1,2 @@
 export { listDraftScreenshotUris } from './store/batchStore';
+export { copyScreenshot } from './utils/copyScreenshot';

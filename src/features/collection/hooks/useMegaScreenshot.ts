@@ -3,12 +3,14 @@ import type { Creature, MegaKind } from '../../../../domain/src';
 import { showToast } from '../../../components/ui';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useServices } from '../../../services';
+import { copyScreenshot } from '../../import';
 import { changeMegaForm } from '../utils/creatureChanges';
 import { useCreatureUpdate } from './useCreatureUpdate';
 
 export function useMegaScreenshot(creature: Creature, kind: MegaKind) {
   const { t } = useTranslation(['collection', 'common']);
-  const { files, imagePicker, permissions } = useServices();
+  const services = useServices();
+  const { imagePicker, permissions } = services;
   const saveChanges = useCreatureUpdate();
   const saveUri = (screenshotUri: string | null, undoMessage?: string) =>
     saveChanges(creature, stored => changeMegaForm(stored, kind, { screenshotUri }), undoMessage);
@@ -22,7 +24,7 @@ export function useMegaScreenshot(creature: Creature, kind: MegaKind) {
       }
       const [uri] = (await imagePicker.pickImages(1)).uris;
       if (uri) {
-        await saveUri(await files.createPermanentCopy(uri));
+        await saveUri(await copyScreenshot(services, uri));
       }
     } catch {
       showToast({ message: t('screenshot.failed'), tone: 'danger' });

@@ -1,7 +1,7 @@
 import { type Catalog, resolveAppraisal } from '../../../../domain/src';
 import { getCatalogStore } from '../../../catalog';
 import { memoizeByServices, type Services } from '../../../services';
-import { saveScreenshotRegion } from '../utils/saveScreenshotRegion';
+import { copyScreenshot } from '../utils/copyScreenshot';
 import { type ScannedScreenshot, scanScreenshot } from '../utils/scanScreenshot';
 import { getBatchStore, type ImportDraft, updateDraft } from './batchStore';
 
@@ -18,19 +18,6 @@ function mayShowMega({ evidence }: ScannedScreenshot, catalog: Catalog): boolean
   return canBeMega || unreadFields.some(field => field !== 'caughtDate' && field !== 'form');
 }
 
-async function copyWithoutBubble(
-  { files, imageProcessor }: Services,
-  uri: string,
-  scan: ScannedScreenshot,
-): Promise<string> {
-  const temporaryUri = await saveScreenshotRegion(uri, scan.keepRegion, imageProcessor);
-  try {
-    return await files.createPermanentCopy(temporaryUri);
-  } finally {
-    await imageProcessor.deleteTemporaryImage(temporaryUri);
-  }
-}
-
 async function scanDraft(
   services: Services,
   { imageUri }: ImportDraft,
@@ -41,7 +28,10 @@ async function scanDraft(
     return { result };
   }
   try {
-    return { result, megaScreenshotUri: await copyWithoutBubble(services, imageUri, result) };
+    return {
+      result,
+      megaScreenshotUri: await copyScreenshot(services, imageUri, result.keepRegion),
+    };
   } catch (error) {
     services.crashReporter.reportError(error);
     return { result: { status: 'failed', code: 'recognition_failed' } };
