@@ -35,7 +35,7 @@ export function CsvImportScreen({ navigation }: ScreenProps<'CsvImport'>) {
     onPress: () => navigation.goBack(),
   };
 
-  const renderScreen = (body: ReactNode, actions: ReactNode) => (
+  const renderScreen = (body: ReactNode, actions?: ReactNode) => (
     <Screen header={<StackHeader title={t('title')} />} actions={actions}>
       {body}
     </Screen>
@@ -97,12 +97,14 @@ export function CsvImportScreen({ navigation }: ScreenProps<'CsvImport'>) {
     }
     case 'saved': {
       const { added, updated } = state.plan;
+      // Done is not in the action bar, where a double tap on Import would leave and lose the undo.
       return renderScreen(
         <EmptyState
           icon={CircleCheck}
           title={t('saved.title', { count: countChanges(state.plan) })}
           message={t('saved.message', { addedCount: added.length, updatedCount: updated.length })}
         >
+          <Button {...doneButton} />
           <Button
             variant="text"
             label={t('saved.undo')}
@@ -110,7 +112,6 @@ export function CsvImportScreen({ navigation }: ScreenProps<'CsvImport'>) {
             onPress={() => undoImport(state.undo)}
           />
         </EmptyState>,
-        <Button {...doneButton} />,
       );
     }
   }

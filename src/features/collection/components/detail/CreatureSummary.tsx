@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { Creature, SpeciesReference } from '../../../../../domain/src';
 import { useCatalog } from '../../../../catalog';
 import { CreatureTile, TypeChip } from '../../../../components/creature';
@@ -38,7 +37,7 @@ export function CreatureSummary({ species, stats: { cp, hp, level } }: CreatureS
             {details.filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        <Row wrap style={styles.marks}>
+        <Row wrap gap="xs">
           {types.map(type => (
             <TypeChip key={type} type={type} />
           ))}
@@ -47,5 +46,3 @@ export function CreatureSummary({ species, stats: { cp, hp, level } }: CreatureS
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ marks: { gap: 6 } });

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   CREATURE_STATUSES,
   type CreatureValues,
   setCreatureStatus,
 } from '../../../../../domain/src';
 import { useCatalog } from '../../../../catalog';
-import { Chip, Row } from '../../../../components/ui';
+import { Chip } from '../../../../components/ui';
+import { spacing } from '../../../../theme';
 
 type StatusValues = Pick<CreatureValues, 'status' | 'charged'>;
 
@@ -20,7 +21,7 @@ export function StatusField({ values, onChange }: StatusFieldProps) {
   const { t } = useTranslation();
   const species = useCatalog().findSpecies(values);
   return (
-    <Row wrap style={styles.chips}>
+    <View style={styles.chips}>
       {CREATURE_STATUSES.map(status => {
         const isSelected = values.status.includes(status);
         return (
@@ -32,9 +33,11 @@ export function StatusField({ values, onChange }: StatusFieldProps) {
           />
         );
       })}
-    </Row>
+    </View>
   );
 }
 
 // The touch target of a chip already separates the lines.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
+});
