@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createMemoryStorage } from '../../../../dev/fakes/storage';
+import { ACCOUNT, buildErrorReply, createAccountApi } from '../../../__tests__/support/accountApi';
+import { renderApp } from '../../../__tests__/support/renderApp';
+
+let api;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-16T12:00:00Z') });
+  api = createAccountApi();
+});
+afterEach(() => jest.useRealTimers());
+
+const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
+const enterCode = async code =>
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
+
+async function submitEmail(email, options = {}) {
+  const app = await renderApp({ fetch: api.fetch, ...options });
+  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressButton(/^Sign in/);
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  await pressButton('Send code');
+  await advanceTime(0);
+  return app;
+}
+
+test('an invalid email is explained and not sent', async () => {
+  await submitEmail('trainer');
+
+  expect(screen.getByText('Enter an email like name@example.com')).toBeOnTheScreen();
+  expect(api.listBodies('/auth/request')).toEqual([]);
+});
+
+test("the request has the normalized email and the app's language", async () => {
+  await submitEmail(' Trainer@Example.com');
+
+  expect(api.listBodies('/auth/request')).toEqual([{ email: ACCOUNT.email, language: 'en' }]);
+});
+
+test.each([
+  [502, 'mail_failed', /couldn’t send the email/],
+  [429, 'rate_limited', /Try again in 25 min/],
+  [500, 'internal_error', /Something went wrong/],
+])('the error %i %s is explained', async (status, code, expectedText) => {
+  api.handlers['/auth/request'] = () => buildErrorReply(status, code, { retryAfterSeconds: 1500 });
+
+  await submitEmail(ACCOUNT.email);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a server that is silent for 10 s shows "Needs connection"', async () => {
+  api.handlers['/auth/request'] = ({ signal }) =>
+    new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+  await submitEmail(ACCOUNT.email);
+
+  await advanceTime(10_000);
+
+  expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('the token goes to the keystore and not to the storage', async () => {
+  const storedValues = new Map();
+  const { device } = await submitEmail(ACCOUNT.email, {
+    storage: createMemoryStorage(storedValues),
+  });
+
+  await enterCode('123456');
+  await screen.findByText(ACCOUNT.email);
+
+  expect(device.getState().token).toBe('new-token');
+  expect(JSON.stringify([...storedValues])).not.toContain('new-token');
+});
+
+test('a wrong code is explained and cleared', async () => {
+  api.handlers['/auth/verify'] = () => buildErrorReply(401, 'invalid_code');
+  await submitEmail(ACCOUNT.email);
+
+  await enterCode('123456');
+
+  expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+test('a code that could not be checked stays in the field', async () => {
+  const { device } = await submitEmail(ACCOUNT.email);
+  await act(async () => device.setState({ isOnline: false }));
+
+  await enterCode('123456');
+
+  await screen.findByText('Needs connection');
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('123456');
+});
+
+test('a new code cannot be requested for 30 s', async () => {
+  await submitEmail(ACCOUNT.email);
+
+  await advanceTime(29_000);
+
+  expect(screen.getByRole('button', { name: 'New code in 1 s' })).toBeDisabled();
+});
+
+test('a new code can be requested after 30 s', async () => {
+  await submitEmail(ACCOUNT.email);
+  await advanceTime(30_000);
+
+  await pressButton('Send a new code');
+
+  await screen.findByText('New code sent');
+  expect(api.listBodies('/auth/request')).toHaveLength(2);
+});
+
+test('a revoked token signs the app out and keeps its stored data', async () => {
+  api.handlers['/account'] = () => buildErrorReply(401, 'unauthorized');
+  const storage = createMemoryStorage(new Map([['local-data', 'value']]));
+
+  const { device } = await renderApp({ fetch: api.fetch, storage, deviceState: { token: 'old' } });
+
+  await screen.findByText(/Your session ended/);
+  expect([device.getState().token, await storage.getItem('local-data')]).toEqual([null, 'value']);
+});
