@@ -11,13 +11,12 @@ async function observeRequest(operation, token) {
   const request = { ...buildValidRequest(operation, data), token };
   const { status, text, json } = await sendRequest(server, operation, request);
   const rowsAfter = await listRows();
+  // An error message may repeat an id from the path.
+  const isEchoed = item => status >= 400 && Object.values(request.params ?? {}).includes(item);
   return {
     status,
     isImage: status === 200 && json === undefined,
-    // An error message may repeat an id from the request.
-    exposedTexts: data.privateTexts.filter(
-      item => text.includes(item) && !JSON.stringify(request).includes(item),
-    ),
+    exposedTexts: data.privateTexts.filter(item => text.includes(item) && !isEchoed(item)),
     changedRows: rowsBefore.filter(row => !rowsAfter.includes(row)),
     addedRows: rowsAfter.filter(row => !rowsBefore.includes(row)),
   };

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SECOND_MS } from '../../../../domain/src';
-import { Button, showToast } from '../../../components/ui';
+import { Button, Column, showToast, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useServices } from '../../../services';
+import { MIN_TOUCH_SIZE } from '../../../theme';
 import { useAccountRequest } from '../hooks/useAccountRequest';
 import { useSendCode } from '../hooks/useSendCode';
 import { RequestErrorNotice } from './RequestErrorNotice';
@@ -30,13 +32,21 @@ export function ResendButton({ email, onCodeSent }: ResendButtonProps) {
     showToast({ message: t('code.resent'), tone: 'success' });
   });
 
+  if (seconds > 0) {
+    return (
+      <Column justify="center" style={styles.countdown}>
+        <Text variant="secondary" color="secondary" align="center">
+          {t('code.resendIn', { seconds })}
+        </Text>
+      </Column>
+    );
+  }
   return (
     <>
       <Button
         isCompact
         variant="text"
-        label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-        isDisabled={seconds > 0}
+        label={t('code.resend')}
         isLoading={request.isRunning}
         onPress={request.run}
       />
@@ -44,3 +54,5 @@ export function ResendButton({ email, onCodeSent }: ResendButtonProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { minHeight: MIN_TOUCH_SIZE } });

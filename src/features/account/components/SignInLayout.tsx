@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   ActionButtons,
   type ButtonProps,
@@ -13,6 +13,9 @@ import {
   Text,
 } from '../../../components/ui';
 import { spacing } from '../../../theme';
+
+/** In a shorter window the keyboard would cover a field that follows the icon. */
+const MIN_HEIGHT_FOR_ICON = 740;
 
 interface SignInLayoutProps {
   icon: IconComponent;
@@ -29,6 +32,7 @@ export function SignInLayout({
   children,
 }: PropsWithChildren<SignInLayoutProps>) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   return (
     <Screen
       isPlain
@@ -36,7 +40,7 @@ export function SignInLayout({
       actions={<ActionButtons primary={action} />}
     >
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <IconTile icon={icon} size={52} />
+        {height >= MIN_HEIGHT_FOR_ICON && <IconTile icon={icon} size={52} />}
         <Column gap="xs">
           <Text variant="title" role="heading">
             {title}

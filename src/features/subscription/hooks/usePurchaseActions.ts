@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAppNavigation } from '../../../navigation/types';
@@ -9,12 +9,15 @@ import { retryDelivery } from './usePurchaseUpdates';
 
 type ActionName = 'buy' | 'restore';
 
-/** Drops or replaces an outcome that a later change of the entitlement has made untrue. */
-function getCurrentOutcome(outcome: PurchaseOutcome | undefined, isSubscriber: boolean) {
-  if (isSubscriber) {
-    return outcome === 'pending' || outcome === 'unconfirmed' ? 'purchased' : outcome;
+/** Returns what is still true of `outcome` after the entitlement has changed to `isSubscriber`. */
+function reviseOutcome(outcome: PurchaseOutcome | undefined, isSubscriber: boolean) {
+  if (!isSubscriber) {
+    return undefined;
   }
-  return outcome === 'purchased' || outcome === 'restored' ? undefined : outcome;
+  if (outcome === 'pending' || outcome === 'unconfirmed') {
+    return 'purchased';
+  }
+  return outcome === 'purchased' || outcome === 'restored' ? outcome : undefined;
 }
 
 /** Buys, restores and manages Dexday Plus. Buying and restoring open the sign-in screen first. */
@@ -25,6 +28,8 @@ export function usePurchaseActions() {
   const isOnline = useIsOnline();
   const [outcome, setOutcome] = useState<PurchaseOutcome>();
   const [runningAction, setRunningAction] = useState<ActionName>();
+  const isSubscriber = useIsSubscriber();
+  useEffect(() => setOutcome(current => reviseOutcome(current, isSubscriber)), [isSubscriber]);
 
   const { run } = useExclusiveAction(
     async (name: ActionName, runFlow: () => Promise<PurchaseOutcome>) => {
@@ -44,7 +49,7 @@ export function usePurchaseActions() {
   );
 
   return {
-    outcome: getCurrentOutcome(outcome, useIsSubscriber()),
+    outcome,
     runningAction,
     buy: (productId: string) => run('buy', () => buySubscription(services, productId)),
     restore: () => run('restore', () => restoreSubscription(services)),

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlusPeriod } from '../../../../domain/src';
 import { Button, type ButtonProps, Column, Notice, Text } from '../../../components/ui';
+import type { ScreenProps } from '../../../navigation/types';
 import { useIsSignedIn, useIsSubscriber } from '../../../store/session';
 import { PaywallLayout } from '../components/PaywallLayout';
 import { PlanPicker, PlanPickerSkeleton } from '../components/PlanPicker';
@@ -20,7 +21,7 @@ function StatusNotice({ isSubscriber, text }: { isSubscriber: boolean; text: str
   );
 }
 
-export function PaywallScreen() {
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation(['subscription', 'common']);
   const isSignedIn = useIsSignedIn();
   const isSubscriber = useIsSubscriber();
@@ -34,7 +35,7 @@ export function PaywallScreen() {
 
   function getMainAction(): ButtonProps {
     if (isSubscriber) {
-      return { label: t('manage'), variant: 'secondary', onPress: manage };
+      return { label: t('common:done'), onPress: () => navigation.goBack() };
     }
     if (plansFailure) {
       return { label: t('common:retry'), variant: 'secondary', onPress: reload };
@@ -70,9 +71,7 @@ export function PaywallScreen() {
           </Text>
         </Column>
       )}
-      {!isSubscriber && entitlementText && (
-        <Button isCompact variant="text" label={t('manage')} onPress={manage} />
-      )}
+      {entitlementText && <Button isCompact variant="text" label={t('manage')} onPress={manage} />}
     </PaywallLayout>
   );
 }
