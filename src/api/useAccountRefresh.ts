@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { MINUTE_MS } from '../../domain/src';
 import { type Services, useServices } from '../services';
 import { getAccountStore, getTokenStore } from '../store/session';
 import { getApi, readData } from './client';
@@ -23,6 +24,7 @@ export function useAccountRefresh(): void {
     enabled: token !== null,
     staleTime: 0,
     gcTime: 0,
+    refetchInterval: ({ state }) => (state.status === 'error' ? MINUTE_MS : false),
   });
 
   useEffect(() => {

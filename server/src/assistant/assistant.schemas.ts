@@ -30,7 +30,12 @@ const conversationContextSchema = z
   .meta({ id: 'ConversationContext' });
 
 export const questionRequestSchema = z.object({
-  question: z.string().trim().min(1).max(MAX_QUESTION_LENGTH),
+  question: z
+    .string()
+    .trim()
+    .min(1)
+    .max(MAX_QUESTION_LENGTH)
+    .refine(text => !text.includes('\0'), 'Expected no NUL character.'),
   language: z.enum(LANGUAGES),
   timeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone name.'),
   /** The default is false in English and true in the other languages. */

@@ -22,7 +22,6 @@ async function pressButton(name) {
   await act(async () => void fireEvent.press(button));
 }
 
-
 async function openPaywall(deviceState = {}, storage = undefined) {
   const options = { fetch: api.fetch, storage, deviceState: { token: 'token', ...deviceState } };
   const app = await renderApp(options);
@@ -68,7 +67,9 @@ test('a pending purchase unlocks when the store approves it', async () => {
   await screen.findByText(/Waiting for approval/);
 
   const { storeSubscription } = device.getState();
-  await act(async () => device.setState({ storeSubscription: { ...storeSubscription, status: 'active' } }));
+  await act(async () =>
+    device.setState({ storeSubscription: { ...storeSubscription, status: 'active' } }),
+  );
 
   expect(await screen.findByText(/Welcome to Dexday Plus/)).toBeOnTheScreen();
 });
