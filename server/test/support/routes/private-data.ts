@@ -54,7 +54,10 @@ export function setUpPrivateData() {
           `"${trainerName}"`,
           trainerCode,
         ]),
-        ...['owner@example.com', 'editor@example.com', creature.nickname, draft.name.en],
+        'owner@example.com',
+        'editor@example.com',
+        creature.nickname,
+        draft.name.en,
         guest.ticketId,
       ],
     });

@@ -1,6 +1,7 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
 import { ACCOUNT, buildErrorReply, createAccountApi } from '../../../__tests__/support/accountApi';
+import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
 let api;
@@ -10,14 +11,6 @@ beforeEach(() => {
   api = createAccountApi();
 });
 afterEach(() => jest.useRealTimers());
-
-const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not awaited, because it can depend on a fake timer.
-  await act(async () => void fireEvent.press(button));
-}
 
 const enterCode = async code =>
   fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), code);

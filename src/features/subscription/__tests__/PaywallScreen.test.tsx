@@ -3,6 +3,7 @@ import { MANAGEMENT_URL } from '../../../../dev/fakes/billing';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
 import { MINUTE_MS } from '../../../../domain/src';
 import { buildErrorReply, createAccountApi } from '../../../__tests__/support/accountApi';
+import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
 
 const IN_ONE_MINUTE = '2027-01-16T12:01:00.000Z';
@@ -13,14 +14,6 @@ beforeEach(() => {
   api = createAccountApi();
 });
 afterEach(() => jest.useRealTimers());
-
-const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not awaited, because it can depend on a fake timer.
-  await act(async () => void fireEvent.press(button));
-}
 
 async function openPaywall(deviceState = {}, storage = undefined) {
   const options = { fetch: api.fetch, storage, deviceState: { token: 'token', ...deviceState } };
