@@ -1,6 +1,6 @@
+import { buildCreature } from '../../../../dev/samples/buildCreature';
 import { DAY_MS } from '../../../../domain/src';
 import { getCollectionStore } from '../../../store/collection';
-import { buildCreature } from '../../../store/collection/__tests__/buildCreature';
 import { getRecordKey } from '../../../store/collection/storageFormat';
 import { endSession, startSession } from '../../../store/session';
 import { fetchAndLoseReply, setUpSyncServer } from './setUpSyncServer';

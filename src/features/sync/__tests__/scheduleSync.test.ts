@@ -1,6 +1,6 @@
+import { buildCreature } from '../../../../dev/samples/buildCreature';
 import { launchSyncDevice } from '../../../../dev/syncDevice';
 import { MINUTE_MS } from '../../../../domain/src';
-import { buildCreature } from '../../../store/collection/__tests__/buildCreature';
 import { getAccountStore } from '../../../store/session';
 import { scheduleSync } from '../engine/scheduleSync';
 

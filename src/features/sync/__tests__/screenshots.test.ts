@@ -1,5 +1,5 @@
+import { buildCreature } from '../../../../dev/samples/buildCreature';
 import { MEDIA_PATH_PATTERN } from '../../../../domain/src';
-import { buildCreature } from '../../../store/collection/__tests__/buildCreature';
 import { startSession } from '../../../store/session';
 import { setUpSyncServer } from './setUpSyncServer';
 

@@ -1,10 +1,10 @@
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createDevice } from '../../../../dev/fakes/device';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
+import { buildCreature } from '../../../../dev/samples/buildCreature';
 import { getRecordKey, METADATA_KEY } from '../storageFormat';
 import { INITIAL_METADATA } from '../types';
 import { getCollectionActions, getCollectionStore } from '../useCollection';
-import { buildCreature } from './buildCreature';
 
 let storage;
 let device;
@@ -58,7 +58,7 @@ describe('saving', () => {
   });
 
   test('an edit is later than its predecessor when the clock is behind', async () => {
-    const creature = buildCreature({ updatedAt: '2099-01-01T00:00:00.000Z' });
+    const creature = { ...buildCreature(), updatedAt: '2099-01-01T00:00:00.000Z' };
     const app = launch();
     await app.saveCreatures([creature]);
     await app.saveCreatures([{ ...creature, cp: 600 }]);
