@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { getRecordKey } from '../src/store/collection/storageFormat';
+import { getRecordKey } from '../src/store/collection/storageKeys';
 import { chooseFiles, readCollection, seedCollection } from './support/collection';
 import { expect, test } from './support/fixtures';
 import { completeSignIn } from './support/signIn';

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../src/services/storage';
+import { type KeyValueStorage, MAX_KEY_COUNT } from '../../src/services/storage';
 import type { Device } from './device';
 
 const MAX_VALUE_BYTES = 2 * 1024 * 1024;
@@ -16,12 +16,20 @@ export function createMemoryStorage(values = new Map<string, string>()): KeyValu
   };
 }
 
-/** Adds the failures of a phone to `storage`: a full disk and Android's limit on one value. */
+function checkKeyCount(keys: string[]): string[] {
+  if (keys.length > MAX_KEY_COUNT) {
+    throw new Error(`The call has ${keys.length} keys; the limit is ${MAX_KEY_COUNT}.`);
+  }
+  return keys;
+}
+
+/** Adds the failures of a phone to `storage`: a full disk and Android's size limits. */
 export function addStorageLimits(storage: KeyValueStorage, device: Device): KeyValueStorage {
   async function setMany(entries: Record<string, string>): Promise<void> {
     if (device.getState().isStorageFull) {
       throw new Error('The disk is full.');
     }
+    checkKeyCount(Object.keys(entries));
     for (const [key, value] of Object.entries(entries)) {
       if (new TextEncoder().encode(value).length > MAX_VALUE_BYTES) {
         throw new Error(`The value of key ${key} exceeds ${MAX_VALUE_BYTES} bytes.`);
@@ -34,9 +42,9 @@ export function addStorageLimits(storage: KeyValueStorage, device: Device): KeyV
     getItem: key => storage.getItem(key),
     setItem: (key, value) => setMany({ [key]: value }),
     removeItem: key => storage.removeItem(key),
-    getMany: keys => storage.getMany(keys),
+    getMany: async keys => storage.getMany(checkKeyCount(keys)),
     setMany,
-    removeMany: keys => storage.removeMany(keys),
+    removeMany: async keys => storage.removeMany(checkKeyCount(keys)),
     getAllKeys: () => storage.getAllKeys(),
   };
 }

@@ -1,4 +1,4 @@
-import { getRecordKey } from '../../src/store/collection/storageFormat';
+import { getRecordKey } from '../../src/store/collection/storageKeys';
 import { defineCapture } from '../support/capture';
 import { seedCollection } from '../support/collection';
 import { writeStoredValue } from '../support/storage';

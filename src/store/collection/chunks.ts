@@ -1,4 +1,4 @@
-/** About a frame of work on Hermes, and below SQLite's limit of 999 parameters. */
+/** About a frame of work on Hermes, and below the storage's MAX_KEY_COUNT. */
 const CHUNK_LENGTH = 250;
 
 export function splitIntoChunks<Item>(items: readonly Item[], length = CHUNK_LENGTH): Item[][] {
@@ -11,8 +11,9 @@ export function splitIntoChunks<Item>(items: readonly Item[], length = CHUNK_LEN
 export async function visitInChunks<Item>(
   items: readonly Item[],
   visit: (item: Item) => void,
+  chunkLength = CHUNK_LENGTH,
 ): Promise<void> {
-  for (const [index, chunk] of splitIntoChunks(items).entries()) {
+  for (const [index, chunk] of splitIntoChunks(items, chunkLength).entries()) {
     if (index > 0) {
       await new Promise<void>(resolve => setTimeout(resolve, 0));
     }

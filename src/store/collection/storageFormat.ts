@@ -1,20 +1,20 @@
 import type { KeyValueStorage } from '../../services/storage';
 import { splitIntoChunks, visitInChunks } from './chunks';
+import { type Entry, readJournal, writeAtomically } from './journal';
 import { parseMetadata, parseRecord } from './parseStoredValues';
+import {
+  COLLECTION_PREFIX,
+  getRecordKey,
+  METADATA_KEY,
+  RECORD_PREFIX,
+  VERSION_PREFIX,
+} from './storageKeys';
 import { INITIAL_METADATA, type CollectionChanges, type StoredCollection } from './types';
 
-const COLLECTION_PREFIX = 'collection:';
-const VERSION_PREFIX = `${COLLECTION_PREFIX}v1:`;
-const RECORD_PREFIX = `${VERSION_PREFIX}record:`;
-export const METADATA_KEY = `${VERSION_PREFIX}sync`;
-/** Only `setMany` is atomic, so a removal first writes this value and then deletes the key. */
+/** A removal is part of the atomic write as this value. Its key is deleted afterwards. */
 const REMOVED_VALUE = '';
 /** Matches no account, so the player is asked before the collection is uploaded. */
 const UNKNOWN_OWNER_ID = 'unknown';
-
-export function getRecordKey(id: string): string {
-  return RECORD_PREFIX + id;
-}
 
 /** Rejects when storage fails or holds a format version that this build cannot read. */
 export async function readCollection(storage: KeyValueStorage): Promise<StoredCollection> {
@@ -24,25 +24,28 @@ export async function readCollection(storage: KeyValueStorage): Promise<StoredCo
     throw new Error(`The key ${unsupportedKey} has an unsupported format version.`);
   }
 
-  const metadataJson = await storage.getItem(METADATA_KEY);
+  const journal = await readJournal(storage);
+  const recordKeys = [...new Set([...keys, ...journal.keys()])].filter(key =>
+    key.startsWith(RECORD_PREFIX),
+  );
+  const metadataJson = journal.get(METADATA_KEY) ?? (await storage.getItem(METADATA_KEY));
   const metadata =
     metadataJson === null
       ? INITIAL_METADATA
       : (parseMetadata(metadataJson) ?? { ...INITIAL_METADATA, ownerId: UNKNOWN_OWNER_ID });
   const collection: StoredCollection = { records: [], corruptIds: [], metadata };
-  for (const chunk of splitIntoChunks(keys.filter(key => key.startsWith(RECORD_PREFIX)))) {
+  for (const chunk of splitIntoChunks(recordKeys)) {
     const values = await storage.getMany(chunk);
-    chunk
-      .filter(key => values[key] !== REMOVED_VALUE)
-      .forEach(key => {
-        const id = key.slice(RECORD_PREFIX.length);
-        const record = parseRecord(id, values[key] ?? '');
-        if (record) {
-          collection.records.push(record);
-        } else {
-          collection.corruptIds.push(id);
-        }
-      });
+    chunk.forEach(key => {
+      const json = journal.get(key) ?? values[key] ?? REMOVED_VALUE;
+      const id = key.slice(RECORD_PREFIX.length);
+      const record = parseRecord(id, json);
+      if (record) {
+        collection.records.push(record);
+      } else if (json !== REMOVED_VALUE) {
+        collection.corruptIds.push(id);
+      }
+    });
   }
   // Downloading from the start restores the corrupt records that the server has.
   return collection.corruptIds.length > 0
@@ -55,16 +58,15 @@ export async function writeChanges(
   storage: KeyValueStorage,
   { records = [], removedIds = [], metadata }: CollectionChanges,
 ): Promise<void> {
-  const entries: Record<string, string> = {};
   const removedKeys = removedIds.map(getRecordKey);
-  removedKeys.forEach(key => (entries[key] = REMOVED_VALUE));
-  await visitInChunks(records, record => {
-    entries[getRecordKey(record.id)] = JSON.stringify(record);
-  });
+  const entries = removedKeys.map((key): Entry => [key, REMOVED_VALUE]);
+  await visitInChunks(records, record =>
+    entries.push([getRecordKey(record.id), JSON.stringify(record)]),
+  );
   if (metadata) {
-    entries[METADATA_KEY] = JSON.stringify(metadata);
+    entries.push([METADATA_KEY, JSON.stringify(metadata)]);
   }
-  await storage.setMany(entries);
+  await writeAtomically(storage, entries);
 
   for (const chunk of splitIntoChunks(removedKeys)) {
     // A key that remains holds REMOVED_VALUE, which `readCollection` skips.

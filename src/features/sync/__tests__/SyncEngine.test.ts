@@ -1,7 +1,7 @@
 import { buildCreature } from '../../../../dev/samples/buildCreature';
 import { DAY_MS } from '../../../../domain/src';
 import { getCollectionStore } from '../../../store/collection';
-import { getRecordKey } from '../../../store/collection/storageFormat';
+import { getRecordKey } from '../../../store/collection/storageKeys';
 import { endSession, startSession } from '../../../store/session';
 import { fetchAndLoseReply, setUpSyncServer } from './setUpSyncServer';
 

@@ -2,7 +2,7 @@ import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createDevice } from '../../../../dev/fakes/device';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
 import { buildCreature } from '../../../../dev/samples/buildCreature';
-import { getRecordKey, METADATA_KEY } from '../storageFormat';
+import { getRecordKey, METADATA_KEY } from '../storageKeys';
 import { INITIAL_METADATA } from '../types';
 import { getCollectionActions, getCollectionStore } from '../useCollection';
 
@@ -117,11 +117,34 @@ describe('failures', () => {
     });
   }
 
-  test('a kill during a large save leaves the previous collection', async () => {
+  test('a kill at the start of a large save leaves the previous collection', async () => {
     const creatures = buildCreatures(3);
     await launch().saveCreatures(creatures);
     await killDuring('setMany', app => app.saveCreatures(buildCreatures(1000)));
     expect(await launch().listCreatures()).toEqual(creatures);
+  });
+
+  /** Returns a `setMany` whose calls after the first `callCount` are replaced by `fail`. */
+  function failAfterCalls(callCount, fail) {
+    let remainingCount = callCount;
+    return entries => (remainingCount-- > 0 ? storage.setMany(entries) : fail());
+  }
+
+  test.each([1, 2, 4])('a kill after %i writes of a large save leaves all of it', async count => {
+    const creatures = buildCreatures(1200);
+    await new Promise(onKill => {
+      const setMany = failAfterCalls(count, () => new Promise(() => onKill()));
+      void launch({ setMany }).saveCreatures(creatures);
+    });
+    expect(await launch().listCreatures()).toEqual(creatures);
+  });
+
+  test('an edit is kept after a large save during which the disk filled up', async () => {
+    const creatures = buildCreatures(1200);
+    const setMany = failAfterCalls(2, () => Promise.reject(new Error('The disk is full.')));
+    await launch({ setMany }).saveCreatures(creatures);
+    await launch().saveCreatures([{ ...creatures[1100], cp: 600 }]);
+    expect((await launch().store.load()).findCreature(creatures[1100].id).cp).toBe(600);
   });
 
   test('a kill between the two steps of a removal leaves it complete', async () => {
