@@ -38,7 +38,8 @@ export function useCachedContent<Value>(
     queryKey: ['content', name],
     async queryFn() {
       const entry = { value: await fetchValue(), updatedAtMs: clock.getNowMs() };
-      writeCacheEntry(storage, name, entry).catch(crashReporter.reportError);
+      // Awaited, so that content which has been on screen survives closing the app.
+      await writeCacheEntry(storage, name, entry).catch(crashReporter.reportError);
       return entry;
     },
     refetchInterval: REFRESH_INTERVAL_MS,

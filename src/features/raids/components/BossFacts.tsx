@@ -58,7 +58,7 @@ function Multipliers({ title, entries }: { title: string; entries: TypeMultiplie
   );
 }
 
-/** The catch CP and the type matchups. `species` is the form that the player battles. */
+/** The catch CP and the weaknesses. `species` is the form that the player battles. */
 export function BossFacts({ boss, species }: { boss: BossDefinition; species: Species }) {
   const { t } = useTranslation('raids');
   const { getSpeciesName } = useGameNames();
@@ -71,6 +71,14 @@ export function BossFacts({ boss, species }: { boss: BossDefinition; species: Sp
     <Section title={t('detail.catchCp')} detail={caughtAs}>
       {encounter && <CatchRanges encounter={encounter} />}
       <Multipliers title={t('detail.weakTo')} entries={listWeaknesses(species.types)} />
+    </Section>
+  );
+}
+
+export function BossResistances({ species }: { species: Species }) {
+  const { t } = useTranslation('raids');
+  return (
+    <Section>
       <Multipliers title={t('detail.resists')} entries={listResistances(species.types)} />
     </Section>
   );

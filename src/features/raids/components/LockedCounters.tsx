@@ -26,6 +26,7 @@ export function LockedCounters({ list }: { list: CounterList }) {
   const openPaywall = () => navigation.navigate('Paywall');
   const rowCount = Math.min(MAX_LOCKED_ROW_COUNT, list.counterCount - list.counters.length);
   const ranks = Array.from({ length: rowCount }, (_, index) => list.counters.length + index + 1);
+  const isRankedByRole = list.counters[0]?.maxBattle !== undefined;
 
   return (
     <Column>
@@ -38,7 +39,7 @@ export function LockedCounters({ list }: { list: CounterList }) {
             onPress={openPaywall}
             style={styles.row}
           >
-            <RankedTile rank={rank} isMuted>
+            <RankedTile rank={isRankedByRole ? undefined : rank} isMuted>
               <IconTile icon={Lock} tone={tones.neutral} size={COUNTER_TILE_SIZE} />
             </RankedTile>
             <Column fill gap="s">

@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Swords from 'lucide-react-native/icons/swords';
@@ -33,7 +32,7 @@ import { ImprovementNotice } from './ImprovementNotice';
 
 function ImportInvitation() {
   const { t } = useTranslation('raids');
-  const linkTo = useLinkTo();
+  const navigation = useAppNavigation();
   return (
     <>
       <ListRow
@@ -45,7 +44,7 @@ function ImportInvitation() {
         variant="secondary"
         icon={ImagePlus}
         label={t('team.empty.import')}
-        onPress={() => linkTo('/collection')}
+        onPress={() => navigation.navigate('ScreenshotImport')}
       />
     </>
   );

@@ -20,7 +20,7 @@ import {
 import { spacing, useTheme } from '../../../theme';
 import { BossActions } from '../../rooms';
 import { BossBattle } from '../components/BossBattle';
-import { BossFacts } from '../components/BossFacts';
+import { BossFacts, BossResistances } from '../components/BossFacts';
 import { useBossTexts } from '../hooks/useBossTexts';
 
 const MAX_ARTWORK_SIZE = 148;
@@ -83,6 +83,7 @@ export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailView
           <Notice tone="neutral" icon={CircleQuestionMark} message={t('detail.unknownSpecies')} />
         </Section>
       )}
+      {species && <BossResistances species={species} />}
       {boss.isSample && (
         <Text variant="caption" color="secondary" align="center" style={styles.note}>
           {t('sampleNote')}
