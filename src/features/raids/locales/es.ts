@@ -43,7 +43,7 @@ export const es: Translation<typeof en> = {
     canBeShiny: '{{tier}} · puede ser variocolor',
     catchCp: 'PC de captura',
     caughtAs: 'Se captura como {{name}}',
-    noBoost: 'Sin bonus de tiempo',
+    noBoost: 'Sin bonus de clima',
     weakTo: 'Débil contra',
     resists: 'Resiste',
     moves: 'Ataques del jefe',
@@ -74,7 +74,7 @@ export const es: Translation<typeof en> = {
   conditions: {
     level: 'Nivel de los counters',
     weather: 'Tiempo atmosférico',
-    anyWeather: 'Sin tiempo',
+    anyWeather: 'Sin clima',
     anyMoves: 'Cualquier ataque',
     anyMove: 'Cualquiera',
   },

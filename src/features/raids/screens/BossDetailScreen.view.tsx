@@ -25,6 +25,8 @@ import { useBossTexts } from '../hooks/useBossTexts';
 
 const MAX_ARTWORK_SIZE = 148;
 const ARTWORK_WIDTH_SHARE = 0.37;
+/** At a larger scale, a one-word name breaks beside the artwork. */
+const MAX_NAME_FONT_SCALE = 1.4;
 
 interface BossDetailViewProps {
   boss: ResolvedBoss;
@@ -59,7 +61,12 @@ export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailView
             icon={boss.shiny ? Sparkles : undefined}
             label={boss.shiny ? t('detail.canBeShiny', { tier }) : tier}
           />
-          <Text variant="title" role="heading" color="onHero">
+          <Text
+            variant="title"
+            role="heading"
+            color="onHero"
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          >
             {name}
           </Text>
           <Row wrap gap="xs">
