@@ -15,9 +15,9 @@ async function signIn(page, server, email) {
   await page.goto(`${server.url}/admin`);
   await page.getByLabel('Email').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('Code').waitFor();
+  await page.getByRole('textbox', { name: 'Code' }).waitFor();
   const [message] = await (await fetch(`${server.inboxUrl}/messages`)).json();
-  await page.getByLabel('Code').fill(message.text);
+  await page.getByRole('textbox', { name: 'Code' }).fill(message.text);
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
@@ -52,8 +52,9 @@ test('the app shows an event that an editor publishes from a template and then m
   await phone.page.setViewportSize({ width: 390, height: 844 });
   await phone.launch('/events');
   await phone.page.getByPlaceholder('Search events or creatures').fill('Lugia');
-  await expect(phone.page.getByText('Lugia Raid Hour')).toBeVisible();
-  await expect(phone.page.getByText(/6:00 – 7:00\sPM local/)).toBeVisible();
+  await expect(phone.page.getByRole('button', { name: 'Lugia Raid Hour' })).toContainText(
+    'Sun, 6:00 – 7:00 PM local',
+  );
 
   await page.getByRole('link', { name: 'Lugia Raid Hour' }).click();
   await admin.fill('Start', '2027-01-17T20:00');

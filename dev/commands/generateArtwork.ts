@@ -1,4 +1,4 @@
-// Writes the icons, the splash image and the widget previews into android/ and ios/.
+// Writes the icons, the splash image and the widget previews into android/, ios/ and server/.
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -53,4 +53,8 @@ async function writeIosImages(): Promise<void> {
   }
 }
 
-void Promise.all([writeAndroidImages(), writeIosImages()]);
+void Promise.all([
+  writeAndroidImages(),
+  writeIosImages(),
+  writeImage('server/public/icon.png', renderSvg(ROUNDED_ICON, 192)),
+]);

@@ -20,7 +20,7 @@ defineAdminCapture('admin sign-in', async ({ page, server, capture }) => {
   await page.getByLabel('Email').fill(EDITOR_EMAIL);
   await capture('admin-sign-in');
   await page.keyboard.press('Enter');
-  await page.getByLabel('Code').fill('1');
+  await page.getByRole('textbox', { name: 'Code' }).fill('1');
   await page.keyboard.press('Enter');
   await capture('admin-sign-in-code');
 });

@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
     <title>Dexday Editor</title>
-    <link rel="icon" href="../public/icon.svg" />
+    <link rel="icon" href="../public/icon.png" />
   </head>
   <body>
     <div id="root"></div>

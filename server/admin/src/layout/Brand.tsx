@@ -1,5 +1,5 @@
 import { Box, Typography } from '@mui/material';
-import iconUrl from '../../../public/icon.svg';
+import iconUrl from '../../../public/icon.png';
 
 export function Brand() {
   return (
