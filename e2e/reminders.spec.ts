@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-const EVENT_PATH = '/events/sample-next-community';
+const EVENT_PATH = '/events/sample-tour';
 
 async function listReminders(phone) {
   return Object.values((await phone.getState()).scheduledNotifications);

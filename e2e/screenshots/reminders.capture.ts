@@ -23,8 +23,9 @@ defineCapture('reminders', async ({ page, phone, capture, t }) => {
 
 defineCapture('event bell', async ({ page, phone, capture, t }) => {
   const bell = page.getByRole('button', { name: t('reminders:bell.add'), exact: true });
-  await phone.launch('/events/sample-next-community', { deniedPermissions: ['notifications'] });
+  await phone.launch('/events/sample-tour', { deniedPermissions: ['notifications'] });
   await bell.click();
+  await page.getByText(t('reminders:denied')).waitFor();
   await capture('reminders-bell-denied');
 
   await phone.setState({ deniedPermissions: [] });

@@ -10,10 +10,11 @@ interface HeroBackgroundProps {
   gradient: readonly [string, string];
   /** The distance from the bottom right corner to the centre of the rings, on both axes. */
   ringInset?: number;
+  hasRings?: boolean;
 }
 
 /** Fills its parent, which must clip, with a gradient and two rings behind the artwork. */
-export function HeroBackground({ gradient, ringInset = 88 }: HeroBackgroundProps) {
+export function HeroBackground({ gradient, ringInset = 88, hasRings = true }: HeroBackgroundProps) {
   const fillId = useId().replace(/\W/g, '');
   const { colors, artworkStyle } = useTheme();
   const isRetro = artworkStyle === 'retro';
@@ -40,7 +41,7 @@ export function HeroBackground({ gradient, ringInset = 88 }: HeroBackgroundProps
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${fillId})`} />
       </Svg>
-      {!isRetro && (
+      {hasRings && !isRetro && (
         <Svg
           width={RINGS_SIZE}
           height={RINGS_SIZE}

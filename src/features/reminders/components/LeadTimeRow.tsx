@@ -1,7 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MINUTE_MS } from '../../../../domain/src';
+import { DAY_MS, MINUTE_MS } from '../../../../domain/src';
 import { IconTile, ListRow, OptionSheet } from '../../../components/ui';
 import { formatDuration } from '../../../i18n';
 import { useReminderActions, useReminderSettings } from '../hooks/useReminderSettings';
@@ -12,10 +12,16 @@ export function LeadTimeRow() {
   const { leadMinutes } = useReminderSettings();
   const { setLeadMinutes } = useReminderActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const getLabel = (minutes: number) =>
-    minutes === 0
-      ? t('lead.atStart')
-      : t('lead.before', { duration: formatDuration(minutes * MINUTE_MS, i18n.t) });
+
+  function getLabel(minutes: number): string {
+    const leadMs = minutes * MINUTE_MS;
+    if (leadMs === 0) {
+      return t('lead.atStart');
+    }
+    return leadMs === DAY_MS
+      ? t('lead.dayBefore')
+      : t('lead.before', { duration: formatDuration(leadMs, i18n.t) });
+  }
 
   return (
     <>

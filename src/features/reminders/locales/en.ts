@@ -10,6 +10,7 @@ export const en = {
   otherType: 'Other events',
   lead: {
     title: 'When to remind me',
+    dayBefore: 'The day before',
     atStart: 'At the start',
     before: '{{duration}} before',
   },

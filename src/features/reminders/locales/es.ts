@@ -13,6 +13,7 @@ export const es: Translation<typeof en> = {
   otherType: 'Otros eventos',
   lead: {
     title: 'Cuándo avisarme',
+    dayBefore: 'El día anterior',
     atStart: 'Al empezar',
     before: '{{duration}} antes',
   },

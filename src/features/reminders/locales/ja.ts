@@ -12,6 +12,7 @@ export const ja: Translation<typeof en> = {
   otherType: 'その他のイベント',
   lead: {
     title: '通知のタイミング',
+    dayBefore: '前日',
     atStart: '開始時',
     before: '{{duration}}前',
   },

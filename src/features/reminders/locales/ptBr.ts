@@ -13,6 +13,7 @@ export const ptBr: Translation<typeof en> = {
   otherType: 'Outros eventos',
   lead: {
     title: 'Quando avisar',
+    dayBefore: 'No dia anterior',
     atStart: 'No início',
     before: '{{duration}} antes',
   },

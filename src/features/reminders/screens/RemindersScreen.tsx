@@ -1,11 +1,10 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EVENT_TYPES } from '../../../../domain/src';
 import {
   Chip,
   IconTile,
-  Row,
   RowGroup,
   Screen,
   ScreenScrollView,
@@ -15,6 +14,7 @@ import {
   ToggleRow,
 } from '../../../components/ui';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { spacing } from '../../../theme';
 import { EVENT_TYPE_STYLES } from '../../events';
 import { AccessNotice } from '../components/AccessNotice';
 import { LeadTimeRow } from '../components/LeadTimeRow';
@@ -46,7 +46,7 @@ export function RemindersScreen() {
         </Section>
         {!notifyEventStart && (
           <Section title={t('byType')}>
-            <Row wrap style={styles.chips}>
+            <View style={styles.chips}>
               {EVENT_TYPES.map(type => (
                 <Chip
                   key={type}
@@ -56,7 +56,7 @@ export function RemindersScreen() {
                   onPress={() => setTypeEnabled.run(type, !types.includes(type))}
                 />
               ))}
-            </Row>
+            </View>
           </Section>
         )}
         <NextReminders />
@@ -71,4 +71,6 @@ export function RemindersScreen() {
 }
 
 // A chip's touch target already includes the space between rows.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
+});

@@ -49,7 +49,7 @@ test('a long event leaves at its start', () => {
 });
 
 test('the empty state follows the last event', () => {
-  expect(createTimeline([{}])[2].notice).toMatchObject({ title: 'Nothing coming up' });
+  expect(createTimeline([{}])[2].notice).toMatchObject({ title: 'Nothing ahead' });
 });
 
 test('an event without a start is left out', () => {

@@ -15,7 +15,7 @@ function Label(props: TextProps) {
 function NoticeContent({ notice }: { notice: WidgetNotice }) {
   return (
     <>
-      <HeroBackground gradient={useTheme().accentGradient} ringInset={0} />
+      <HeroBackground gradient={useTheme().accentGradient} hasRings={false} />
       <Column fill justify="flex-end">
         <Label variant="section" numberOfLines={2}>
           {notice.title}
@@ -31,7 +31,7 @@ function NoticeContent({ notice }: { notice: WidgetNotice }) {
 function NextEventContent({ event }: { event: WidgetEvent }) {
   return (
     <>
-      <HeroBackground gradient={event.gradient} ringInset={0} />
+      <HeroBackground gradient={event.gradient} hasRings={false} />
       <Column fill gap="xs">
         <Label variant="badge">{event.liveLabel ?? event.typeLabel}</Label>
         <Label variant="section" numberOfLines={3}>
@@ -50,7 +50,8 @@ function EventRow({ event }: { event: WidgetEvent }) {
   const styles = useStyles();
   return (
     <Row gap="section" style={styles.row}>
-      <View style={[styles.tile, { backgroundColor: event.gradient[0] }]}>
+      <View style={styles.tile}>
+        <HeroBackground gradient={event.gradient} hasRings={false} />
         <Label variant="badge">{event.weekday}</Label>
         <Label variant="item" style={styles.dayOfMonth}>
           {event.dayOfMonth}
@@ -104,6 +105,7 @@ const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
     height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: radius.control,
   },
   dayOfMonth: { lineHeight: 17 },

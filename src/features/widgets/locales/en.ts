@@ -17,7 +17,7 @@ export const en = {
     size: 'Medium',
   },
   empty: {
-    title: 'Nothing coming up',
+    title: 'Nothing ahead',
     message: 'Open Dexday to check for new events.',
   },
   locked: {
