@@ -5,9 +5,10 @@ export function applyTextScale(scale: number): void {
   const scaledElements = new WeakSet<Element>();
 
   function scaleNewElements() {
+    // Text inside a picture, such as a widget's preview, does not scale on the phone either.
     const elements = [
       ...document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea'),
-    ].filter(element => !scaledElements.has(element));
+    ].filter(element => !scaledElements.has(element) && !element.closest('[role="img"]'));
     const sizes = elements.map(element => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       return [parseFloat(fontSize), parseFloat(lineHeight)] as const;

@@ -78,8 +78,17 @@ function EventRow({ event }: { event: WidgetEvent }) {
 export function WidgetPreview({ entry, size }: { entry: WidgetEntry; size: WidgetSize }) {
   const styles = useStyles();
   const { events, notice } = entry;
+  const visibleEvents = size === 'small' ? events.slice(0, 1) : events;
+  const descriptions = notice
+    ? [notice.title, notice.message]
+    : visibleEvents.map(({ name, date, time }) => `${name}, ${date}, ${time}`);
   return (
-    <View style={[styles.widget, styles[size]]}>
+    <View
+      accessible
+      role="img"
+      aria-label={descriptions.join('. ')}
+      style={[styles.widget, styles[size]]}
+    >
       {notice && <NoticeContent notice={notice} />}
       {!notice && size === 'small' && <NextEventContent event={events[0]!} />}
       {size === 'medium' && events.map(event => <EventRow key={event.url} event={event} />)}
