@@ -165,3 +165,18 @@ test('search finds one of 10,000 creatures after a restart', async ({ page, phon
   await expect(page.getByText('1 of 10,000')).toBeVisible();
   await expect(getButton(page, /^Searched/)).toBeVisible();
 });
+
+test('a list of 10,000 shows an edit after going back to it', async ({ page, phone }) => {
+  test.slow();
+  await phone.launch('/collection');
+  await seedCollection(phone, [
+    ...generateVariedCollection(getBundledCatalog(), 9_999),
+    { nickname: 'First', cp: 9_999 },
+  ]);
+  await getButton(page, /^First/).click();
+  await page.getByRole('switch', { name: 'Best Buddy' }).click();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, /^First Buddy/)).toBeVisible();
+});

@@ -1,9 +1,9 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CollectionEntry } from '../../../../../domain/src';
 import { Button, Divider, EmptyState, Text, toggleValue } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
@@ -23,6 +23,9 @@ export function CreatureList({ entries, totalCount, onOpenCreature }: CreatureLi
   const { t } = useTranslation('collection');
   const [{ filter, sort, selectedIds }, setListState] = useListState();
   const listRef = useRef<FlashListRef<CollectionEntry>>(null);
+  const scrollOffsetRef = useRef(0);
+  // In a parent without height every row measures 0, so FlashList would mount all of them.
+  const [hasHeight, setHasHeight] = useState(useIsFocused());
 
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter, sort]);
@@ -47,7 +50,7 @@ export function CreatureList({ entries, totalCount, onOpenCreature }: CreatureLi
     );
   }
 
-  return (
+  const list = (
     <FlashList
       ref={listRef}
       data={entries}
@@ -73,7 +76,20 @@ export function CreatureList({ entries, totalCount, onOpenCreature }: CreatureLi
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
+      onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.y)}
+      onLoad={() =>
+        listRef.current?.scrollToOffset({ offset: scrollOffsetRef.current, animated: false })
+      }
     />
+  );
+
+  return (
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setHasHeight(nativeEvent.layout.height > 0)}
+    >
+      {hasHeight && list}
+    </View>
   );
 }
 
@@ -82,6 +98,7 @@ function getEntryKey({ creature }: CollectionEntry): string {
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   content: { paddingHorizontal: spacing.l, paddingTop: spacing.xs, paddingBottom: BOTTOM_PADDING },
   matchCount: { paddingTop: spacing.s },
 });
