@@ -28,7 +28,10 @@ export function CreatureList({ entries, totalCount, onOpenCreature }: CreatureLi
   const [hasHeight, setHasHeight] = useState(useIsFocused());
 
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filter, sort]);
+  useEffect(() => {
+    scrollOffsetRef.current = 0;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, sort]);
 
   const toggleSelection = useCallback(
     (creatureId: string) =>
