@@ -99,21 +99,22 @@ function answerBossSchedule(question: Question, facts: Facts): Answer | undefine
   };
 }
 
-const SCHEDULE_TAGS: Tag[] = [
-  ...BOSS_CATEGORIES,
-  ...TIME_TAGS,
-  'raid',
-  'next',
-  'range',
-  'obtain',
-  'featured',
-];
-const LIST_TAGS: Tag[] = [...SCHEDULE_TAGS, 'event', 'shiny', 'change'];
+const PRESENCE_TAGS: Tag[] = [...TIME_TAGS, 'now', 'next', 'range', 'obtain', 'featured', 'event'];
+const SCHEDULE_TAGS: Tag[] = [...BOSS_CATEGORIES, ...PRESENCE_TAGS, 'raid'];
+const LIST_TAGS: Tag[] = [...SCHEDULE_TAGS, 'shiny', 'change'];
 
 export const bossRules: Rule[] = [
   {
-    requires: [['species'], ['raid', 'end']],
-    accepts: [...SCHEDULE_TAGS, 'event'],
+    requires: [['species'], ['raid', 'end'], PRESENCE_TAGS],
+    accepts: SCHEDULE_TAGS,
+    rejects: ['choice', 'use'],
+    answer: answerBossSchedule,
+  },
+  // With no word for time or presence, an everyday word could be the point of the question.
+  {
+    requires: [['species'], ['raid']],
+    accepts: BOSS_CATEGORIES,
+    rejects: ['choice', 'use', 'incidental', 'creature'],
     answer: answerBossSchedule,
   },
   {
@@ -121,7 +122,21 @@ export const bossRules: Rule[] = [
     accepts: SCHEDULE_TAGS,
     answer: answerBossSchedule,
   },
-  { requires: [['raid', 'tier']], accepts: LIST_TAGS, answer: answerBossList },
+  {
+    requires: [
+      ['raid', 'tier'],
+      [...PRESENCE_TAGS, 'what', 'creature'],
+    ],
+    accepts: LIST_TAGS,
+    rejects: ['choice', 'use'],
+    answer: answerBossList,
+  },
+  {
+    requires: [['raid', 'tier']],
+    accepts: LIST_TAGS,
+    rejects: ['choice', 'use', 'incidental'],
+    answer: answerBossList,
+  },
   // "Legendary Pokémon" alone does not ask about raids.
   {
     requires: [BOSS_CATEGORIES.filter(tag => tag !== 'shadow'), ['now', 'range', 'next', 'event']],

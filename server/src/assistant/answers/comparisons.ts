@@ -55,7 +55,7 @@ export const comparisonRules: Rule[] = [
   {
     requires: [['speciesPair'], ['alternative']],
     accepts: [],
-    rejects: ['incidental'],
+    rejects: ['incidental', 'choice'],
     answer: answerComparison,
   },
 ];

@@ -164,6 +164,11 @@ export const counterRules: Rule[] = [
   },
   { requires: [['species'], ['team', 'use']], accepts: COUNTER_TAGS, answer: answerCounters },
   {
+    requires: [['species'], ['raid'], ['choice'], ['what', 'creature']],
+    accepts: COUNTER_TAGS,
+    answer: answerCounters,
+  },
+  {
     requires: [['raid', 'tier', 'mega', 'primal', 'gigantamax', 'legendary'], ['counter']],
     accepts: COUNTER_TAGS,
     answer: answerCurrentBoss,

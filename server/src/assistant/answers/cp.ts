@@ -161,7 +161,7 @@ const CATCH_TAGS: Tag[] = [
 export const cpRules: Rule[] = [
   {
     requires: [['species'], ['cp', 'perfect'], ['level', 'maximum']],
-    accepts: [...CP_TAGS, 'iv', 'when'],
+    accepts: [...CP_TAGS, 'iv', 'when', 'start'],
     answer: answerLevelCp,
   },
   { requires: [['species'], ['cp']], accepts: [...CATCH_TAGS], answer: answerCatchCp },
@@ -178,7 +178,17 @@ export const cpRules: Rule[] = [
   },
   {
     requires: [['species', 'typeName'], ['weather']],
-    accepts: [...VARIANT_TAGS, 'type', 'raid', 'weatherName', 'bonus', 'best', 'when', 'obtain'],
+    accepts: [
+      ...VARIANT_TAGS,
+      'type',
+      'raid',
+      'weatherName',
+      'bonus',
+      'best',
+      'when',
+      'obtain',
+      'power',
+    ],
     answer: answerBoostingWeather,
   },
   {

@@ -197,18 +197,14 @@ function answerEncounters(question: Question, facts: Facts): Answer | undefined 
 
 export const encounterRules: Rule[] = [
   {
+    requires: [['species'], ['shiny']],
+    accepts: [...CHANNEL_TAGS, 'release', 'obtain', 'range'],
+    answer: answerEncounters,
+  },
+  {
     requires: [
       ['species'],
-      [
-        'obtain',
-        'where',
-        'shiny',
-        'featured',
-        'raid',
-        ...EGG_TAGS,
-        ...RESEARCH_TAGS,
-        ...VILLAIN_TAGS,
-      ],
+      ['obtain', 'where', 'shiny', 'featured', ...EGG_TAGS, ...RESEARCH_TAGS, ...VILLAIN_TAGS],
     ],
     accepts: [...CHANNEL_TAGS, 'range', 'team'],
     answer: answerEncounters,

@@ -9,7 +9,7 @@ import type { Texts } from '../messages/texts.ts';
 import { hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
 import type { Answer, Facts, Rule } from './rule.ts';
-import { selectEvents } from './selection.ts';
+import { getInterval, selectEvents } from './selection.ts';
 import { citeEvent, createEventRow, createSpeciesRow } from './sources.ts';
 import { BONUS_TAGS, EVENT_KINDS, LEAGUE_TAGS, TICKET_TAGS, TIME_TAGS } from './tag-groups.ts';
 
@@ -155,6 +155,23 @@ function answerEvent(question: Question, facts: Facts): Answer | undefined {
   };
 }
 
+/** "Is there a Raid Hour tomorrow?" gets the next one when tomorrow has none. */
+function answerEventOrNext(question: Question, facts: Facts): Answer | undefined {
+  const { days } = question;
+  const answer = answerEvent(question, facts);
+  if (answer || !days) {
+    return answer;
+  }
+  const { endMs } = getInterval(question, facts)!;
+  const events = facts.events.filter(({ startMs }) => startMs !== null && startMs >= endMs);
+  const next = answerEvent({ ...question, days: undefined }, { ...facts, events });
+  const note = facts.texts.formatMessage('noneOnDays', { days: facts.texts.formatDays(days) });
+  // Older events are not loaded, so their absence proves nothing.
+  return next && endMs > facts.nowMs
+    ? { ...next, sentences: [note, ...next.sentences] }
+    : undefined;
+}
+
 const DETAIL_TAGS: Tag[] = [
   ...TIME_TAGS,
   ...ASPECTS.flatMap(([tags]) => tags),
@@ -169,10 +186,13 @@ export const eventDetailRules: Rule[] = [
   {
     requires: [['eventName', ...EVENT_KINDS]],
     accepts: [...DETAIL_TAGS, 'species'],
-    answer: answerEvent,
+    answer: answerEventOrNext,
   },
   {
-    requires: [['eventName', ...EVENT_KINDS], TICKET_TAGS],
+    requires: [
+      ['eventName', ...EVENT_KINDS],
+      [...TICKET_TAGS, ...TIME_TAGS, ...BONUS_TAGS],
+    ],
     accepts: [...DETAIL_TAGS, 'species', 'amount'],
     answer: answerEvent,
   },

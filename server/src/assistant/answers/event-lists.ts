@@ -175,7 +175,7 @@ const EVENT_FILTERS: Tag[] = [
 export const eventListRules: Rule[] = [
   {
     requires: [['change']],
-    accepts: ['event', 'range', 'when', 'next'],
+    accepts: ['event', 'range', 'when', 'next', 'obtain'],
     rejects: ['creature'],
     answer: answerChanges,
   },
@@ -191,9 +191,13 @@ export const eventListRules: Rule[] = [
     answer: answerEventList,
   },
   {
-    requires: [['featured'], ['range', 'now']],
-    accepts: ['shiny', 'obtain'],
-    answer: answerEventList,
+    requires: [
+      ['featured', 'obtain'],
+      ['range', 'now'],
+    ],
+    accepts: ['shiny'],
+    answer: (question, facts) =>
+      answerEventList({ ...question, tags: new Set([...question.tags, 'featured']) }, facts),
   },
   {
     requires: [['range', 'now', 'next']],

@@ -148,7 +148,7 @@ function answerPromoCodes(_question: Question, { guides, texts }: Facts): Answer
 export const guideRules: Rule[] = [
   {
     requires: [['egg', 'distance', 'adventureSync']],
-    accepts: ['obtain', 'featured', 'shiny', 'range', 'season', 'reward'],
+    accepts: ['obtain', 'featured', 'shiny', 'range', 'season', 'reward', 'team'],
     answer: answerEggs,
   },
   {

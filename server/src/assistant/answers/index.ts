@@ -53,9 +53,7 @@ export function selectRules(question: Question): Rule[][] {
   if (singles.length > 0 || !hasTag(question, 'conjunction')) {
     return singles;
   }
-  const topics = triggered.filter(
-    ({ requires }) => requires.length > 1 && requires[0]![0] === 'species',
-  );
+  const topics = triggered.filter(({ requires }) => requires[0]![0] === 'species');
   return topics
     .flatMap((first, index) => topics.slice(index + 1).map(second => [first, second]))
     .filter(rules => accountsFor(rules, question));

@@ -217,7 +217,9 @@ export const matchupRules: Rule[] = [
   {
     requires: [['speciesPair'], ['beats', 'effective', 'weakness']],
     accepts: PAIR_TAGS,
-    answer: answerTwoSides,
+    rejects: ['creature', 'moves'],
+    answer: (question, facts) =>
+      question.isSpeciesList ? undefined : answerTwoSides(question, facts),
   },
   {
     requires: [['move'], ['species', 'typeName'], MATCHUP_TAGS],

@@ -183,5 +183,10 @@ export const moveRules: Rule[] = [
     accepts: ['amount', 'how', 'price', 'when', 'end', 'effective', 'raid', 'typeName', 'obtain'],
     answer: answerMoveData,
   },
-  { requires: [['move']], accepts: [], rejects: ['incidental', 'now'], answer: answerMoveData },
+  {
+    requires: [['move'], ['about', 'what']],
+    accepts: [],
+    rejects: ['incidental', 'choice', 'now'],
+    answer: answerMoveData,
+  },
 ];

@@ -135,14 +135,14 @@ export const speciesRules: Rule[] = [
   {
     requires: [['species'], ['typeName', 'typePair']],
     accepts: [],
-    rejects: ['incidental', 'use', 'creature'],
+    rejects: ['incidental', 'use', 'choice', 'creature'],
     answer: answerProfile,
   },
   // With no topic, any other word could be the point of the question.
   {
-    requires: [['species']],
+    requires: [['species'], ['about', 'creature']],
     accepts: [],
-    rejects: ['incidental', 'use', 'now', 'alternative', 'possessive'],
+    rejects: ['incidental', 'use', 'choice', 'now', 'alternative', 'possessive'],
     answer: answerProfile,
   },
 ];

@@ -73,7 +73,7 @@ function answerLineup(guide: VillainGuide, question: Question, facts: Facts): An
     sources: [source],
     subject: { lineupId: guide.id },
   };
-  if (!hasTag(question, 'counter', 'use', 'best')) {
+  if (!hasTag(question, 'counter', 'use', 'choice', 'best')) {
     return answer;
   }
   const counters = (guide.counterTeam ?? []).map(counter => ({ ...counter, verified: false }));

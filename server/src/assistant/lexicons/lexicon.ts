@@ -22,6 +22,7 @@ export const DATE_CONCEPTS = [
 export const CONCEPTS = [
   // Question words and references
   'when', 'start', 'end', 'until', 'where', 'how', 'amount', 'now', 'next', 'past', 'best', 'about',
+  'what', 'choice', 'release',
   'definition', 'creature', 'pronoun', 'possessive', 'mine', 'conjunction', 'alternative',
   // Events
   'event', 'bonus', 'stardust', 'experience', 'ticket', 'price', 'free', 'featured', 'change',

@@ -22,7 +22,7 @@ export const en = {
   until: 'until {time}',
   unannounced: 'dates not announced yet',
   eventUpcoming: '{name}: {schedule}.',
-  eventLive: '{name} is on now: {schedule}.',
+  eventLive: '{name} (on now): {schedule}.',
   eventEnded: '{name} has ended. It ran {schedule}.',
   eventAlsoLive: '{name} is on right now. After that:',
   bonuses: 'Bonuses',
@@ -143,6 +143,7 @@ export const en = {
   counterTeam: 'A good counter team is {names}.',
   counterTeamLocked: 'The counter team comes with Dexday Plus.',
   promoCodes: 'Active promo codes',
+  noneOnDays: 'None is listed for {days}. The next one:',
 };
 
 export type Messages = typeof en;

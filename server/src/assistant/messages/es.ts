@@ -24,7 +24,7 @@ export const es: Messages = {
   until: 'hasta el {time}',
   unannounced: 'fechas aún sin anunciar',
   eventUpcoming: '{name}: {schedule}.',
-  eventLive: '{name} está en curso: {schedule}.',
+  eventLive: '{name} (en curso): {schedule}.',
   eventEnded: '{name} ya terminó. Fue el {schedule}.',
   eventAlsoLive: '{name} está en curso ahora mismo. Después:',
   bonuses: 'Bonus',
@@ -146,4 +146,5 @@ export const es: Messages = {
   counterTeam: 'Un buen equipo para vencerle es {names}.',
   counterTeamLocked: 'El equipo de counters viene con Dexday Plus.',
   promoCodes: 'Códigos promocionales activos',
+  noneOnDays: 'No consta ninguno para el {days}. El siguiente:',
 };

@@ -145,4 +145,5 @@ export const ja: Messages = {
   counterTeam: 'おすすめの対策パーティは{names}です。',
   counterTeamLocked: '対策パーティはDexday Plusで見られます。',
   promoCodes: '有効なプロモーションコード',
+  noneOnDays: '{days}には予定がありません。次回は、',
 };

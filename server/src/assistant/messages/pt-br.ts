@@ -24,7 +24,7 @@ export const ptBr: Messages = {
   until: 'até {time}',
   unannounced: 'datas ainda não anunciadas',
   eventUpcoming: '{name}: {schedule}.',
-  eventLive: '{name} está acontecendo agora: {schedule}.',
+  eventLive: '{name} (em andamento): {schedule}.',
   eventEnded: '{name} já terminou. Foi em {schedule}.',
   eventAlsoLive: '{name} está acontecendo agora. Depois:',
   bonuses: 'Bônus',
@@ -146,4 +146,5 @@ export const ptBr: Messages = {
   counterTeam: 'Um bom time para vencer é {names}.',
   counterTeamLocked: 'O time de counters vem com o Dexday Plus.',
   promoCodes: 'Códigos promocionais ativos',
+  noneOnDays: 'Não consta nenhum em {days}. O próximo:',
 };

@@ -20,10 +20,12 @@ function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
       const isBattle = before.some(token =>
         hasAnyTag(token, 'raid', 'villainName', 'grunt', 'leader'),
       );
-      return [
-        'beats',
-        before.some(isParticipant) && !hasObject && !isBattle ? 'offense' : 'counter',
-      ];
+      // In "Rayquaza, what works against", the subject of the verb is the question word.
+      const subject = before.findLast(
+        token => isParticipant(token) || hasAnyTag(token, 'what', 'creature'),
+      );
+      const isOffense = subject && isParticipant(subject) && !hasObject && !isBattle;
+      return ['beats', isOffense ? 'offense' : 'counter'];
     }
     case 'losesTo':
       return [hasObject && !before.some(isParticipant) ? 'offense' : 'weakness'];
@@ -43,10 +45,11 @@ function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
 
 /** Tells "what beats Machamp" (`counter`) from "what does Machamp beat" (`offense`). */
 export function resolveDirections(tokens: Token[]): Token[] {
-  return tokens.map((token, index) => ({
-    ...token,
-    tags: token.tags.flatMap(tag =>
-      resolveTag(tag, tokens.slice(0, index), tokens.slice(index + 1)),
-    ),
-  }));
+  return tokens.map((token, index) => {
+    if (!hasAnyTag(token, 'beats', 'losesTo', 'counter', 'use', 'agent')) {
+      return token;
+    }
+    const [before, after] = [tokens.slice(0, index), tokens.slice(index + 1)];
+    return { ...token, tags: token.tags.flatMap(tag => resolveTag(tag, before, after)) };
+  });
 }

@@ -26,6 +26,15 @@ export function listFormWords({ name, displayName, form }: Species): string[] {
   return [...words, ...synonyms].filter(word => /\p{L}/u.test(word));
 }
 
+const formWordsBySpecies = new WeakMap<Species, string[]>();
+
+function getNormalizedFormWords(species: Species): string[] {
+  if (!formWordsBySpecies.has(species)) {
+    formWordsBySpecies.set(species, listFormWords(species).map(normalizeSearchText));
+  }
+  return formWordsBySpecies.get(species)!;
+}
+
 /** Lists the tokens on both sides of `index` that `isFormWord` accepts, skipping filler. */
 function listNeighbors(tokens: Token[], index: number, isFormWord: (token: Token) => boolean) {
   return [tokens.slice(0, index).reverse(), tokens.slice(index + 1)].flatMap(side => {
@@ -40,8 +49,11 @@ function isConnective(token: Token): boolean {
 }
 
 function selectForms(catalog: Catalog, tokens: Token[], index: number) {
-  const forms = catalog.listForms(tokens[index]!.species![0]!.id).map(species => {
-    const words = listFormWords(species).map(normalizeSearchText);
+  const namedForms = catalog
+    .listForms(tokens[index]!.species![0]!.id)
+    .filter(species => species.displayName);
+  const forms = namedForms.map(species => {
+    const words = getNormalizedFormWords(species);
     const wordTokens = listNeighbors(tokens, index, ({ text }) =>
       words.includes(normalizeSearchText(text)),
     );

@@ -46,9 +46,8 @@ function createLexiconIndex(lexicon: Lexicon): LexiconIndex {
   return { concepts, commonWords, unsupported };
 }
 
-export const LEXICON_INDEXES: Record<Language, LexiconIndex> = {
-  en: createLexiconIndex(LEXICONS.en),
-  es: createLexiconIndex(LEXICONS.es),
-  'pt-BR': createLexiconIndex(LEXICONS['pt-BR']),
-  ja: createLexiconIndex(LEXICONS.ja),
-};
+const indexesByLanguage: Partial<Record<Language, LexiconIndex>> = {};
+
+export function getLexiconIndex(language: Language): LexiconIndex {
+  return (indexesByLanguage[language] ??= createLexiconIndex(LEXICONS[language]));
+}

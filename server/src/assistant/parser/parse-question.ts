@@ -5,8 +5,11 @@ import { attachForms } from './forms.ts';
 import { getNameIndex } from './name-index.ts';
 import { buildQuestion, hasTag, type Question } from './question.ts';
 import { getRecordIndex, type Records } from './record-index.ts';
-import { hasAnyTag, type Token } from './token.ts';
-import { tokenize, type Vocabulary } from './tokenize.ts';
+import type { Token } from './token.ts';
+import { countUnknown, tokenize, type Vocabulary } from './tokenize.ts';
+import { splitUnits, type Unit } from './units.ts';
+
+const LANGUAGE_SAMPLE_UNIT_COUNT = 60;
 
 export interface ParsedQuestion {
   /** The NFKC text that the offsets of `ambiguousName` refer to. */
@@ -17,18 +20,15 @@ export interface ParsedQuestion {
   isFollowUp: boolean;
 }
 
-function countUnknown(tokens: Token[]): number {
-  return tokens.filter(token => hasAnyTag(token, 'unknown')).length;
-}
-
 /** A player can write in another language than the app's. */
-function detectLanguage(text: string, vocabulary: Vocabulary): Language {
-  const unknownCount = countUnknown(tokenize(text, vocabulary));
-  // One word is not evidence: it can be a typo, or mean something else in the other language.
+function detectLanguage(units: Unit[], vocabulary: Vocabulary): Language {
+  const sample = units.slice(0, LANGUAGE_SAMPLE_UNIT_COUNT);
   const isFullyKnownIn = (language: Language) =>
-    language !== vocabulary.language &&
-    countUnknown(tokenize(text, { ...vocabulary, language })) === 0;
-  return (unknownCount > 1 ? LANGUAGES.find(isFullyKnownIn) : undefined) ?? vocabulary.language;
+    countUnknown(sample, { ...vocabulary, language }) === 0;
+  // One word is not evidence: it can be a typo, or mean something else in the other language.
+  const detected =
+    countUnknown(sample, vocabulary) > 1 ? LANGUAGES.find(isFullyKnownIn) : undefined;
+  return detected ?? vocabulary.language;
 }
 
 function listHomonymReadings(tokens: Token[], question: Question, todayMs: number): Question[] {
@@ -52,16 +52,18 @@ export function parseQuestion(
 ): ParsedQuestion {
   const text = rawText.normalize('NFKC');
   const indexes = { ...getNameIndex(records.catalog), records: getRecordIndex(records) };
-  const language = detectLanguage(text, { ...indexes, language: appLanguage });
+  const units = splitUnits(text);
+  const language = detectLanguage(units, { ...indexes, language: appLanguage });
   const lexicon = LEXICONS[language];
   const tokens = attachForms(
     records.catalog,
     tokenize(
       text,
+      units,
       { ...indexes, language },
       {
         correctsSpelling: true,
-        listDateMatches: units => listCalendarDates(text, units, lexicon, todayMs),
+        dateMatches: listCalendarDates(text, units, lexicon, todayMs),
       },
     ),
   );

@@ -1,7 +1,7 @@
 import MiniSearch from 'minisearch';
 import { toHiragana } from 'wanakana';
 import type { Match, Meaning } from './token.ts';
-import { isKatakana, isNumber, listKeys, type Unit, WILDCARD } from './units.ts';
+import { isKatakana, listKeys, type Unit, WILDCARD } from './units.ts';
 
 interface TrieNode {
   children: Map<string, TrieNode>;
@@ -15,16 +15,19 @@ export interface Correction {
 
 const TWO_EDIT_MIN_LENGTH = 8;
 const MIN_TARGET_LENGTH = 5;
+const MAX_SPELLING_LENGTH = 30;
 
 /** Hiragana spells out long vowels, so ミューツー equals ミュウツー. */
 function getSpelling(keys: string[]): string {
   return keys.some(isKatakana) ? toHiragana(keys.join(''), { passRomaji: true }) : keys.join(' ');
 }
 
-function isTransposition(first: string, second: string): boolean {
-  const index = [...first].findIndex((character, position) => character !== second[position]);
-  return (
-    first.slice(0, index) + first[index + 1] + first[index] + first.slice(index + 2) === second
+/** MiniSearch counts two swapped letters as two edits. */
+function listTranspositions(spelling: string): string[] {
+  return Array.from(
+    { length: spelling.length - 1 },
+    (_, index) =>
+      spelling.slice(0, index) + spelling[index + 1] + spelling[index] + spelling.slice(index + 2),
   );
 }
 
@@ -63,27 +66,35 @@ export class PhraseIndex {
     }
     node.meaning = node.meaning ? mergeMeanings(node.meaning, meaning) : meaning;
 
-    const spelling = getSpelling(keys);
-    const isCorrectable =
-      this.minCorrectionLength < Infinity && spelling.length >= MIN_TARGET_LENGTH;
-    if (isCorrectable && !this.nodesBySpelling.has(spelling)) {
+    const spelling =
+      this.minCorrectionLength < Infinity && keys.length <= MAX_SPELLING_LENGTH
+        ? getSpelling(keys)
+        : '';
+    if (spelling.length >= MIN_TARGET_LENGTH && !this.nodesBySpelling.has(spelling)) {
       this.nodesBySpelling.set(spelling, node);
       this.spellings.add({ id: spelling });
     }
   }
 
-  /** Lists every phrase that begins at `startIndex`. A literal number precedes the wildcard. */
-  listMatches(units: Unit[], startIndex: number): Match[] {
-    const matches: Match[] = [];
-    let nodes = [this.root];
-    for (let index = startIndex; index < units.length && nodes.length > 0; index++) {
-      const { key } = units[index]!;
-      const keys = isNumber(key) ? [key, WILDCARD] : [key];
-      nodes = nodes.flatMap(node => keys.flatMap(childKey => node.children.get(childKey) ?? []));
-      const meaning = nodes.find(node => node.meaning)?.meaning;
-      if (meaning) {
-        matches.push({ startIndex, endIndex: index + 1, meaning });
-      }
+  /** Appends every phrase that begins at `startIndex`. A literal number precedes the wildcard. */
+  collectMatches(
+    units: Unit[],
+    startIndex: number,
+    matches: Match[],
+    node = this.root,
+    endIndex = startIndex,
+  ): Match[] {
+    if (node.meaning && endIndex > startIndex) {
+      matches.push({ startIndex, endIndex, meaning: node.meaning });
+    }
+    const unit = units[endIndex];
+    const child = unit && node.children.get(unit.key);
+    if (child) {
+      this.collectMatches(units, startIndex, matches, child, endIndex + 1);
+    }
+    const wildcardChild = unit?.isNumber && node.children.get(WILDCARD);
+    if (wildcardChild) {
+      this.collectMatches(units, startIndex, matches, wildcardChild, endIndex + 1);
     }
     return matches;
   }
@@ -91,7 +102,7 @@ export class PhraseIndex {
   /** Lists the phrases within one edit of `keys`, or within two if `allowsTwoEdits`. */
   listCorrections(keys: string[], allowsTwoEdits: boolean): Correction[] {
     const spelling = getSpelling(keys);
-    if (spelling.length < this.minCorrectionLength) {
+    if (spelling.length < this.minCorrectionLength || spelling.length > MAX_SPELLING_LENGTH) {
       return [];
     }
     const findWithin = (fuzzy: number) =>
@@ -100,12 +111,12 @@ export class PhraseIndex {
         .map(result => result.id as string)
         .filter(target => target.split(' ').length === spelling.split(' ').length)
         .filter(target => target[0] === spelling[0] || spelling.length >= TWO_EDIT_MIN_LENGTH);
-    const nearest = findWithin(1);
+    const nearest = [
+      ...findWithin(1),
+      ...listTranspositions(spelling).filter(target => this.nodesBySpelling.has(target)),
+    ];
     const isLong = allowsTwoEdits && keys.length === 1 && spelling.length >= TWO_EDIT_MIN_LENGTH;
-    const targets =
-      nearest.length > 0
-        ? nearest
-        : findWithin(2).filter(target => isLong || isTransposition(spelling, target));
+    const targets = nearest.length === 0 && isLong ? findWithin(2) : nearest;
     return targets.map(target => ({
       meaning: this.nodesBySpelling.get(target)!.meaning!,
       distance: target === spelling ? 0 : nearest.length > 0 ? 1 : 2,

@@ -16,7 +16,7 @@ const STAR_COUNT_WORDS = [
 const GAME_TERMS: Tag[] = [
   'raid', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season', 'mega', 'primal',
   'dynamax', 'gigantamax', 'shadow', 'legendary', 'tier', 'league', 'great', 'ultra', 'master', 'egg',
-  'research', 'villain', 'grunt', 'leader', 'promo', 'perfect', 'iv', 'cp', 'shiny', 'incidental',
+  'research', 'villain', 'grunt', 'leader', 'promo', 'perfect', 'iv', 'cp', 'shiny', 'incidental', 'what',
 ];
 
 /** Everything that a question says. An answer must account for each of its tags. */
@@ -29,6 +29,8 @@ export interface Question {
   types: CreatureType[];
   /** The two types are one typing, as in "Fire/Flying". */
   isDualType: boolean;
+  /** "What beats Groudon and Kyogre?" does not set the two against each other. */
+  isSpeciesList: boolean;
   /** A pronoun precedes the species, as in "compare it with Dialga". */
   hasLeadingPronoun: boolean;
   weather?: Weather;
@@ -47,12 +49,17 @@ function listUnique<Item>(items: (Item | undefined)[]): Item[] {
   return [...new Set(items)].filter(item => item !== undefined);
 }
 
-function isDualType(tokens: Token[]): boolean {
-  const typeTokens = tokens.filter(token => token.type);
-  const between = tokens.filter(
-    ({ start }) => start > typeTokens[0]!.start && start < typeTokens[1]!.start,
+/** Whether only a word such as "and" separates the first two tokens that have `tag`. */
+function isList(tokens: Token[], tag: Tag): boolean {
+  const [first, second] = tokens.filter(token => hasAnyTag(token, tag));
+  const between = second ? tokens.slice(tokens.indexOf(first!) + 1, tokens.indexOf(second)) : [];
+  const words = between.filter(token => token.tags.length > 0 && !hasAnyTag(token, 'type'));
+  const hasSeparator = words.length > 0 || between.every(token => token.tags.length > 0);
+  return (
+    second !== undefined &&
+    hasSeparator &&
+    words.every(token => hasAnyTag(token, 'conjunction', 'alternative'))
   );
-  return between.every(token => hasAnyTag(token, 'conjunction', 'type'));
 }
 
 function findValue(tokens: Token[], tag: Tag): number | undefined {
@@ -95,8 +102,11 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
     tags.delete('typeName');
     tags.add('typePair');
   }
-  const isDefinition =
-    tags.delete('definition') && [...tags].every(tag => GAME_TERMS.includes(tag));
+  const asksWhatIs = tags.delete('definition');
+  const isDefinition = asksWhatIs && [...tags].every(tag => GAME_TERMS.includes(tag));
+  if (asksWhatIs || tokens.length === 1) {
+    tags.add('about');
+  }
   const hasTooManySubjects = [species, moves, types].some(list => list.length > MAX_SUBJECT_COUNT);
   if (
     isDefinition ||
@@ -114,7 +124,8 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
     hasForm: tokens.some(token => token.hasForm),
     moves,
     types,
-    isDualType: types.length > 1 && isDualType(tokens),
+    isDualType: types.length > 1 && isList(tokens, 'typeName') && !tags.has('alternative'),
+    isSpeciesList: isList(tokens, 'species'),
     hasLeadingPronoun: firstReference !== undefined && !firstReference.species,
     weather: tokens.find(token => token.weather)?.weather,
     recordIds: intersectRecordIds(tokens),

@@ -9,6 +9,7 @@ import { getNameIndex, type NameIndex } from './name-index.ts';
 import { PhraseIndex } from './phrase-index.ts';
 import { hasAnyTag, type Meaning, type RecordTag, type Token } from './token.ts';
 import { tokenize } from './tokenize.ts';
+import { splitUnits } from './units.ts';
 
 const MIN_CORRECTION_LENGTH = 6;
 const MAX_PART_TOKEN_COUNT = 12;
@@ -58,7 +59,7 @@ function listDistinctiveParts(title: string, tokens: Token[]): string[] {
 function listNamePhrases(name: LocalizedText, nameIndex: NameIndex): string[] {
   return LANGUAGES.flatMap(language => {
     const title = (name[language] ?? '').normalize('NFKC').split(':')[0]!;
-    const tokens = tokenize(title, { ...nameIndex, language });
+    const tokens = tokenize(title, splitUnits(title), { ...nameIndex, language });
     const isComposed =
       !tokens.some(isUnknown) &&
       (tokens.length <= 1 || tokens.some(token => hasAnyTag(token, 'species', 'grunt')));

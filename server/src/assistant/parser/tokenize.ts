@@ -1,9 +1,9 @@
 import type { Language } from '../../../../domain/src/index.ts';
-import { LEXICON_INDEXES } from './lexicon-index.ts';
+import { getLexiconIndex } from './lexicon-index.ts';
 import type { NameIndex } from './name-index.ts';
 import type { PhraseIndex } from './phrase-index.ts';
 import { hasAnyTag, type Match, type Meaning, type Token } from './token.ts';
-import { isKatakana, isNumber, splitUnits, type Unit } from './units.ts';
+import { isKatakana, type Unit } from './units.ts';
 
 export interface Vocabulary extends NameIndex {
   language: Language;
@@ -19,8 +19,8 @@ const MAX_CORRECTION_COUNT = 4;
 
 /** In order of precedence. Players of every language use English terms, but not English filler. */
 function listIndexes({ language, records, types, names, formWords }: Vocabulary): PhraseIndex[] {
-  const { concepts, commonWords, unsupported } = LEXICON_INDEXES[language];
-  const englishTerms = language === 'en' ? undefined : LEXICON_INDEXES.en.concepts;
+  const { concepts, commonWords, unsupported } = getLexiconIndex(language);
+  const englishTerms = language === 'en' ? undefined : getLexiconIndex('en').concepts;
   return [
     concepts,
     commonWords,
@@ -40,7 +40,7 @@ function selectMatches(units: Unit[], matches: Match[]): Match[] {
   const paths: { cost: number; match?: Match }[] = [];
   paths[units.length] = { cost: 0 };
   for (let index = units.length - 1; index >= 0; index--) {
-    const meaning = isNumber(units[index]!.key) ? NUMBER : UNKNOWN;
+    const meaning = units[index]!.isNumber ? NUMBER : UNKNOWN;
     let best = {
       cost: UNKNOWN_COST + paths[index + 1]!.cost,
       match: { startIndex: index, endIndex: index + 1, meaning },
@@ -110,23 +110,34 @@ function listCorrections(units: Unit[], selected: Match[], vocabulary: Vocabular
   });
 }
 
+function listMatches(units: Unit[], vocabulary: Vocabulary): Match[] {
+  const matches: Match[] = [];
+  for (const index of listIndexes(vocabulary)) {
+    units.forEach((_unit, startIndex) => index.collectMatches(units, startIndex, matches));
+  }
+  return matches;
+}
+
+/** Counts the phrases of `units` that `vocabulary` lacks, without correcting their spelling. */
+export function countUnknown(units: Unit[], vocabulary: Vocabulary): number {
+  return selectMatches(units, listMatches(units, vocabulary)).filter(({ meaning }) =>
+    hasAnyTag(meaning, 'unknown'),
+  ).length;
+}
+
 export interface TokenizeOptions {
-  listDateMatches?(units: Unit[]): Match[];
+  dateMatches?: Match[];
   correctsSpelling?: boolean;
 }
 
-/** Splits NFKC `text` into tokens that cover all of its words. */
+/** Returns tokens that cover all the `units` of `text`. */
 export function tokenize(
   text: string,
+  units: Unit[],
   vocabulary: Vocabulary,
   options: TokenizeOptions = {},
 ): Token[] {
-  const units = splitUnits(text);
-  const indexes = listIndexes(vocabulary);
-  const matches = units.flatMap((_unit, start) =>
-    indexes.flatMap(index => index.listMatches(units, start)),
-  );
-  matches.push(...(options.listDateMatches?.(units) ?? []));
+  const matches = listMatches(units, vocabulary).concat(options.dateMatches ?? []);
   let selected = selectMatches(units, matches);
   const corrections = options.correctsSpelling ? listCorrections(units, selected, vocabulary) : [];
   if (corrections.length > 0) {
@@ -135,17 +146,20 @@ export function tokenize(
 
   return selected.map(({ startIndex, endIndex, meaning }) => {
     const [start, end] = [units[startIndex]!.start, units[endIndex - 1]!.end];
-    const number = units.slice(startIndex, endIndex).find(unit => isNumber(unit.key));
+    const number = units.slice(startIndex, endIndex).find(unit => unit.isNumber);
     const homonym = hasAnyTag(meaning, 'species', 'move')
       ? undefined
-      : vocabulary.names.listMatches(units, startIndex).find(match => match.endIndex === endIndex);
+      : vocabulary.names
+          .collectMatches(units, startIndex, [])
+          .find(match => match.endIndex === endIndex);
+    const value = number ? Number(number.key) : meaning.value;
     return {
-      ...meaning,
       start,
       end,
       text: text.slice(start, end),
-      value: number ? Number(number.key) : meaning.value,
       homonym: homonym?.meaning,
+      ...meaning,
+      value,
     };
   });
 }

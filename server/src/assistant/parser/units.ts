@@ -3,6 +3,7 @@ import type { Span } from './token.ts';
 /** The smallest part of a phrase: a word, a number, a symbol or one Japanese character. */
 export interface Unit extends Span {
   key: string;
+  isNumber: boolean;
 }
 
 const JAPANESE = String.raw`\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー`;
@@ -10,12 +11,16 @@ const UNIT = new RegExp(
   String.raw`[${JAPANESE}%*★☆♀♂#]|\d+(?:\.5)?|(?:(?![${JAPANESE}])[\p{L}\p{M}]|['’](?=\p{L}))+`,
   'gu',
 );
+const LATIN_ACCENT_OR_APOSTROPHE = /[À-ɏ'’]/;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
 
 export const WILDCARD = '#';
 
-export function isNumber(key: string): boolean {
-  return /^\d/.test(key);
+function normalizeUnit(unit: string): string {
+  const lowerCase = unit.toLowerCase();
+  return LATIN_ACCENT_OR_APOSTROPHE.test(lowerCase)
+    ? lowerCase.normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '')
+    : lowerCase;
 }
 
 export function isKatakana(key: string): boolean {
@@ -28,7 +33,8 @@ export function isKatakana(key: string): boolean {
  */
 export function splitUnits(text: string): Unit[] {
   return Array.from(text.matchAll(UNIT), ({ 0: unit, index }) => ({
-    key: unit.toLowerCase().normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '').normalize('NFC'),
+    key: normalizeUnit(unit),
+    isNumber: unit[0]! >= '0' && unit[0]! <= '9',
     start: index,
     end: index + unit.length,
   }));

@@ -23,7 +23,10 @@ export function ChatMenu({ chat: { quota, exchanges, clearHistory } }: { chat: C
     <>
       {quota && (
         <>
-          <Touchable onPress={() => setOpenSheet('quota')} style={styles.remaining}>
+          <Touchable
+            onPress={() => setOpenSheet('quota')}
+            style={[styles.remaining, exchanges.length === 0 && styles.lastAction]}
+          >
             <Text
               variant="secondary"
               color={quota.remaining === 0 ? 'warning' : 'secondary'}
@@ -63,6 +66,7 @@ export function ChatMenu({ chat: { quota, exchanges, clearHistory } }: { chat: C
 }
 
 const styles = StyleSheet.create({
+  lastAction: { paddingRight: spacing.section },
   remaining: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -1,8 +1,9 @@
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AnswerSource, AssistantReply } from '../../../api/schema.generated';
-import { Chip, Column, Row, Text } from '../../../components/ui';
+import { Chip, ChipRow, Column, Text } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { SOURCE_ICONS } from '../utils/sourceIcons';
 import { CounterCard } from './CounterCard';
 import { RowCard } from './RowCard';
@@ -25,8 +26,8 @@ export function ReplyView({ reply, onOpenSource, onAsk }: ReplyViewProps) {
       )}
       {rows.length > 0 && <RowCard rows={rows} onOpenSource={onOpenSource} />}
       {sources.length > 0 && (
-        <Row wrap style={styles.chips}>
-          <Text variant="caption" color="secondary">
+        <ChipRow>
+          <Text variant="caption" color="secondary" style={styles.label}>
             {t('sources')}
           </Text>
           {sources.map(source => (
@@ -37,10 +38,10 @@ export function ReplyView({ reply, onOpenSource, onAsk }: ReplyViewProps) {
               onPress={() => onOpenSource(source)}
             />
           ))}
-        </Row>
+        </ChipRow>
       )}
       {onAsk && suggestions.length > 0 && (
-        <Row wrap style={styles.chips}>
+        <View style={styles.suggestions}>
           {suggestions.map(({ label, question }) => (
             <Chip
               key={question}
@@ -49,11 +50,14 @@ export function ReplyView({ reply, onOpenSource, onAsk }: ReplyViewProps) {
               onPress={() => onAsk(question)}
             />
           ))}
-        </Row>
+        </View>
       )}
     </Column>
   );
 }
 
-// A chip's touch target is taller than its outline, which spaces the lines.
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  label: { alignSelf: 'center' },
+  // A chip's touch target is taller than its outline, which spaces the lines.
+  suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.s },
+});

@@ -27,7 +27,7 @@ export const en = {
   },
   offline: 'You can read earlier answers while you’re offline.',
   failed: {
-    error: 'No answer arrived. Trying again won’t count twice.',
+    error: 'No answer arrived.',
     limit: 'This question went over the daily limit.',
   },
   sources: 'Sources',

@@ -30,7 +30,7 @@ export const es: Translation<typeof en> = {
   },
   offline: 'Sin conexión puedes leer las respuestas anteriores.',
   failed: {
-    error: 'No llegó la respuesta. Reintentar no cuenta dos veces.',
+    error: 'No llegó la respuesta.',
     limit: 'Esta pregunta superó el límite diario.',
   },
   sources: 'Fuentes',

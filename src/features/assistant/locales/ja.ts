@@ -29,7 +29,7 @@ export const ja: Translation<typeof en> = {
   },
   offline: 'オフラインでもこれまでの回答は読めます。',
   failed: {
-    error: '回答を取得できませんでした。再試行しても二重には数えません。',
+    error: '回答を取得できませんでした。',
     limit: 'この質問は1日の上限を超えました。',
   },
   sources: '出典',

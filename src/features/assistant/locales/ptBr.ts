@@ -30,7 +30,7 @@ export const ptBr: Translation<typeof en> = {
   },
   offline: 'Sem conexão, você pode ler as respostas anteriores.',
   failed: {
-    error: 'A resposta não chegou. Tentar de novo não conta duas vezes.',
+    error: 'A resposta não chegou.',
     limit: 'Esta pergunta passou do limite diário.',
   },
   sources: 'Fontes',
