@@ -128,13 +128,14 @@ export const bossRules: Rule[] = [
       [...PRESENCE_TAGS, 'what', 'creature'],
     ],
     accepts: LIST_TAGS,
-    rejects: ['choice', 'use'],
+    // "How long does a raid last?" is about the battle timer.
+    rejects: ['choice', 'use', 'duration'],
     answer: answerBossList,
   },
   {
     requires: [['raid', 'tier']],
     accepts: LIST_TAGS,
-    rejects: ['choice', 'use', 'incidental'],
+    rejects: ['choice', 'use', 'duration', 'incidental'],
     answer: answerBossList,
   },
   // "Legendary Pokémon" alone does not ask about raids.

@@ -43,7 +43,7 @@ const COMPARISON_TAGS: Tag[] = [
 
 export const comparisonRules: Rule[] = [
   {
-    requires: [['speciesPair'], ['compare', 'stats']],
+    requires: [['speciesPair'], ['compare', 'stats', 'attack', 'cp']],
     accepts: COMPARISON_TAGS,
     answer: answerComparison,
   },

@@ -162,7 +162,11 @@ export const counterRules: Rule[] = [
     accepts: [...COUNTER_TAGS, 'weather'],
     answer: answerCounters,
   },
-  { requires: [['species'], ['team', 'use']], accepts: COUNTER_TAGS, answer: answerCounters },
+  {
+    requires: [['species'], ['team', 'use']],
+    accepts: [...COUNTER_TAGS, 'mine'],
+    answer: answerCounters,
+  },
   {
     requires: [['species'], ['raid'], ['choice'], ['what', 'creature']],
     accepts: COUNTER_TAGS,

@@ -164,7 +164,7 @@ export const cpRules: Rule[] = [
     accepts: [...CP_TAGS, 'iv', 'when', 'start'],
     answer: answerLevelCp,
   },
-  { requires: [['species'], ['cp']], accepts: [...CATCH_TAGS], answer: answerCatchCp },
+  { requires: [['species'], ['cp']], accepts: CATCH_TAGS, answer: answerCatchCp },
   // "How do I get a hundo?" has `obtain` and no `cp`.
   {
     requires: [['species'], ['perfect']],

@@ -2,6 +2,7 @@ import {
   calculateHatchCp,
   calculateResearchCp,
   type Encounter,
+  type EventType,
   getEventStatus,
   type Guide,
   listGuideEncounters,
@@ -25,6 +26,7 @@ interface Appearance {
   isAsked: boolean;
 }
 
+const WILD_EVENT_TYPES: EventType[] = ['community', 'spotlight', 'other'];
 const EGG_TAGS: Tag[] = ['egg', 'distance', 'adventureSync'];
 const RESEARCH_TAGS: Tag[] = ['research', 'taskName', 'reward'];
 const CHANNEL_TAGS: Tag[] = [
@@ -34,6 +36,7 @@ const CHANNEL_TAGS: Tag[] = [
   ...BOSS_CATEGORIES,
   'raid',
   'event',
+  'wild',
 ];
 
 export function formatEncounterCp(
@@ -150,7 +153,9 @@ function listAppearances(question: Question, facts: Facts): Appearance[] {
           name: formatName(row.title, resolved.startMs),
           row,
           isCatchable: true,
-          isAsked: hasTag(question, 'event'),
+          isAsked:
+            hasTag(question, 'event') ||
+            (hasTag(question, 'wild') && WILD_EVENT_TYPES.includes(resolved.event.type)),
         }
       : [];
   });

@@ -13,7 +13,7 @@ import { getInterval, selectEvents } from './selection.ts';
 import { citeEvent, createEventRow, createSpeciesRow } from './sources.ts';
 import { BONUS_TAGS, EVENT_KINDS, LEAGUE_TAGS, TICKET_TAGS, TIME_TAGS } from './tag-groups.ts';
 
-const FEATURED_TAGS: Tag[] = ['featured', 'creature', 'shiny', 'obtain', 'raid', 'weather'];
+const FEATURED_TAGS: Tag[] = ['featured', 'wild', 'creature', 'shiny', 'obtain', 'raid', 'weather'];
 const MOVE_TAGS: Tag[] = ['moves', 'attack', 'elite', 'learn', 'evolve'];
 const STATUS_MESSAGES = {
   live: 'eventLive',

@@ -50,7 +50,7 @@ function accountsFor(rules: Rule[], question: Question): boolean {
 export function selectRules(question: Question): Rule[][] {
   const triggered = RULES.filter(rule => isTriggered(rule, question));
   const singles = triggered.map(rule => [rule]).filter(rules => accountsFor(rules, question));
-  if (singles.length > 0 || !hasTag(question, 'conjunction')) {
+  if (singles.length > 0 || !hasTag(question, 'conjunction') || hasTag(question, 'amount')) {
     return singles;
   }
   const topics = triggered.filter(({ requires }) => requires[0]![0] === 'species');

@@ -171,7 +171,7 @@ export const matchupRules: Rule[] = [
   },
   {
     requires: [['species'], ['resistance'], ['beats']],
-    accepts: [...PAIR_TAGS],
+    accepts: PAIR_TAGS,
     answer: answerOneSide,
   },
   {
@@ -185,7 +185,7 @@ export const matchupRules: Rule[] = [
     answer: answerOneSide,
   },
   {
-    requires: [['typeName'], MATCHUP_TAGS.filter(tag => tag !== 'effective')],
+    requires: [['typeName'], ['use', ...MATCHUP_TAGS.filter(tag => tag !== 'effective')]],
     accepts: PAIR_TAGS,
     answer: answerOneSide,
   },
@@ -208,7 +208,7 @@ export const matchupRules: Rule[] = [
     requires: [
       ['species'],
       ['typeName'],
-      ['beats', 'weakness', 'resistance', 'effective', 'compare', 'power'],
+      ['beats', 'weakness', 'resistance', 'effective', 'compare', 'power', 'amount'],
     ],
     accepts: PAIR_TAGS,
     rejects: ['creature'],

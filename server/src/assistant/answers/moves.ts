@@ -156,7 +156,7 @@ function answerLearners({ moves }: Question, { texts, catalog }: Facts): Answer 
 }
 
 const MOVE_WORDS: Tag[] = ['moves', 'fast', 'charged', 'elite', 'learn'];
-const MOVE_TAGS: Tag[] = [...MOVE_WORDS, ...VARIANT_TAGS, 'attack', 'mine', 'raid'];
+const MOVE_TAGS: Tag[] = [...MOVE_WORDS, ...VARIANT_TAGS, 'attack', 'mine', 'raid', 'tier'];
 
 export const moveRules: Rule[] = [
   { requires: [['species'], ['move']], accepts: [...MOVE_TAGS, 'obtain'], answer: answerCanLearn },

@@ -22,11 +22,11 @@ export const DATE_CONCEPTS = [
 export const CONCEPTS = [
   // Question words and references
   'when', 'start', 'end', 'until', 'where', 'how', 'amount', 'now', 'next', 'past', 'best', 'about',
-  'what', 'choice', 'release',
+  'duration', 'what', 'choice', 'release',
   'definition', 'creature', 'pronoun', 'possessive', 'mine', 'conjunction', 'alternative',
   // Events
   'event', 'bonus', 'stardust', 'experience', 'ticket', 'price', 'free', 'featured', 'change',
-  'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season',
+  'wild', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season',
   // Raids and match-ups. `beats`, `losesTo`, `use` and `agent` depend on word order.
   'raid', 'tier', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax', 'shadow', 'counter', 'top',
   'beats', 'losesTo', 'use', 'agent', 'weakness', 'resistance', 'offense', 'effective', 'team', 'type',
@@ -66,6 +66,8 @@ export interface Lexicon extends CommonWords {
   weathers: Partial<Record<Weather, Phrases>>;
   /** For a language in which chrono-node does not read a month on its own. */
   monthNames?: string[];
+  /** An unknown word with such an ending is looked up with each of the base endings instead. */
+  inflections?: { pattern: RegExp; baseEndings: string[] };
   /** Matches a question that repeats the previous topic, such as "and Dialga?". */
   followUpPattern: RegExp;
   parseDates(text: string, reference: ParsingReference): ParsedResult[];

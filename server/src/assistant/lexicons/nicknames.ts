@@ -7,6 +7,7 @@ export const SPECIES_NICKNAMES: Record<string, Phrases> = {
   dragonite: 'dnite',
   garchomp: 'chomp, ガブ',
   giratina: 'gira, tina',
+
   gyarados: 'gyara, ギャラ',
   ho_oh: 'ho oh',
   mamoswine: 'mamo',
@@ -25,6 +26,6 @@ export const FORM_SYNONYMS: Record<string, Phrases> = {
   armored: 'armoured, armor, blindado, アーマー',
   female: 'hembra, fêmea, メス',
   galar: 'galarian(o|a)',
-  origin: 'original',
+  origin: 'original, o',
   primal: 'primigenia, primitiva, 原始',
 };

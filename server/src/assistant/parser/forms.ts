@@ -43,9 +43,9 @@ function listNeighbors(tokens: Token[], index: number, isFormWord: (token: Token
   });
 }
 
-/** A lower-case "y" is "and" in Spanish, and "x" is "versus" in Portuguese. */
+/** The letters of Mega X, Mega Y and Giratina-O are also words in Spanish or Portuguese. */
 function isConnective(token: Token): boolean {
-  return /^[xy]$/.test(token.text) && !hasAnyTag(token, 'formWord');
+  return /^[xyoO]$/.test(token.text) && !hasAnyTag(token, 'formWord');
 }
 
 function selectForms(catalog: Catalog, tokens: Token[], index: number) {

@@ -5,7 +5,7 @@ import { attachForms } from './forms.ts';
 import { getNameIndex } from './name-index.ts';
 import { buildQuestion, hasTag, type Question } from './question.ts';
 import { getRecordIndex, type Records } from './record-index.ts';
-import type { Token } from './token.ts';
+import { hasAnyTag, type Token } from './token.ts';
 import { countUnknown, tokenize, type Vocabulary } from './tokenize.ts';
 import { splitUnits, type Unit } from './units.ts';
 
@@ -29,6 +29,14 @@ function detectLanguage(units: Unit[], vocabulary: Vocabulary): Language {
   const detected =
     countUnknown(sample, vocabulary) > 1 ? LANGUAGES.find(isFullyKnownIn) : undefined;
   return detected ?? vocabulary.language;
+}
+
+/** In "Great, and its moves?" the first word does not ask for the best of anything. */
+function removeInterjection(text: string, tokens: Token[]): Token[] {
+  const [first, ...others] = tokens;
+  const isInterjection =
+    first && hasAnyTag(first, 'best', 'perfect') && /^\s*[,.!、。]/.test(text.slice(first.end));
+  return isInterjection ? others : tokens;
 }
 
 function listHomonymReadings(tokens: Token[], question: Question, todayMs: number): Question[] {
@@ -55,18 +63,14 @@ export function parseQuestion(
   const units = splitUnits(text);
   const language = detectLanguage(units, { ...indexes, language: appLanguage });
   const lexicon = LEXICONS[language];
-  const tokens = attachForms(
-    records.catalog,
-    tokenize(
-      text,
-      units,
-      { ...indexes, language },
-      {
-        correctsSpelling: true,
-        dateMatches: listCalendarDates(text, units, lexicon, todayMs),
-      },
-    ),
+  const dateMatches = listCalendarDates(text, units, lexicon, todayMs);
+  const phrases = tokenize(
+    text,
+    units,
+    { ...indexes, language },
+    { dateMatches, correctsSpelling: true },
   );
+  const tokens = attachForms(records.catalog, removeInterjection(text, phrases));
   const question = buildQuestion(tokens, todayMs);
   return {
     text,

@@ -1,9 +1,10 @@
 import type { Language } from '../../../../domain/src/index.ts';
+import { LEXICONS } from '../lexicons/index.ts';
 import { getLexiconIndex } from './lexicon-index.ts';
 import type { NameIndex } from './name-index.ts';
 import type { PhraseIndex } from './phrase-index.ts';
 import { hasAnyTag, type Match, type Meaning, type Token } from './token.ts';
-import { isKatakana, type Unit } from './units.ts';
+import { isKatakana, splitUnits, type Unit } from './units.ts';
 
 export interface Vocabulary extends NameIndex {
   language: Language;
@@ -78,10 +79,25 @@ function listCorrectionRanges(units: Unit[], index: number): [number, number][] 
   return [[start, end]];
 }
 
-function findCorrection(keys: string[], vocabulary: Vocabulary): Meaning | undefined {
-  const corrections = listIndexes(vocabulary).flatMap(index =>
-    index.listCorrections(keys, index === vocabulary.names),
+/** Reads an unlisted inflection, such as "ganamos", as its base form. */
+function findBaseForm(word: string, { language }: Vocabulary): Meaning | undefined {
+  const { inflections } = LEXICONS[language];
+  const { concepts, commonWords } = getLexiconIndex(language);
+  const baseForms = inflections?.pattern.test(word)
+    ? inflections.baseEndings.map(ending => word.replace(inflections.pattern, ending))
+    : [];
+  const matches = baseForms.flatMap(baseForm =>
+    [concepts, commonWords].flatMap(index => index.collectMatches(splitUnits(baseForm), 0, [])),
   );
+  // Filler is left out: "cans" and "wills" are content words.
+  return matches.find(({ meaning }) => meaning.tags.length > 0)?.meaning;
+}
+
+function findCorrection(keys: string[], vocabulary: Vocabulary): Meaning | undefined {
+  // Moves are everyday words, so two edits would turn "transfer" into Transform.
+  const corrections = listIndexes(vocabulary)
+    .flatMap(index => index.listCorrections(keys, index === vocabulary.names))
+    .filter(({ distance, meaning }) => distance < 2 || meaning.species);
   const minDistance = Math.min(...corrections.map(correction => correction.distance));
   const meanings = corrections
     .filter(({ distance }) => distance === minDistance)
@@ -102,10 +118,9 @@ function listCorrections(units: Unit[], selected: Match[], vocabulary: Vocabular
   );
   const ranges = rangesByWord.size > MAX_CORRECTION_COUNT ? [] : [...rangesByWord.values()].flat();
   return ranges.flatMap(([startIndex, endIndex]) => {
-    const meaning = findCorrection(
-      units.slice(startIndex, endIndex).map(unit => unit.key),
-      vocabulary,
-    );
+    const keys = units.slice(startIndex, endIndex).map(unit => unit.key);
+    const baseForm = keys.length === 1 ? findBaseForm(keys[0]!, vocabulary) : undefined;
+    const meaning = baseForm ?? findCorrection(keys, vocabulary);
     return meaning ? { startIndex, endIndex, meaning, isCorrection: true } : [];
   });
 }
