@@ -36,7 +36,7 @@ async function findQueuePosition(phone, server) {
 async function expectGates(phone, server, expected) {
   const { page } = phone;
   await openTab(phone, 'Raids');
-  await pressButton(phone, /^Rayquaza/);
+  await pressButton(phone, /Rayquaza/);
   await expect(page.getByLabel(/of the best counter/)).toHaveCount(expected.counterCount);
   await pressButton(phone, 'Back');
 

@@ -1,8 +1,12 @@
-import { expect, test } from 'vitest';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/src/index.ts';
 import { createProductionAdapters } from '../src/adapters.ts';
 import { calculateNextCheck } from '../src/purchases/check-schedule.ts';
 import { setUpAppStore } from './support/stores/app-store.ts';
+import { createCertificateChain, generateKeyPair } from './support/stores/certificate-chain.ts';
 import { createPurchaseClient } from './support/stores/purchase-client.ts';
 import { setUpServer } from './support/test-server.ts';
 
@@ -21,6 +25,29 @@ test.each(['apple', 'google'])('production without %s credentials grants nothing
   const proof = { ...buySubscription().proof, store };
 
   expect(await redeemProof(await server.createUser(), proof)).toBe('unavailable');
+});
+
+test("production creates both verifiers from the stores' key files", () => {
+  const directory = mkdtempSync(path.join(tmpdir(), 'dexday-keys-'));
+  onTestFinished(() => rmSync(directory, { recursive: true }));
+  function writeKeyFile(name, content) {
+    writeFileSync(path.join(directory, name), content);
+    return path.join(directory, name);
+  }
+  const { privateKey } = generateKeyPair();
+  const serviceAccount = { client_email: 'test@example.com', private_key: privateKey };
+
+  const { storeVerifiers } = createProductionAdapters({
+    ...server.config,
+    APPLE_APP_ID: 1,
+    APPLE_ISSUER_ID: 'issuer',
+    APPLE_KEY_ID: 'key',
+    APPLE_PRIVATE_KEY_FILE: writeKeyFile('key.p8', privateKey),
+    APPLE_ROOT_CERTIFICATE_FILE: writeKeyFile('root.cer', createCertificateChain().rootCertificate),
+    GOOGLE_SERVICE_ACCOUNT_FILE: writeKeyFile('google.json', JSON.stringify(serviceAccount)),
+  });
+
+  expect(storeVerifiers).toEqual({ apple: expect.any(Object), google: expect.any(Object) });
 });
 
 test('incomplete App Store settings stop the start-up and name what is missing', () => {
