@@ -37,7 +37,7 @@ defineCapture('paywall', async ({ page, phone, server, capture, t }) => {
   }
 
   await setSubscriptionStatus('active');
-  await page.getByText(t('subscription:youHavePlus')).scrollIntoViewIfNeeded();
+  await page.getByText(t('subscription:youHavePlus'), { exact: true }).scrollIntoViewIfNeeded();
   await captureOutcome('purchased');
 
   await setSubscriptionStatus('expired');

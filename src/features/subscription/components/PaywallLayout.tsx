@@ -29,6 +29,8 @@ interface PaywallLayoutProps {
   /** Shown above the benefits, for a current or a former subscriber. */
   statusNotice: ReactNode;
   outcome: PurchaseOutcome | undefined;
+  /** Shown beside the action, because the plans can be out of view on a small screen. */
+  priceTerms: string | undefined;
   action: ButtonProps;
   isRestoring: boolean;
   onRestore(): void;
@@ -38,6 +40,7 @@ interface PaywallLayoutProps {
 export function PaywallLayout({
   statusNotice,
   outcome,
+  priceTerms,
   action,
   isRestoring,
   onRestore,
@@ -80,6 +83,11 @@ export function PaywallLayout({
       actions={
         <Column gap="section">
           {outcome && <OutcomeNotice outcome={outcome} />}
+          {!outcome && priceTerms !== undefined && (
+            <Text variant="caption" color="secondary" align="center">
+              {priceTerms}
+            </Text>
+          )}
           <ActionButtons primary={action} />
         </Column>
       }

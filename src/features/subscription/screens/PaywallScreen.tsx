@@ -3,7 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlusPeriod } from '../../../../domain/src';
-import { Button, type ButtonProps, Column, Notice, Text } from '../../../components/ui';
+import { Button, type ButtonProps, Notice } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
 import { useIsSignedIn, useIsSubscriber } from '../../../store/session';
 import { PaywallLayout } from '../components/PaywallLayout';
@@ -54,22 +54,22 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
         entitlementText && <StatusNotice isSubscriber={isSubscriber} text={entitlementText} />
       }
       outcome={outcome ?? plansFailure}
+      priceTerms={
+        plan && !isSubscriber
+          ? t(`renewal.${plan.period}`, { price: plan.displayPrice })
+          : undefined
+      }
       action={getMainAction()}
       isRestoring={runningAction === 'restore'}
       onRestore={restore}
     >
       {!isSubscriber && status === 'loading' && <PlanPickerSkeleton />}
       {!isSubscriber && plan && (
-        <Column gap="m">
-          <PlanPicker
-            plans={plans}
-            selectedPlan={plan}
-            onSelect={selection => setPeriod(selection.period)}
-          />
-          <Text variant="caption" color="secondary" align="center">
-            {t(`renewal.${plan.period}`, { price: plan.displayPrice })}
-          </Text>
-        </Column>
+        <PlanPicker
+          plans={plans}
+          selectedPlan={plan}
+          onSelect={selection => setPeriod(selection.period)}
+        />
       )}
       {entitlementText && <Button isCompact variant="text" label={t('manage')} onPress={manage} />}
     </PaywallLayout>
