@@ -16,7 +16,9 @@ defineCapture('sync', async ({ page, phone, server, capture, t }) => {
   await seedCollection(phone, [{}, { speciesId: 'mewtwo' }, { speciesId: 'lucario' }]);
   await captureStatusSheet('signedOut');
 
-  await phone.launch('/collection', { token: (await server.call('createUser', {})).token });
+  await phone.launch('/collection', {
+    token: (await server.call('createUser', { email: 'ash@example.com' })).token,
+  });
   await captureStatusSheet('synced');
 
   await seedCollection(phone, [{ id: 'invalid-id', speciesId: 'azumarill' }]);

@@ -41,11 +41,12 @@ export class CreaturesRepository {
 
   /** Returns the records with `ids`, and the buddy. */
   listForMerge(transaction: Queryable, userId: string, ids: string[]): Promise<CreatureRecord[]> {
-    // MATERIALIZED makes the lookup use the ids. Until the statistics include a new collection,
-    // the planner expects user_id to match one row, and would scan the collection for each batch.
+    // OFFSET 0 forces one key lookup per id. Until the statistics include a new collection, the
+    // planner otherwise scans the collection or the table for each batch.
     return transaction.query<CreatureRecord>(
-      `WITH matches AS MATERIALIZED (SELECT * FROM creatures WHERE id = ANY ($2))
-       SELECT ${RECORD_COLUMNS} FROM matches WHERE user_id = $1 AND NOT is_buddy
+      `SELECT ${RECORD_COLUMNS} FROM unnest($2::uuid[]) AS uploaded_id,
+         LATERAL (SELECT * FROM creatures WHERE id = uploaded_id OFFSET 0) AS match
+       WHERE user_id = $1 AND NOT is_buddy
        UNION ALL
        SELECT ${RECORD_COLUMNS} FROM creatures WHERE user_id = $1 AND is_buddy`,
       [userId, ids],

@@ -59,7 +59,7 @@ export class CreaturesService {
     const { records, invalidIds } = readUpload(upload);
     return this.database.runTransaction(async transaction => {
       const { revision, recordCount } = await this.repository.lockCollection(transaction, userId);
-      const ids = records.map(({ id }) => id);
+      const ids = [...new Set(records.map(({ id }) => id))];
       const { writes, corrections, overQuotaIds, addedCount } = mergeRecords({
         uploaded: records,
         stored: await this.repository.listForMerge(transaction, userId, ids),

@@ -69,6 +69,16 @@ describe('exchanging changes', () => {
     expect(await server.downloadCreatures(token)).toHaveLength(120);
   });
 
+  test('several batches whose replies are lost are stored once after the retry', async () => {
+    await phone.engine.sync();
+    let replyCount = 0;
+    phone.transport.fetch = (...call) => (++replyCount > 12 ? fetchAndLoseReply : fetch)(...call);
+    await saveAndSync(buildCreatures(1100));
+    phone.transport.fetch = fetch;
+    await phone.engine.sync();
+    expect([phone.index.pendingIds.size, phone.index.metadata.cursor]).toEqual([0, 1100]);
+  });
+
   test('a rejected record stays on the phone and blocks no other', async () => {
     const [, valid] = await saveAndSync([buildCreature({ id: 'not-a-uuid' }), buildCreature()]);
     expect([...phone.index.rejectedIds]).toEqual(['not-a-uuid']);

@@ -2,16 +2,19 @@ import { type Creature, isMediaPath, replaceScreenshotUris } from '../../../../d
 import { getErrorCode } from '../../../api/ApiError';
 import { readData } from '../../../api/client';
 import type { CreatureUploadResult } from '../../../api/schema.generated';
-import type {
-  CollectionChanges,
-  CollectionIndex,
-  CollectionRecord,
+import {
+  type CollectionChanges,
+  type CollectionIndex,
+  type CollectionRecord,
+  splitIntoChunks,
 } from '../../../store/collection';
 import { hasNewerLocalEdit, listRemoteRecords } from './remoteRecords';
 import type { SyncSession } from './syncSession';
 
 /** About 200 kB, which a slow mobile connection sends within the request timeout. */
 const BATCH_LENGTH = 500;
+/** One batch is prepared and validated while the database stores the other. */
+const CONCURRENT_REQUEST_COUNT = 2;
 
 function omitLocalScreenshots(creature: Creature): Creature {
   return replaceScreenshotUris(creature, ({ screenshotUri }) =>
@@ -53,19 +56,39 @@ async function uploadBatch(session: SyncSession, batch: CollectionRecord[]): Pro
   await session.commit(() => planAcknowledgement(index, batch, result));
 }
 
+/** Halves a batch that exceeds the server's body limit. */
+async function uploadInParts(session: SyncSession, batch: CollectionRecord[]): Promise<void> {
+  try {
+    await uploadBatch(session, batch);
+  } catch (error) {
+    if (getErrorCode(error) !== 'payload_too_large' || batch.length === 1) {
+      throw error;
+    }
+    for (const part of splitIntoChunks(batch, Math.ceil(batch.length / 2))) {
+      await uploadInParts(session, part);
+    }
+  }
+}
+
+async function drainQueue(session: SyncSession, queue: CollectionRecord[][]): Promise<void> {
+  while (queue.length > 0) {
+    await uploadInParts(session, queue.shift()!);
+  }
+}
+
 /** Empties the outbox. A record leaves it only with the server's reply, so a repeat is harmless. */
 export async function uploadRecords(session: SyncSession): Promise<void> {
   const { pendingIds, records } = session.index;
-  let batchLength = BATCH_LENGTH;
   while (pendingIds.size > 0) {
-    const batch = [...pendingIds].slice(0, batchLength).map(id => records.get(id)!);
-    try {
-      await uploadBatch(session, batch);
-    } catch (error) {
-      if (getErrorCode(error) !== 'payload_too_large' || batch.length === 1) {
-        throw error;
-      }
-      batchLength = Math.ceil(batch.length / 2);
-    }
+    const queue = splitIntoChunks(
+      [...pendingIds].map(id => records.get(id)!),
+      BATCH_LENGTH,
+    );
+    const workers = Array.from({ length: CONCURRENT_REQUEST_COUNT }, () =>
+      drainQueue(session, queue),
+    );
+    // A failure waits for the other worker, whose late reply could overwrite a newer download.
+    await Promise.allSettled(workers);
+    await Promise.all(workers);
   }
 }

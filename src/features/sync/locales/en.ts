@@ -25,7 +25,7 @@ export const en = {
     },
     refused: {
       title: 'Partly backed up',
-      message: 'Everything is still on this phone, and the rest is backed up.',
+      message: 'Some things are only on this phone. The rest is backed up.',
     },
     failed: {
       title: 'Couldn’t sync',

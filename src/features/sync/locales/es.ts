@@ -30,7 +30,7 @@ export const es: Translation<typeof en> = {
     },
     refused: {
       title: 'Copia incompleta',
-      message: 'Todo sigue en este teléfono y el resto está en tu cuenta.',
+      message: 'Algunas cosas solo están en este teléfono. El resto está en tu cuenta.',
     },
     failed: {
       title: 'No se pudo sincronizar',

@@ -29,7 +29,7 @@ export const ptBr: Translation<typeof en> = {
     },
     refused: {
       title: 'Backup incompleto',
-      message: 'Tudo continua neste celular, e o restante está na sua conta.',
+      message: 'Alguns itens estão só neste celular. O restante está na sua conta.',
     },
     failed: {
       title: 'Não foi possível sincronizar',
