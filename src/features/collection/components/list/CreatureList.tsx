@@ -1,14 +1,15 @@
-import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { CollectionEntry } from '../../../../../domain/src';
 import { Button, Divider, EmptyState, Text, toggleValue } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
 import { NO_FILTER, useListState } from '../../hooks/useListState';
 import { CreatureRow } from './CreatureRow';
+import { MeasuredContainer } from './MeasuredContainer';
 
 /** Lets the last row scroll clear of the floating button. */
 const BOTTOM_PADDING = 88;
@@ -24,8 +25,6 @@ export function CreatureList({ entries, totalCount, onOpenCreature }: CreatureLi
   const [{ filter, sort, selectedIds }, setListState] = useListState();
   const listRef = useRef<FlashListRef<CollectionEntry>>(null);
   const scrollOffsetRef = useRef(0);
-  // In a parent without height every row measures 0, so FlashList would mount all of them.
-  const [hasHeight, setHasHeight] = useState(useIsFocused());
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -86,14 +85,7 @@ export function CreatureList({ entries, totalCount, onOpenCreature }: CreatureLi
     />
   );
 
-  return (
-    <View
-      style={styles.container}
-      onLayout={({ nativeEvent }) => setHasHeight(nativeEvent.layout.height > 0)}
-    >
-      {hasHeight && list}
-    </View>
-  );
+  return <MeasuredContainer>{list}</MeasuredContainer>;
 }
 
 function getEntryKey({ creature }: CollectionEntry): string {
@@ -101,7 +93,6 @@ function getEntryKey({ creature }: CollectionEntry): string {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   content: { paddingHorizontal: spacing.l, paddingTop: spacing.xs, paddingBottom: BOTTOM_PADDING },
   matchCount: { paddingTop: spacing.s },
 });
