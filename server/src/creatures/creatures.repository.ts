@@ -40,7 +40,13 @@ export class CreaturesRepository {
   }
 
   /** Returns the records with `ids`, and the buddy. */
-  listForMerge(transaction: Queryable, userId: string, ids: string[]): Promise<CreatureRecord[]> {
+  async listForMerge(
+    transaction: Queryable,
+    userId: string,
+    ids: string[],
+  ): Promise<CreatureRecord[]> {
+    // Without statistics the estimate triggers JIT compilation, which costs more than the query.
+    await transaction.query('SET LOCAL jit = off');
     // OFFSET 0 forces one key lookup per id. Until the statistics include a new collection, the
     // planner otherwise scans the collection or the table for each batch.
     return transaction.query<CreatureRecord>(
