@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../src/theme';
 
 /** Imitates the phone's text size setting, which the web renderer ignores. */
@@ -25,6 +26,9 @@ export function applyTextScale(scale: number): void {
   }
 
   if (scale !== 1) {
+    // The renderer always reports a `fontScale` of 1, which layouts read.
+    Dimensions.get('window').fontScale = scale;
+    Dimensions.addEventListener('change', ({ window }) => (window.fontScale = scale));
     new MutationObserver(scaleNewElements).observe(document.body, {
       childList: true,
       subtree: true,

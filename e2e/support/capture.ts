@@ -1,5 +1,6 @@
 import { createI18n } from '../../src/i18n/createI18n';
-import { test as base } from './fixtures';
+import { auditScreen } from './auditScreen';
+import { expect, test as base } from './fixtures';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
 const ANIMATION_SETTLE_MS = 500;
@@ -24,7 +25,8 @@ const variantNames = selection === 'all' ? Object.keys(VARIANTS) : selection.spl
 
 /**
  * Defines a capture for each selected variant. `run` gets the test fixtures, `t` to find controls
- * in the variant's language, and `capture(name)`, which writes output/screenshots/<variant>/<name>.png.
+ * in the variant's language, and `capture(name)`, which writes output/screenshots/<variant>/<name>.png
+ * and fails the test if the screen has an accessibility violation or a text fault.
  */
 export function defineCapture(title, run) {
   for (const variantName of variantNames) {
@@ -60,6 +62,7 @@ export function defineCapture(title, run) {
           );
           await page.waitForTimeout(ANIMATION_SETTLE_MS);
           await page.screenshot({ path: `output/screenshots/${variantName}/${name}.png` });
+          expect.soft(await auditScreen(page), `faults of ${variantName}/${name}`).toEqual([]);
         }
         await run({ page, phone, addPhone, server, capture, t: createI18n(language).t });
       });
