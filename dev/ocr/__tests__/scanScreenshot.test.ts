@@ -144,4 +144,16 @@ describe('the catch location', () => {
     expect(text).toContain('Charizard');
     expect(text).not.toMatch(/caught|sampleton/i);
   });
+
+  it('is cropped from an appraisal that the player attaches by hand', async () => {
+    const copyPath = await saveScreenshotRegion(
+      getSamplePath('mega.png'),
+      undefined,
+      imageProcessor,
+    );
+    const { text } = await textRecognizer.recognizeText(copyPath, 'latin');
+    await imageProcessor.deleteTemporaryImage(copyPath);
+    expect(text).toContain('Charizard');
+    expect(text).not.toMatch(/caught|sampleton/i);
+  });
 });

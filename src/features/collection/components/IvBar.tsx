@@ -45,7 +45,7 @@ const useStyles = createStyles(({ colors, radius }) => ({
     height: 8,
     overflow: 'hidden',
     borderRadius: radius.round,
-    backgroundColor: colors.border,
+    backgroundColor: colors.track,
   },
   fill: { height: '100%' },
   thumb: {

@@ -3,7 +3,7 @@ import type { Services } from '../../../services';
 import { saveScreenshotRegion } from './saveScreenshotRegion';
 import { MAX_IMAGE_PIXEL_COUNT } from './scanScreenshot';
 
-/** Returns the URI of a permanent JPEG, without metadata, of `region` or else the whole image. */
+/** Returns the URI of a permanent JPEG, without metadata, as `saveScreenshotRegion` crops it. */
 export async function copyScreenshot(
   { files, imageProcessor }: Services,
   uri: string,

@@ -1,24 +1,17 @@
 import {
   clampRegion,
-  findBars,
-  findLayout,
-  getFullRegion,
-  readIvs,
-  scaleSize,
   type AppraisalEvidence,
   type AppraisalField,
-  type AppraisalLayout,
   type Catalog,
   type ImageRegion,
   type ImageSize,
 } from '../../../../domain/src/index.ts';
 import type { DecodedImage } from '../../../services/imageProcessor';
+import { analyzePixels } from './analyzePixels';
 import { readBubble, readEvidence } from './readEvidence';
 import { createRegionReader, type ScanServices } from './regionReader';
 
 export const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
-/** Larger images are scaled down natively before their pixels reach JavaScript. */
-const MAX_ANALYSIS_PIXEL_COUNT = 5_000_000;
 
 /** `recognition_failed` means that OCR or an image operation failed on a valid image. */
 export type ScanFailureCode = 'not_appraisal' | 'corrupt' | 'too_large' | 'recognition_failed';
@@ -36,30 +29,6 @@ export interface ScannedScreenshot {
 }
 
 export type ScanResult = ScannedScreenshot | { status: 'failed'; code: ScanFailureCode };
-
-function scaleLayout(layout: AppraisalLayout, scale: number): AppraisalLayout {
-  const regions = Object.entries(layout.regions).map(([name, region]) => [
-    name,
-    { left: region.left * scale, top: region.top * scale, ...scaleSize(region, scale) },
-  ]);
-  return {
-    ...layout,
-    screenWidth: layout.screenWidth * scale,
-    regions: Object.fromEntries(regions),
-  };
-}
-
-/** A function of its own, so that the pixel buffer is collectable before OCR starts. */
-async function analyzePixels(image: DecodedImage) {
-  const scale = Math.min(1, Math.sqrt(MAX_ANALYSIS_PIXEL_COUNT / (image.width * image.height)));
-  const pixels = await image.readPixels(getFullRegion(image), scaleSize(image, scale));
-  const bars = findBars(pixels);
-  return {
-    hasBars: bars !== null,
-    ivs: bars && readIvs(pixels, bars),
-    layout: scaleLayout(findLayout(pixels, bars), 1 / scale),
-  };
-}
 
 async function scanImage(
   image: DecodedImage,

@@ -37,6 +37,6 @@ export function StepIndicator({ labels, currentIndex }: StepIndicatorProps) {
 }
 
 const useStyles = createStyles(({ colors, radius }) => ({
-  bar: { height: 4, borderRadius: radius.round, backgroundColor: colors.border },
+  bar: { height: 4, borderRadius: radius.round, backgroundColor: colors.track },
   reachedBar: { backgroundColor: colors.accentFill },
 }));

@@ -21,7 +21,7 @@ export function IvRing({ percent }: { percent: number }) {
   return (
     <View role="img" aria-label={t('ivPercent', { percent })} style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={styles.arcs}>
-        <Circle {...CIRCLE} stroke={colors.border} />
+        <Circle {...CIRCLE} stroke={colors.track} />
         <Circle
           {...CIRCLE}
           stroke={percent === 100 ? tones.danger.strong : colors.accentFill}
