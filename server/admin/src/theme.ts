@@ -51,6 +51,8 @@ function createTheme(palette: typeof LIGHT_PALETTE | typeof DARK_PALETTE): RaThe
         defaultProps: { variant: 'outlined' },
         styleOverrides: { root: { borderRadius: 16 } },
       },
+      // Clear of the toolbar at the bottom of a form.
+      MuiSnackbar: { styleOverrides: { root: { marginBottom: 72 } } },
       MuiTableCell: {
         styleOverrides: {
           root: { borderColor: palette.divider, fontSize: 14 },
