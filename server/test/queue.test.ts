@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { QueueSweeper } from '../src/queue/queue-sweeper.ts';
+import { QueueService } from '../src/queue/queue.service.ts';
 import { setUpRaids } from './support/raid-players.ts';
 
 const { server, saveBoss, createPlayer, createJoiner, createRoom, advanceSeconds, ...raids } =
@@ -190,6 +191,23 @@ describe('access to a ticket', () => {
     const [owner, other] = [await createJoiner(), await createPlayer()];
 
     expect((await other.request(method, `/queue/${owner.ticketId}`)).status).toBe(404);
+  });
+
+  test('concurrent polls are each checked against their own token', async () => {
+    const [first, second] = [await createJoiner(), await createJoiner()];
+    const service = server.app.get(QueueService);
+
+    const results = await Promise.allSettled([
+      service.poll(first.ticketId, first.token),
+      service.poll(first.ticketId, second.token),
+      service.poll(second.ticketId, second.token),
+    ]);
+
+    expect(results).toMatchObject([
+      { value: { id: first.ticketId } },
+      { reason: { code: 'not_found' } },
+      { value: { id: second.ticketId } },
+    ]);
   });
 
   test('a poll without a token is unauthorized', async () => {

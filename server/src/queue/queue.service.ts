@@ -8,12 +8,13 @@ import { CONFIG, type Config } from '../config/config.ts';
 import { ApiError } from '../http/api-error.ts';
 import { RateLimiter } from '../rate-limit/rate-limiter.ts';
 import { addSeconds } from './add-seconds.ts';
+import { createBatchLoader } from './batch-loader.ts';
 import type { BossQueue } from './boss-queue.ts';
 import { DeadlinesRepository } from './deadlines.repository.ts';
 import { type QueuePosition, QueuePositions } from './queue-positions.ts';
 import { QueueTransactions } from './queue-transactions.ts';
 import type { JoinRequest, QueueTicket } from './queue.schemas.ts';
-import { type StoredTicket, TicketsRepository } from './tickets.repository.ts';
+import { type StoredTicket, type TicketPoll, TicketsRepository } from './tickets.repository.ts';
 
 /** For this long, an app that restarts can still explain why its ticket ended. */
 const ENDED_TICKET_VISIBILITY_SECONDS = 3600;
@@ -32,6 +33,10 @@ function createNotFoundError(id: string): ApiError {
 
 @Injectable()
 export class QueueService {
+  private readonly findBySession = createBatchLoader((polls: TicketPoll[]) =>
+    this.tickets.findBySessions(polls, this.clock.getNow()),
+  );
+
   constructor(
     @Inject(CONFIG) private readonly config: Config,
     private readonly tickets: TicketsRepository,
@@ -53,10 +58,9 @@ export class QueueService {
     );
   }
 
-  /** Authenticates `token` in the statement that reads the ticket: a poll is one round trip. */
+  /** Authenticates `token` in the statement that reads the ticket, which concurrent polls share. */
   async poll(id: string, token: string | undefined): Promise<QueueTicket> {
-    const ticket =
-      token && (await this.tickets.findBySession(id, hashToken(token), this.clock.getNow()));
+    const ticket = token && (await this.findBySession({ id, tokenHash: hashToken(token) }));
     if (ticket) {
       return this.report(ticket);
     }
@@ -162,7 +166,20 @@ export class QueueService {
   }
 
   private toResponse(ticket: StoredTicket, position: QueuePosition): QueueTicket {
-    const serverTime = this.clock.getNow().toISOString();
-    return { ...ticket, ...position, status: getStatus(ticket), serverTime };
+    return {
+      id: ticket.id,
+      userId: ticket.userId,
+      bossId: ticket.bossId,
+      status: getStatus(ticket),
+      position: position.position,
+      estimatedWaitSeconds: position.estimatedWaitSeconds,
+      priority: ticket.priority,
+      isHost: ticket.isHost,
+      roomId: ticket.roomId,
+      reason: ticket.reason,
+      joinedAt: ticket.joinedAt,
+      expiresAt: ticket.expiresAt,
+      serverTime: this.clock.getNow().toISOString(),
+    };
   }
 }

@@ -20,6 +20,11 @@ export interface StoredTicket {
   expiresAt: string;
 }
 
+export interface TicketPoll {
+  id: string;
+  tokenHash: Buffer;
+}
+
 export interface RecentMatches {
   matchCount: number;
   firstMatchedAt: string | null;
@@ -36,15 +41,18 @@ const TICKET_COLUMN = `json_build_object(
 export class TicketsRepository {
   constructor(private readonly database: Database) {}
 
-  /** Finds the ticket only if `tokenHash` is an unexpired session of its owner. */
-  async findBySession(id: string, tokenHash: Buffer, now: Date): Promise<StoredTicket | undefined> {
-    const [row] = await this.database.queryPrepared<{ ticket: StoredTicket }>(
-      'find_ticket_by_session',
-      `SELECT ${TICKET_COLUMN} FROM tickets JOIN sessions USING (user_id)
-       WHERE id = $1 AND token_hash = $2 AND sessions.expires_at > $3`,
-      [id, tokenHash, now],
+  /** Returns a ticket for each poll, or null unless `tokenHash` is a session of its owner. */
+  async findBySessions(polls: TicketPoll[], now: Date): Promise<(StoredTicket | null)[]> {
+    const rows = await this.database.queryPrepared<{ ticket: StoredTicket | null }>(
+      'find_tickets_by_sessions',
+      `SELECT (
+         SELECT ${TICKET_COLUMN} FROM tickets JOIN sessions USING (user_id)
+         WHERE id = poll.ticket_id AND token_hash = poll.hash AND sessions.expires_at > $3)
+       FROM unnest($1::uuid[], $2::bytea[]) WITH ORDINALITY AS poll(ticket_id, hash, poll_index)
+       ORDER BY poll_index`,
+      [polls.map(({ id }) => id), polls.map(({ tokenHash }) => tokenHash), now],
     );
-    return row?.ticket;
+    return rows.map(({ ticket }) => ticket);
   }
 
   find(id: string): Promise<StoredTicket | undefined> {

@@ -47,6 +47,6 @@ const useStyles = createStyles(({ tones, radius }) => ({
     borderRadius: radius.card,
     backgroundColor: tones.accent.tint,
   },
-  texts: { flexGrow: 100, flexShrink: 1, gap: 2 },
+  texts: { flexGrow: 100, flexShrink: 1, maxWidth: '100%', gap: 2 },
   button: { flexGrow: 1, borderRadius: radius.round },
 }));

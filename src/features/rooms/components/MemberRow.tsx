@@ -97,6 +97,6 @@ const useStyles = createStyles(({ radius }) => ({
     borderRadius: radius.round,
   },
   details: { rowGap: 2 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
   remove: { marginHorizontal: -spacing.m },
 }));

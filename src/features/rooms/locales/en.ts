@@ -72,7 +72,7 @@ export const en = {
   countdown: {
     expiry: 'left to match',
     ready: 'to get ready',
-    start: 'to start',
+    start: 'left to start',
     close: 'until it closes',
   },
   room: {

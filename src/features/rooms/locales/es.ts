@@ -20,7 +20,7 @@ export const es: Translation<typeof en> = {
     back: 'Volver a incursiones',
   },
   profile: {
-    title: 'Perfil de Entrenador',
+    title: 'Tu Entrenador',
     heading: 'Tú en el juego',
     notSet: 'Tu nombre y código para las salas',
     name: 'Nombre de Entrenador',
@@ -45,7 +45,7 @@ export const es: Translation<typeof en> = {
     open: 'Abrir sala',
   },
   queue: {
-    title: 'Cola de incursión',
+    title: 'Cola',
     status: 'Eres el n.º {{position}} para {{boss}}',
     position: 'Tu puesto en la cola',
     number: 'N.º {{position}}',
@@ -80,7 +80,7 @@ export const es: Translation<typeof en> = {
     close: 'para el cierre',
   },
   room: {
-    title: 'Sala de incursión',
+    title: 'Sala',
     size: '{{memberCount}} de {{capacity}}',
     hostCode: 'Código del anfitrión',
     copyCode: 'Copiar el código del anfitrión',

@@ -19,7 +19,7 @@ export const ptBr: Translation<typeof en> = {
     back: 'Voltar aos reides',
   },
   profile: {
-    title: 'Perfil de Treinador',
+    title: 'Seu Treinador',
     heading: 'Você no jogo',
     notSet: 'Seu nome e código para as salas',
     name: 'Nome de Treinador',
