@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
-import type { Language } from '../../domain/src';
+import { type Language, LANGUAGES } from '../../domain/src';
 import { memoizeByServices, useServices } from '../services';
 import { createPersistedStore } from '../storage/createPersistedStore';
-import type { ThemeName } from '../theme';
+import { type ThemeName, THEMES } from '../theme';
 
 export interface Settings {
   language: Language | 'system';
@@ -10,7 +10,15 @@ export interface Settings {
 }
 
 export const getSettingsStore = memoizeByServices(services =>
-  createPersistedStore<Settings>(services, 'settings', { language: 'system', theme: 'system' }),
+  createPersistedStore<Settings>(
+    services,
+    'settings',
+    { language: 'system', theme: 'system' },
+    {
+      language: ['system', ...LANGUAGES],
+      theme: ['system', ...(Object.keys(THEMES) as ThemeName[])],
+    },
+  ),
 );
 
 export function useSetting<Name extends keyof Settings>(
