@@ -3,9 +3,10 @@ import { RowGroup, Screen, ScreenScrollView, Section, TabHeader } from '../../..
 import { AccountSection } from '../../account';
 import { RemindersRow } from '../../reminders';
 import { TrainerProfileRow } from '../../rooms';
+import { SubscriptionSection } from '../../subscription';
 import { WidgetsRow } from '../../widgets';
 import { AboutSection } from '../components/AboutSection';
-import { SubscriptionSection } from '../../subscription';
+import { CollectionSection } from '../components/CollectionSection';
 import { LanguageRow } from '../components/LanguageRow';
 import { ThemeRow } from '../components/ThemeRow';
 
@@ -25,6 +26,7 @@ export function SettingsScreen() {
             <WidgetsRow />
           </RowGroup>
         </Section>
+        <CollectionSection />
         <AboutSection />
       </ScreenScrollView>
     </Screen>
