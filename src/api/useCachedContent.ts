@@ -3,9 +3,15 @@ import { useCallback } from 'react';
 import { MINUTE_MS } from '../../domain/src';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useServices } from '../services';
+import type { KeyValueStorage } from '../services/storage';
 import { readCacheEntry, writeCacheEntry } from '../storage/contentCache';
+import { getErrorCode } from './ApiError';
+import { findResponseValidator } from './responseValidation';
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
+
+/** Also the path of the content's route. */
+type ContentName = 'events' | 'bosses' | 'guides';
 
 export interface ContentState {
   /** When the content was last received. Undefined while there is none. */
@@ -20,16 +26,24 @@ export interface CachedContent<Value> extends ContentState {
   value: Value | undefined;
 }
 
+/** Returns null for an entry that an earlier build stored with another schema. */
+async function readValidEntry<Value>(storage: KeyValueStorage, name: ContentName) {
+  const entry = await readCacheEntry<Value>(storage, name);
+  return entry && findResponseValidator(`GET /${name}`)!.safeParse(entry.value).success
+    ? entry
+    : null;
+}
+
 /** Shows the stored copy of `name` at once, and replaces it only with a valid reply. */
 export function useCachedContent<Value>(
-  name: string,
+  name: ContentName,
   fetchValue: () => Promise<Value>,
 ): CachedContent<Value> {
   const { storage, clock, crashReporter } = useServices();
   const isOnline = useIsOnline();
   const stored = useQuery({
     queryKey: ['stored', name],
-    queryFn: () => readCacheEntry<Value>(storage, name),
+    queryFn: () => readValidEntry<Value>(storage, name),
     networkMode: 'always',
     staleTime: Infinity,
     gcTime: Infinity,
@@ -42,6 +56,9 @@ export function useCachedContent<Value>(
       await writeCacheEntry(storage, name, entry).catch(crashReporter.reportError);
       return entry;
     },
+    // A refused token ends the session, and the content is also available without one.
+    retry: (failureCount, error) => failureCount === 0 && getErrorCode(error) === 'unauthorized',
+    retryDelay: 0,
     refetchInterval: REFRESH_INTERVAL_MS,
     gcTime: Infinity,
   });

@@ -56,3 +56,12 @@ test('a reply with a field from a later server is accepted', async () => {
 
   expect(await screen.findByText('Test Event')).toBeOnTheScreen();
 });
+
+test('a cache with the schema of an earlier build is ignored', async () => {
+  const storage = createMemoryStorage();
+  await writeCacheEntry(storage, 'events', { value: [{ id: 'event' }], updatedAtMs: Date.now() });
+
+  await renderApp({ storage, deviceState: { isOnline: false } });
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});

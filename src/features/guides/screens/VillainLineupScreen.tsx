@@ -68,7 +68,7 @@ export function VillainLineupScreen({ route, navigation }: ScreenProps<'VillainL
   }
   return (
     <Screen header={<StackHeader title={t('rocket.title')} />}>
-      {content.value ? (
+      {content.value && !content.isFetching ? (
         <EmptyState icon={icon} title={t('rocket.gone')}>
           <Button label={t('rocket.seeCurrent')} onPress={() => navigation.popTo('VillainGuide')} />
         </EmptyState>
