@@ -2,3 +2,4 @@ export { BossActions } from './components/BossActions';
 export { QueueBanner } from './components/QueueBanner';
 export { TrainerProfileRow } from './components/TrainerProfileRow';
 export { useRaidTracking } from './hooks/useRaidTracking';
+export { clearTrainerProfile } from './utils/stores';

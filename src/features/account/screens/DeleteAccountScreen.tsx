@@ -21,6 +21,7 @@ import { useServices } from '../../../services';
 import { endSession, useAccount, useIsSignedIn } from '../../../store/session';
 import { useTheme } from '../../../theme';
 import { clearAssistantHistory } from '../../assistant';
+import { clearTrainerProfile } from '../../rooms';
 import { RequestErrorNotice } from '../components/RequestErrorNotice';
 import { SignInPrompt } from '../components/SignInPrompt';
 import { useAccountRequest } from '../hooks/useAccountRequest';
@@ -46,6 +47,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     }
     await endSession(services);
     if (account) {
+      clearTrainerProfile(services, account.id);
       await clearAssistantHistory(services, account.id);
     }
     showToast({ message: t('deletion.done') });

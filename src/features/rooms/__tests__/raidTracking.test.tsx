@@ -93,3 +93,12 @@ test('cancels the reminder once the guest is ready', async () => {
 
   expect(device.getState().scheduledNotifications).toEqual({});
 });
+
+test('finds the ticket again after the request at launch has failed', async () => {
+  const { api } = await renderRaid('malformed');
+
+  api.ticket = buildTicket();
+  await advanceSeconds(31);
+
+  expect(await countPolls({ api }, 5)).toBe(1);
+});

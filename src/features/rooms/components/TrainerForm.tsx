@@ -48,7 +48,7 @@ export function TrainerForm({
       trainerName: normalizeTrainerText(values.trainerName),
       trainerCode: normalizeTrainerText(values.trainerCode),
     };
-    store.setState({ profile });
+    store.setState({ profile, ownerId: null });
     setIsDone((await onSubmit?.(profile)) ?? true);
   });
 

@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, type QueryState } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SECOND_MS } from '../../../../domain/src';
@@ -10,12 +10,21 @@ import { isTicketActive, type RaidState, toDeviceTimeMs } from '../utils/raidSta
 import { useRaidBoss } from './useRaidBoss';
 import { POLL_INTERVAL_MS, useRaidState } from './useRaidState';
 import { useRaidTexts } from './useRaidTexts';
-import { useTrainerProfile } from './useTrainerProfile';
+import { useTrainerProfileOwnership } from './useTrainerProfile';
 
 const ROOM_PATH = '/room';
 const ALERT_ID = 'raid-status';
 const READY_REMINDER_ID = 'raid-ready';
 const READY_REMINDER_LEAD_MS = 30 * SECOND_MS;
+const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+
+/** After a failed request, the player may have a ticket that the app does not know of. */
+function getPollInterval({ data, status }: QueryState<RaidState | null>): number | false {
+  if (data && isTicketActive(data.ticket)) {
+    return POLL_INTERVAL_MS;
+  }
+  return status === 'error' ? RETRY_INTERVAL_MS : false;
+}
 
 /** Android: keeps the app running behind the game while there is a `status`. */
 function useBackgroundRun(status: Omit<PushMessage, 'path'> | undefined): void {
@@ -91,13 +100,11 @@ function useReadyReminder(state: RaidState | undefined): void {
 export function useRaidTracking(): void {
   const { push } = useServices();
   const { describeStatus } = useRaidTexts();
-  // Starts reading the stored profile, so that it is there for the first tap on Join queue.
-  useTrainerProfile();
+  useTrainerProfileOwnership();
   // A poll receives a match and starts the ready timeout, which is unfair without a notification.
   const canPollInBackground = useNotificationAccess().isGranted && push.canRunInBackground;
   const { data } = useRaidState({
-    refetchInterval: ({ state }) =>
-      state.data && isTicketActive(state.data.ticket) ? POLL_INTERVAL_MS : false,
+    refetchInterval: ({ state }) => getPollInterval(state),
     refetchIntervalInBackground: canPollInBackground,
   });
   const raid = data ?? undefined;
