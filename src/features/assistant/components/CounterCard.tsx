@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../../navigation/types';
 import { useIsSubscriber } from '../../../store/session';
 import { spacing } from '../../../theme';
 import { CounterGroups, CounterRow } from '../../raids';
+import { isVillainReply, limitReplyCounters } from '../utils/limitReplyCounters';
 import { ExpandableCard } from './ExpandableCard';
 
 const COLLAPSED_COUNT = 3;
@@ -26,10 +27,10 @@ export function CounterCard({ reply, onOpenSource }: CounterCardProps) {
   const { getSpeciesName } = useGameNames();
   const navigation = useAppNavigation();
   const isSubscriber = useIsSubscriber();
-  const { counters, lockedCounterCount } = reply;
+  const { counters, lockedCounterCount } = limitReplyCounters(reply, isSubscriber);
   const [first] = counters;
   // A villain team has one counter per slot, so its scores are not comparable.
-  const isTeam = reply.sources[0]?.kind === 'rocket';
+  const isTeam = isVillainReply(reply);
 
   const renderRow = (counter: CounterEntry, rank: number) => (
     <CounterRow
