@@ -5,7 +5,7 @@ import { useFormat } from '../../../i18n';
 import { useServices } from '../../../services';
 import type { PlanEntry } from '../hooks/useImportPlan';
 import { useStatsText } from '../hooks/useStatsText';
-import { getBatchStore } from '../store/batchStore';
+import { getBatchStore, updateDraft } from '../store/batchStore';
 
 /** The saved creatures that the screenshot can update, and the option to keep both. */
 export function MatchOptions({
@@ -14,7 +14,8 @@ export function MatchOptions({
   entry: PlanEntry;
 }) {
   const { t } = useTranslation('import');
-  const store = getBatchStore(useServices());
+  const services = useServices();
+  const store = getBatchStore(services);
   const { formatIsoDate } = useFormat();
   const getStatsText = useStatsText();
   const options = [
@@ -29,6 +30,10 @@ export function MatchOptions({
   function selectTarget(creatureId: string | null) {
     const decision: MatchDecision =
       creatureId === null ? { action: 'keep_both' } : { action: 'update', creatureId };
+    if (creatureId !== (previous?.id ?? null)) {
+      // The edits include the former target's tags and moves, which would replace this one's.
+      updateDraft(services, draft.id, { edits: {} });
+    }
     store.setState(({ decisions }) => ({ decisions: { ...decisions, [draft.id]: decision } }));
   }
 

@@ -84,7 +84,7 @@ export function PlanCard({ entry }: { entry: PlanEntry }) {
         onPress={() => setIsExpanded(!isExpanded)}
       />
       {candidates.length > 0 && (isChoice || isExpanded) && <MatchOptions entry={entry} />}
-      {isExpanded && <PlanFields entry={entry} />}
+      {isExpanded && !isUndecided && <PlanFields entry={entry} />}
     </Card>
   );
 }
