@@ -11,7 +11,7 @@ import {
   downloadPageSchema,
   type DownloadQuery,
   downloadQuerySchema,
-  storedCreatureSchema,
+  ownedCreatureSchema,
   type Upload,
   type UploadResult,
   uploadResultSchema,
@@ -50,15 +50,15 @@ export class CreaturesController {
   }
 
   @Put(':id')
-  @Returns(storedCreatureSchema)
-  saveCreature(
+  @Returns(ownedCreatureSchema)
+  async saveCreature(
     @CurrentUser() user: SessionUser,
     @Param('id', { schema: creatureIdSchema }) id: string,
     @Body({ schema: creatureInputSchema }) creature: Creature,
-  ): Promise<Creature> {
+  ): Promise<Creature & { ownerId: string }> {
     if (creature.id !== id) {
       throw new ApiError('invalid_request', `The body has id ${creature.id}, not ${id}.`);
     }
-    return this.service.saveCreature(user.id, creature);
+    return { ...(await this.service.saveCreature(user.id, creature)), ownerId: user.id };
   }
 }

@@ -47,6 +47,10 @@ const creatureSchema = z.object({
 
 export const storedCreatureSchema = creatureSchema.meta({ id: 'StoredCreature' });
 
+export const ownedCreatureSchema = creatureSchema
+  .extend({ ownerId: z.uuid() })
+  .meta({ id: 'OwnedCreature' });
+
 export const creatureInputSchema = creatureSchema
   .superRefine((creature, context) => {
     const errors = validateCreature(creature);
