@@ -6,6 +6,7 @@ import type { FastifyReply } from 'fastify';
 import type { Adapters } from './adapters.ts';
 import { AppModule } from './app.module.ts';
 import type { Config } from './config/config.ts';
+import { acceptEmptyBodies } from './http/accept-empty-bodies.ts';
 import { drainConnectionsOnClose } from './http/drain-connections.ts';
 import { sendError } from './http/error.filter.ts';
 import { createNestLogger } from './http/logger.ts';
@@ -33,6 +34,7 @@ export async function createApp(
       abortOnError: false,
     },
   );
+  acceptEmptyBodies(httpAdapter.getInstance());
   drainConnectionsOnClose(httpAdapter.getInstance());
   await app.register(helmet);
   await app.register(multipart, {

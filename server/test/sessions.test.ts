@@ -86,3 +86,9 @@ test.each([
 test.each(['AUTH_SECRET', 'SMTP_URL', 'MAIL_FROM'])('production requires %s', name => {
   expect(() => parseConfig({ DATABASE_URL: server.config.DATABASE_URL })).toThrow(name);
 });
+
+test('a route without a body accepts a JSON content type', async () => {
+  const { token } = await server.createUser();
+  const headers = { 'content-type': 'application/json' };
+  expect((await server.request('POST', '/auth/sign-out', { token, headers })).status).toBe(204);
+});
