@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -21,5 +22,5 @@ export default function installBuild({ config, provide }) {
     stdio: 'inherit',
   });
   provide('installDirectory', directory);
-  return () => rmSync(directory, { recursive: true });
+  return () => rm(directory, { recursive: true });
 }
