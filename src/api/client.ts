@@ -6,6 +6,7 @@ import { findResponseValidator } from './responseValidation';
 import type { ErrorBody, paths } from './schema.generated';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+const NO_CONTENT = 204;
 const NOT_MODIFIED = 304;
 
 /** Returns a `fetch` that fails as `unreachable`. Pass it as a request option for a longer timeout. */
@@ -38,6 +39,16 @@ async function readError(response: Response): Promise<ApiError> {
     : new ApiError('unreachable', `Status ${response.status} has no API error body.`);
 }
 
+/** A route without a JSON schema answers with no content or with an image. */
+async function isExpectedReply(route: string, response: Response): Promise<boolean> {
+  const validator = findResponseValidator(route);
+  if (validator) {
+    return validator.safeParse(await readJson(response)).success;
+  }
+  const contentType = response.headers.get('content-type') ?? '';
+  return response.status === NO_CONTENT || contentType.startsWith('image/');
+}
+
 function createMiddleware(services: Services): Middleware {
   const getAuthorization = () => {
     const { token } = getTokenStore(services).getState();
@@ -67,8 +78,7 @@ function createMiddleware(services: Services): Middleware {
         throw error;
       }
       const route = `${request.method} ${schemaPath}`;
-      const validator = findResponseValidator(route);
-      if (validator && !validator.safeParse(await readJson(response)).success) {
+      if (!(await isExpectedReply(route, response))) {
         throw new ApiError('unreachable', `The reply to ${route} does not match its schema.`);
       }
     },

@@ -11,7 +11,9 @@ afterEach(() => jest.useRealTimers());
 async function renderWithProfile(ownerId) {
   const state = { profile: { trainerName: 'TidePool9', trainerCode: '000033334444' }, ownerId };
   const values = new Map([['trainerProfile', JSON.stringify({ state, version: 1 })]]);
-  const { fetch } = createAccountApi();
+  const api = createAccountApi();
+  const fetch = async request =>
+    request.method === 'DELETE' ? new Response(null, { status: 204 }) : api.fetch(request);
   await renderApp({ fetch, storage: createMemoryStorage(values), deviceState: { token: 'token' } });
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await screen.findByText(ACCOUNT.email);
