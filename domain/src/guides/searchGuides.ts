@@ -67,6 +67,12 @@ export function searchGuides<Match extends Guide>(
   );
 }
 
+/** The number must be equal, or "2 km" would also find the 12 km pool. */
+function matchesDistance({ payload }: EggGuide, term: string): boolean {
+  const unit = term.replace(new RegExp(`^${payload.distanceKm}`), '');
+  return 'km'.startsWith(unit);
+}
+
 /** As `searchGuides`, and also drops the entries of each pool that do not match. */
 export function searchEggPools(
   guides: readonly EggGuide[],
@@ -76,10 +82,7 @@ export function searchEggPools(
   const terms = parseSearchTerms(query);
   return guides.flatMap(guide => {
     const entries = guide.payload.entries.filter(entry =>
-      terms.every(
-        term =>
-          getOwnSearchText(guide, catalog).includes(term) || matchesSpecies(entry, term, catalog),
-      ),
+      terms.every(term => matchesDistance(guide, term) || matchesSpecies(entry, term, catalog)),
     );
     return entries.length === 0 ? [] : [{ ...guide, payload: { ...guide.payload, entries } }];
   });

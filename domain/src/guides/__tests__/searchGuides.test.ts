@@ -27,6 +27,10 @@ test('a distance query keeps the whole pool', () => {
   expect(searchEggPools([pool], '10 km', catalog)).toEqual([pool]);
 });
 
+test.each(['1 km', '1km', '0 km'])('the query "%s" does not find the 10 km pool', query => {
+  expect(searchEggPools([pool], query, catalog)).toEqual([]);
+});
+
 test.each(['fuego', 'ろこん', 'grunt vulpix'])('the query "%s" finds a lineup', query => {
   expect(searchGuides([lineup], query, catalog)).toEqual([lineup]);
 });
