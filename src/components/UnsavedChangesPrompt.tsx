@@ -1,7 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConfirmSheet } from './ui';
 
 /** Asks before any navigation removes the screen while `hasChanges` is true. */
@@ -9,10 +8,7 @@ export function UnsavedChangesPrompt({ hasChanges }: { hasChanges: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   return (
     <ConfirmSheet

@@ -5,14 +5,15 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, MOTION_DURATION_MS, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useSheetPresentation } from './useSheetPresentation';
 
 const MAX_SHEET_WIDTH = 560;
 const MAX_HEIGHT_SHARE = 0.88;
@@ -49,31 +50,32 @@ function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 
+function SheetContent({ children }: PropsWithChildren) {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.l;
+  return <View style={[useStyles().content, { paddingBottom }]}>{children}</View>;
+}
+
 /**
  * A bottom sheet that fits its content. The native modal around it takes the Android back button
  * and the screen reader's focus. A form that needs the keyboard belongs on a screen instead.
+ * The modal covers toasts, so a sheet that stays open shows a failure as a `Notice`.
  */
 export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<SheetProps>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
 
-  // The modal stays mounted while the sheet slides out.
-  const [isMounted, setIsMounted] = useState(isOpen);
+  const isPresented = useSheetPresentation(isOpen, onClose);
   useEffect(() => {
     if (isOpen) {
-      setIsMounted(true);
       sheetRef.current?.expand();
-      return undefined;
+    } else {
+      sheetRef.current?.close();
     }
-    sheetRef.current?.close();
-    const timer = setTimeout(() => setIsMounted(false), MOTION_DURATION_MS);
-    return () => clearTimeout(timer);
   }, [isOpen]);
 
-  if (!isMounted) {
+  if (!isPresented) {
     return null;
   }
   return (
@@ -85,42 +87,45 @@ export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<Sh
       aria-label={title}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.root}>
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          animationConfigs={ANIMATION_CONFIG}
-          maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
-          style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
-          backdropComponent={SheetBackdrop}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          onClose={() => isOpen && onClose()}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.l }]}>
-              <View style={styles.header}>
-                <Text variant="section" role="heading" style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton
-                  icon={X}
-                  size={20}
-                  color="secondary"
-                  label={t('close')}
-                  onPress={onClose}
-                />
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+      {/* The modal covers the tab bar, so it needs the window's insets and not the screen's. */}
+      <SafeAreaProvider>
+        <GestureHandlerRootView style={styles.root}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            animationConfigs={ANIMATION_CONFIG}
+            maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
+            style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+            backdropComponent={SheetBackdrop}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            onClose={() => isOpen && onClose()}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <SheetContent>
+                <View style={styles.header}>
+                  <Text variant="section" role="heading" style={styles.title}>
+                    {title}
+                  </Text>
+                  <IconButton
+                    icon={X}
+                    size={20}
+                    color="secondary"
+                    label={t('close')}
+                    onPress={onClose}
+                  />
+                </View>
+                {children}
+              </SheetContent>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, showToast, Text } from '../../../components/ui';
+import { Button, Notice, Sheet, Text } from '../../../components/ui';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useServices } from '../../../services';
 import { useCollectionState } from '../../../store/collection';
@@ -12,11 +13,13 @@ export function OwnerQuestionSheet() {
   const engine = getSyncEngine(useServices());
   const { account, isOpen, postpone } = useOwnerQuestion();
   const count = useCollectionState(({ index }) => index?.listCreatures().length ?? 0);
+  const [hasFailed, setHasFailed] = useState(false);
 
   const choice = useExclusiveAction(async (applyChoice: () => Promise<void>) => {
     // The buttons stay on screen while the sheet slides out.
     if (isOpen) {
-      await applyChoice().catch(() => showToast({ tone: 'danger', message: t('changeFailed') }));
+      setHasFailed(false);
+      await applyChoice().catch(() => setHasFailed(true));
     }
   });
 
@@ -24,6 +27,7 @@ export function OwnerQuestionSheet() {
     <Sheet isOpen={isOpen} title={t('owner.title')} onClose={postpone}>
       <Text color="secondary">{t('owner.message', { count, email: account?.email ?? '' })}</Text>
       <Notice tone="warning" icon={TriangleAlert} message={t('owner.warning')} />
+      {hasFailed && <Notice tone="danger" icon={TriangleAlert} message={t('changeFailed')} />}
       <Button
         label={t('owner.transfer')}
         isDisabled={choice.isRunning}
