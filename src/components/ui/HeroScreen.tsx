@@ -9,8 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createStyles, spacing } from '../../theme';
 import { HeroBackground } from './HeroBackground';
-import { Screen, ScreenScrollView } from './Screen';
+import { Screen } from './Screen';
 import { BackButton, HEADER_BAR_HEIGHT, StackHeader } from './ScreenHeader';
+import { ScreenScrollView } from './ScreenScrollView';
 import type { TextColor } from './Text';
 
 const COLLAPSE_OFFSET = 24;

@@ -1,13 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  type ScrollViewProps,
-  StatusBar,
-  type StatusBarStyle,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StatusBar, type StatusBarStyle, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing, useTheme } from '../../theme';
 
@@ -46,11 +39,6 @@ export function Screen({
       <View style={{ height: insets.bottom }} />
     </KeyboardAvoidingView>
   );
-}
-
-/** The scrolling body of a screen. A tap on a button works while the keyboard is open. */
-export function ScreenScrollView(props: ScrollViewProps) {
-  return <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
 }
 
 const useStyles = createStyles(({ colors, borderWidth }) => ({

@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
@@ -58,13 +59,27 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} />,
 };
 
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', event => setHeight(event.endCoordinates.height)),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return height;
+}
+
 export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+      // The library avoids the keyboard on iOS only, and edge-to-edge Android does not resize.
+      avoidKeyboard={false}
+      bottomOffset={useSafeAreaInsets().bottom + useKeyboardHeight() + BOTTOM_OFFSET}
     />
   );
 }

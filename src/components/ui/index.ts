@@ -21,6 +21,7 @@ export * from './ProgressBar';
 export * from './RowGroup';
 export * from './Screen';
 export * from './ScreenHeader';
+export * from './ScreenScrollView';
 export * from './SearchField';
 export * from './Section';
 export * from './SelectField';

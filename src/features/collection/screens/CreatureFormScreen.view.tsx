@@ -1,8 +1,15 @@
 import { useRef } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { Button, Column, FieldMessage, Screen, StackHeader } from '../../../components/ui';
+import type { ScrollView } from 'react-native';
+import {
+  Button,
+  Column,
+  FieldMessage,
+  Screen,
+  ScreenScrollView,
+  StackHeader,
+} from '../../../components/ui';
 import { UnsavedChangesPrompt } from '../../../components/UnsavedChangesPrompt';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { CreatureFormFields } from '../components/form/CreatureFormFields';
@@ -45,9 +52,9 @@ export function CreatureFormView({ title, initialValues, isSaved }: CreatureForm
 
   return (
     <Screen header={<StackHeader title={title} />} actions={actions}>
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <ScreenScrollView ref={scrollRef}>
         <CreatureFormFields form={form} />
-      </ScrollView>
+      </ScreenScrollView>
       <UnsavedChangesPrompt hasChanges={hasChanges && !isSaved} />
     </Screen>
   );
