@@ -9,7 +9,7 @@ import { datePicker } from './datePicker';
 import { documentPicker } from './documentPicker';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
-import { keystore } from './keystore';
+import { createKeystore } from './keystore';
 import { createLocale } from './locale';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
@@ -39,7 +39,7 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     documentPicker,
     imagePicker,
     imageProcessor,
-    keystore,
+    keystore: createKeystore(storage),
     locale: createLocale(),
     network: createNetwork(apiUrl),
     permissions,

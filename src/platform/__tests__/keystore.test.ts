@@ -1,5 +1,6 @@
 import * as Keychain from 'react-native-keychain';
-import { keystore } from '../keystore';
+import { createMemoryStorage } from '../../../dev/fakes/storage';
+import { createKeystore } from '../keystore';
 
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
@@ -9,6 +10,13 @@ jest.mock('react-native-keychain', () => ({
 }));
 
 const service = 'app.dexday.session';
+const keystore = createKeystore(createMemoryStorage());
+
+beforeEach(async () => {
+  Keychain.setGenericPassword.mockResolvedValue({ service });
+  await keystore.writeToken('token');
+  jest.clearAllMocks();
+});
 
 test.each([
   [false, null],
@@ -20,14 +28,19 @@ test.each([
 });
 
 test('the token is stored for this device only', async () => {
-  Keychain.setGenericPassword.mockResolvedValueOnce({ service });
-
   await keystore.writeToken('token');
 
   expect(Keychain.setGenericPassword).toHaveBeenLastCalledWith('session', 'token', {
     service,
     accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly',
   });
+});
+
+test('the token of an earlier installation is deleted, not read', async () => {
+  Keychain.getGenericPassword.mockResolvedValue({ username: 'session', password: 'token' });
+
+  expect(await createKeystore(createMemoryStorage()).readToken()).toBeNull();
+  expect(Keychain.resetGenericPassword).toHaveBeenCalledWith({ service });
 });
 
 test('a refused write rejects', async () => {
