@@ -10,18 +10,13 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import type { Files } from '../services/files';
+import { convertToPath, convertToUri } from './fileUris';
 import { randomIds } from './randomIds';
 
 const PERMANENT_DIRECTORY = `${DocumentDirectoryPath}/screenshots`;
 
-const convertToUri = (path: string) => `file://${encodeURI(path)}`;
 const getFileName = (uri: string) => uri.slice(uri.lastIndexOf('/') + 1);
 const getPermanentUri = (fileName: string) => convertToUri(`${PERMANENT_DIRECTORY}/${fileName}`);
-
-/** The library removes `file://` but does not decode the rest. It opens `content://` as given. */
-function convertToPath(uri: string): string {
-  return uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
-}
 
 async function createPermanentFile(write: (path: string) => Promise<void>): Promise<string> {
   // Decoders detect the format by content, but iOS loads a file without an extension as `.png`.

@@ -1,5 +1,7 @@
+import { copyFile } from '@dr.pogodin/react-native-fs';
 import { pick } from '@react-native-documents/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { createFormat, FormatContext } from '../../i18n/FormatContext';
 import { datePicker } from '../datePicker';
@@ -7,7 +9,12 @@ import { documentPicker } from '../documentPicker';
 import { imagePicker } from '../imagePicker';
 
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
-jest.mock('@dr.pogodin/react-native-fs', () => ({ stat: async () => ({ size: 42 }) }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
+  copyFile: jest.fn(),
+  stat: async () => ({ size: 42 }),
+}));
+jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
@@ -16,10 +23,29 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 }));
 
+afterEach(() => jest.restoreAllMocks());
+
 test('images past the limit are counted, not returned', async () => {
   launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'a' }, { uri: 'b' }, { uri: 'c' }] });
 
   expect(await imagePicker.pickImages(2)).toEqual({ uris: ['a', 'b'], omittedCount: 1 });
+});
+
+test('on Android, a photo outside the cache is returned as a copy', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///sdcard/My%20photo.png' }] });
+
+  const { uris } = await imagePicker.pickImages(1);
+
+  expect(uris).toEqual([expect.stringMatching('^file:///cache/')]);
+  expect(copyFile).toHaveBeenCalledWith('/sdcard/My photo.png', uris[0].replace('file://', ''));
+});
+
+test('on Android, the copy that the library made is returned as it is', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///cache/copy.png' }] });
+
+  expect((await imagePicker.pickImages(1)).uris).toEqual(['file:///cache/copy.png']);
 });
 
 test('a cancelled image picker returns no images', async () => {

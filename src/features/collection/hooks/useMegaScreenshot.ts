@@ -10,7 +10,7 @@ import { useCreatureUpdate } from './useCreatureUpdate';
 export function useMegaScreenshot(creature: Creature, kind: MegaKind) {
   const { t } = useTranslation(['collection', 'common']);
   const services = useServices();
-  const { imagePicker, permissions } = services;
+  const { files, imagePicker, permissions } = services;
   const saveChanges = useCreatureUpdate();
   const saveUri = (screenshotUri: string | null, undoMessage?: string) =>
     saveChanges(creature, stored => changeMegaForm(stored, kind, { screenshotUri }), undoMessage);
@@ -24,7 +24,9 @@ export function useMegaScreenshot(creature: Creature, kind: MegaKind) {
       }
       const [uri] = (await imagePicker.pickImages(1)).uris;
       if (uri) {
-        await saveUri(await copyScreenshot(services, uri));
+        // The picker's file shows the catch location. The system may already have cleared it.
+        const deletePickedFile = () => files.deleteFile(uri).catch(() => {});
+        await saveUri(await copyScreenshot(services, uri).finally(deletePickedFile));
       }
     } catch {
       showToast({ message: t('screenshot.failed'), tone: 'danger' });
