@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { LINK_SCHEME } from './linkScheme';
 import { ROUTES, SCREEN_NAMES } from './routes';
 import { TAB_NAMES, TABS } from './tabs';
@@ -16,6 +17,8 @@ function getTabConfig(tab: TabName) {
 export function createLinking(apiUrl: string): LinkingOptions<TabParamList> {
   return {
     prefixes: [LINK_SCHEME, `${apiUrl}/open`],
+    // The default drops the launching link if reading it takes over 150 ms, as on a cold start.
+    getInitialURL: () => Linking.getInitialURL(),
     config: { screens: Object.fromEntries(TAB_NAMES.map(tab => [tab, getTabConfig(tab)])) },
   };
 }
