@@ -7,6 +7,7 @@ import type { Adapters } from './adapters.ts';
 import { AppModule } from './app.module.ts';
 import type { Config } from './config/config.ts';
 import { acceptEmptyBodies } from './http/accept-empty-bodies.ts';
+import { disableCachingByDefault } from './http/default-cache-control.ts';
 import { drainConnectionsOnClose } from './http/drain-connections.ts';
 import { sendError } from './http/error.filter.ts';
 import { createNestLogger } from './http/logger.ts';
@@ -36,6 +37,7 @@ export async function createApp(
   );
   acceptEmptyBodies(httpAdapter.getInstance());
   drainConnectionsOnClose(httpAdapter.getInstance());
+  disableCachingByDefault(httpAdapter.getInstance());
   await app.register(helmet);
   await app.register(multipart, {
     limits: { fileSize: config.MAX_MEDIA_BYTES, files: 1, parts: MAX_MULTIPART_PART_COUNT },

@@ -21,6 +21,12 @@ test('GET /health reports ok', async () => {
   });
 });
 
+test('a reply without its own cache policy is not stored', async () => {
+  const { headers } = await server.request('GET', '/health');
+
+  expect(headers.get('cache-control')).toBe('no-store');
+});
+
 test.each([
   ['/unknown', 404, 'not_found'],
   ['/artwork/%E0%A4%A/normal', 400, 'invalid_request'],
