@@ -9,6 +9,18 @@ const ESM_PACKAGES = [
   'uuid',
 ];
 
+// The preset resolves the iOS modules.
+const APP_PROJECT = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -18,15 +30,12 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       transformIgnorePatterns: ['node_modules/(?!plist/)'],
     },
+    APP_PROJECT,
     {
-      displayName: 'app',
-      preset: '@react-native/jest-preset',
-      roots: ['<rootDir>/src'],
-      testMatch: ['**/*.test.ts?(x)'],
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
-      transform: { '\\.mjs$': 'babel-jest' },
-      transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+      ...APP_PROJECT,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['<rootDir>/src/__tests__/routes.test.ts'],
     },
   ],
 };
