@@ -26,6 +26,8 @@ export type TimeFormatter = ReturnType<typeof createTimeFormatter>;
 
 const TRAILING_DAY_PERIOD = /\s\D+$/;
 const LEADING_DAY_PERIOD = /^\D+/;
+/** Hermes on Android formats the cycle `h23` as `h24`, which writes 00:30 as 24:30. */
+const HOUR_24 = /^24(?=:)/;
 
 export function createTimeFormatter({ language, timeZone, uses24HourClock }: TimeFormatOptions) {
   const hourCycle = uses24HourClock ? 'h23' : language === 'ja' ? 'h11' : 'h12';
@@ -38,7 +40,7 @@ export function createTimeFormatter({ language, timeZone, uses24HourClock }: Tim
 
   function formatWallClock(wallClockMs: number, style: keyof typeof styles): string {
     formatters[style] ??= new Intl.DateTimeFormat(language, { ...styles[style], timeZone: 'UTC' });
-    return formatters[style].format(wallClockMs);
+    return formatters[style].format(wallClockMs).replace(HOUR_24, '00');
   }
 
   function formatTime(instantMs: number): string {
