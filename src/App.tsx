@@ -8,6 +8,7 @@ import { BackgroundTasks } from './BackgroundTasks';
 import { loadStoredCatalog } from './catalog';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ui';
+import { loadCachedEvents } from './features/events';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import { type Services, ServicesContext } from './services';
@@ -21,6 +22,7 @@ async function loadStartupState(services: Services): Promise<void> {
     getSettingsStore(services).loaded,
     loadSession(services),
     loadStoredCatalog(services),
+    loadCachedEvents(services),
   ];
   await Promise.all(tasks.map(task => task.catch(services.crashReporter.reportError)));
 }

@@ -1,11 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { MINUTE_MS } from '../../domain/src';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { useServices } from '../services';
+import { type Services, useServices } from '../services';
 import type { KeyValueStorage } from '../services/storage';
 import { readCacheEntry, writeCacheEntry } from '../storage/contentCache';
 import { getErrorCode } from './ApiError';
+import { getQueryClient } from './queryClient';
 import { findResponseValidator } from './responseValidation';
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
@@ -34,6 +35,21 @@ async function readValidEntry<Value>(storage: KeyValueStorage, name: ContentName
     : null;
 }
 
+function createStoredQuery<Value>(storage: KeyValueStorage, name: ContentName) {
+  return queryOptions({
+    queryKey: ['stored', name],
+    queryFn: () => readValidEntry<Value>(storage, name),
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: Infinity,
+  });
+}
+
+/** Reads the stored copy of `name`, so that `useCachedContent` has it in its first render. */
+export function loadCachedContent(services: Services, name: ContentName): Promise<void> {
+  return getQueryClient(services).prefetchQuery(createStoredQuery(services.storage, name));
+}
+
 /** Shows the stored copy of `name` at once, and replaces it only with a valid reply. */
 export function useCachedContent<Value>(
   name: ContentName,
@@ -41,13 +57,7 @@ export function useCachedContent<Value>(
 ): CachedContent<Value> {
   const { storage, clock, crashReporter } = useServices();
   const isOnline = useIsOnline();
-  const stored = useQuery({
-    queryKey: ['stored', name],
-    queryFn: () => readValidEntry<Value>(storage, name),
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: Infinity,
-  });
+  const stored = useQuery(createStoredQuery<Value>(storage, name));
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ['content', name],
     async queryFn() {

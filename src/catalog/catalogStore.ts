@@ -7,7 +7,7 @@ import {
 } from '../../domain/src';
 import { getApi } from '../api';
 import { memoizeByServices, type Services, useServices } from '../services';
-import { readCacheEntry, writeCacheEntry } from '../storage/contentCache';
+import { deleteCacheEntry, readCacheEntry, writeCacheEntry } from '../storage/contentCache';
 
 const CACHE_NAME = 'catalog';
 
@@ -25,6 +25,9 @@ export async function loadStoredCatalog(services: Services): Promise<void> {
   const entry = await readCacheEntry<CatalogSnapshot>(services.storage, CACHE_NAME);
   if (entry && isNewer(services, entry.value)) {
     getCatalogStore(services).setState({ catalog: createCatalog(entry.value) });
+  } else if (entry) {
+    // An app update has superseded it, and parsing it would delay every launch.
+    await deleteCacheEntry(services.storage, CACHE_NAME);
   }
 }
 

@@ -38,13 +38,21 @@ export async function writeCacheEntry<Value>(
   });
 }
 
+async function readChunkKeys(storage: KeyValueStorage, name: string): Promise<string[]> {
+  return getChunkKeys(name, Number(await storage.getItem(getCountKey(name))));
+}
+
+export async function deleteCacheEntry(storage: KeyValueStorage, name: string): Promise<void> {
+  await storage.removeMany([getCountKey(name), ...(await readChunkKeys(storage, name))]);
+}
+
 /** Returns null for a missing or unreadable entry, since the server can send it again. */
 export async function readCacheEntry<Value>(
   storage: KeyValueStorage,
   name: string,
 ): Promise<CacheEntry<Value> | null> {
   try {
-    const chunkKeys = getChunkKeys(name, Number(await storage.getItem(getCountKey(name))));
+    const chunkKeys = await readChunkKeys(storage, name);
     if (chunkKeys.length === 0) {
       return null;
     }

@@ -2,6 +2,7 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createDevice } from '../../../dev/fakes/device';
 import { createMemoryStorage } from '../../../dev/fakes/storage';
 import { getBundledCatalog } from '../../../domain/src';
+import { writeCacheEntry } from '../../storage/contentCache';
 import { getCatalogStore, loadStoredCatalog, updateCatalog } from '../catalogStore';
 
 const bundledCatalog = getBundledCatalog();
@@ -34,6 +35,15 @@ test('a downloaded catalog is used after a restart', async () => {
   await loadStoredCatalog(restartedServices);
 
   expect(getCatalogStore(restartedServices).getState().catalog.version).toBe(LATER_VERSION);
+});
+
+test('a downloaded catalog that is not later than the bundled one is deleted', async () => {
+  const storage = createMemoryStorage();
+  await writeCacheEntry(storage, 'catalog', { value: bundledCatalog, updatedAtMs: 0 });
+
+  await loadStoredCatalog(createServices(null, storage));
+
+  expect(await storage.getAllKeys()).toEqual([]);
 });
 
 test('a catalog without species is refused', async () => {

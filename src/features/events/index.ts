@@ -1,5 +1,5 @@
 export { EventTile } from './components/EventTile';
-export { useEvents } from './hooks/useEvents';
+export { loadCachedEvents, useEvents } from './hooks/useEvents';
 export { useEventTexts } from './hooks/useEventTexts';
 export { createEventTexts } from './utils/eventTexts';
 export { EVENT_TYPE_STYLES } from './utils/eventTypeStyles';
