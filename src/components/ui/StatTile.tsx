@@ -23,7 +23,7 @@ export function StatTile({ label, value, detail, icon, isHighlighted }: StatTile
           {label}
         </Text>
       </Row>
-      <Text variant="figure" color={isHighlighted ? 'accent' : 'primary'}>
+      <Text variant="figure" isTabular color={isHighlighted ? 'accent' : 'primary'}>
         {value}
       </Text>
       {detail !== undefined && (

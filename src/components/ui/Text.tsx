@@ -12,12 +12,16 @@ import {
   useTheme,
 } from '../../theme';
 
+const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
+
 export type TextColor = ToneName | 'primary' | 'secondary' | 'onHero';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: TextColor;
   align?: TextStyle['textAlign'];
+  /** Gives every digit the same width, for numbers that change or line up in a column. */
+  isTabular?: boolean;
 }
 
 export function getTextColor({ colors, tones }: Theme, color: TextColor): string {
@@ -33,13 +37,25 @@ export function getTextColor({ colors, tones }: Theme, color: TextColor): string
   }
 }
 
-export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'primary',
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps) {
   const theme = useTheme();
   const styles = useStyles();
   return (
     <NativeText
       {...props}
-      style={[styles[variant], { color: getTextColor(theme, color), textAlign: align }, style]}
+      style={[
+        styles[variant],
+        { color: getTextColor(theme, color), textAlign: align },
+        isTabular && TABULAR_STYLE,
+        style,
+      ]}
     />
   );
 }

@@ -39,7 +39,7 @@ export function BriefDay({ dayStartMs, entries, nowMs, onOpen }: BriefDayProps) 
         <Text variant="caption" color={isToday ? 'accent' : 'secondary'}>
           {formatWallClock(dayStartMs, 'weekday')}
         </Text>
-        <Text variant="figure" color={isToday ? 'accent' : 'primary'}>
+        <Text variant="figure" isTabular color={isToday ? 'accent' : 'primary'}>
           {new Date(dayStartMs).getUTCDate()}
         </Text>
       </View>

@@ -54,7 +54,7 @@ function ShareBar({ share }: { share: number }) {
   const percent = formatShare(share);
   return (
     <Column accessible aria-label={t('counters.share', { percent })} gap="xs" style={styles.share}>
-      <Text variant="label" align="right">
+      <Text variant="label" align="right" isTabular>
         {percent}
       </Text>
       <ProgressBar fraction={share} />

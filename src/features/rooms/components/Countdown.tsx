@@ -15,11 +15,7 @@ export function Countdown({ deadlineMs, label }: CountdownProps) {
   const seconds = Math.max(0, Math.floor((deadlineMs - useNow(SECOND_MS)) / SECOND_MS));
   return (
     <Column accessible role="timer" align="flex-end" style={styles.countdown}>
-      <Text
-        variant="title"
-        color={seconds <= URGENT_SECONDS ? 'danger' : 'accent'}
-        style={styles.digits}
-      >
+      <Text variant="title" color={seconds <= URGENT_SECONDS ? 'danger' : 'accent'} isTabular>
         {`${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`}
       </Text>
       <Text variant="caption" color="secondary">
@@ -31,5 +27,4 @@ export function Countdown({ deadlineMs, label }: CountdownProps) {
 
 const styles = StyleSheet.create({
   countdown: { marginLeft: 'auto', maxWidth: '100%' },
-  digits: { fontVariant: ['tabular-nums'] },
 });

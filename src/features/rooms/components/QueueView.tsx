@@ -73,7 +73,7 @@ export function QueueView({ state, isDisconnected }: QueueViewProps) {
             <Text variant="label" color="secondary" align="center">
               {t('queue.position')}
             </Text>
-            <Text variant="display" color="accent">
+            <Text variant="display" isTabular color="accent">
               {t('queue.number', { position: formatNumber(ticket.position) })}
             </Text>
             <Row gap="xs">

@@ -30,7 +30,7 @@ export function CreatureSummary({ species, stats: { cp, hp, level } }: CreatureS
           <Text variant="caption" color="secondary">
             {t('cp')}
           </Text>
-          <Text variant="display" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <Text variant="display" isTabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {cp === null ? UNKNOWN_FIGURE : formatNumber(cp)}
           </Text>
           <Text variant="secondary" color="secondary">

@@ -60,7 +60,7 @@ export const CreatureRow = memo(
         }
         subtitle={
           <>
-            <Text variant="label">
+            <Text variant="label" isTabular>
               {creature.cp === null ? t('list.unknownCp') : t('cpValue', { cp: creature.cp })}
             </Text>
             {detailText && ` · ${detailText}`}

@@ -28,7 +28,7 @@ export function IvRing({ percent }: { percent: number }) {
           strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
         />
       </Svg>
-      <Text variant="label" aria-hidden maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <Text variant="label" isTabular aria-hidden maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {Math.round(percent)}
       </Text>
     </View>
