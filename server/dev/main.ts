@@ -1,3 +1,4 @@
+import { AssistantService } from '../src/assistant/assistant.service.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { readDevelopmentEnvironment } from './environment.ts';
 import { loadSamples } from './samples/load-samples.ts';
@@ -18,6 +19,7 @@ try {
 
 const server = await startServer(environment);
 await loadSamples(server.app);
+await server.app.get(AssistantService).warmCaches();
 const testEmails = await createTestLogins(server.app);
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => void server.stop());

@@ -44,6 +44,16 @@ test('sends no counter team to a free user', async () => {
   expect(JSON.stringify(await listGuides('rocket', token))).not.toContain('counterTeam');
 });
 
+test('ranks a new counter team after a lineup is edited', async () => {
+  const { token } = await server.createUser({ isSubscriber: true });
+  const [first, second] = await listGuides('rocket', token);
+
+  await server.query('UPDATE guides SET payload = $1 WHERE id = $2', [second.payload, first.id]);
+
+  const [edited] = await listGuides('rocket', token);
+  expect(edited.counterTeam).toEqual(second.counterTeam);
+});
+
 test('sends a subscriber one counter per slot of each lineup', async () => {
   const { token } = await server.createUser({ isSubscriber: true });
 

@@ -1,9 +1,16 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
-import { type Catalog, resolveBosses, resolveEvents } from '../../../domain/src/index.ts';
+import {
+  type Catalog,
+  DAY_MS,
+  LANGUAGES,
+  resolveBosses,
+  resolveEvents,
+} from '../../../domain/src/index.ts';
 import { BossesService } from '../bosses/bosses.service.ts';
 import { CatalogService } from '../catalog/catalog.service.ts';
 import { Clock } from '../clock/clock.ts';
+import { CONFIG, type Config } from '../config/config.ts';
 import { EventsService } from '../events/events.service.ts';
 import { GuidesService } from '../guides/guides.service.ts';
 import type { QuestionRequest } from './assistant.schemas.ts';
@@ -12,6 +19,7 @@ import { createTexts, type Texts } from './messages/texts.ts';
 import { parseQuestion } from './parser/parse-question.ts';
 
 const TEXTS_CACHE_SIZE = 200;
+const WARM_UP_QUESTION = 'Pikachu counters';
 
 @Injectable()
 export class AssistantService {
@@ -19,6 +27,7 @@ export class AssistantService {
   private readonly textsCache = new LRUCache<string, Texts>({ max: TEXTS_CACHE_SIZE });
 
   constructor(
+    @Inject(CONFIG) private readonly config: Config,
     private readonly catalogs: CatalogService,
     private readonly events: EventsService,
     private readonly bosses: BossesService,
@@ -47,10 +56,20 @@ export class AssistantService {
       bosses: resolveBosses(bosses, texts.timeZone),
       guides,
       nowMs,
+      historyStartMs: nowMs - this.config.EVENT_HISTORY_DAYS * DAY_MS,
       isSubscriber,
       texts,
       getCounters: (boss, options) => this.bosses.getCounters(boss, isSubscriber, options),
     });
+  }
+
+  /** Builds the name indexes, boss counters and villain teams, so that no request waits for them. */
+  async warmCaches(): Promise<void> {
+    for (const language of LANGUAGES) {
+      const request = { question: WARM_UP_QUESTION, language, timeZone: 'UTC' };
+      await this.answerQuestion(request, false);
+      await this.answerQuestion(request, true);
+    }
   }
 
   private getTexts(catalog: Catalog, request: QuestionRequest): Texts {

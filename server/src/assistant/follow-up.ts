@@ -5,6 +5,7 @@ import {
   EVENT_KINDS,
   IGNORED_TAGS,
   LEAGUE_TAGS,
+  MATCHUP_TAGS,
 } from './answers/tag-groups.ts';
 import type { Answer } from './answers/rule.ts';
 import type { ConversationContext } from './assistant.schemas.ts';
@@ -31,6 +32,15 @@ function listContentTags({ tags }: Question): Tag[] {
 
 function extendQuestion(question: Question, tags: Tag[], fields: Partial<Question> = {}): Question {
   return { ...question, ...fields, tags: new Set([...question.tags, ...tags]) };
+}
+
+/** "Which Pokémon has the highest CP?" is complete, whereas "Who should I use?" lacks its subject. */
+function isAboutAllSpecies(question: Question): boolean {
+  const needsSubject = hasTag(question, ...MATCHUP_TAGS, 'use', 'choice', 'evolve', 'learn');
+  const asksForSpecies = hasTag(question, 'creature') && !needsSubject;
+  return (
+    !hasTag(question, 'pronoun', 'possessive') && (asksForSpecies || hasTag(question, 'wholeGame'))
+  );
 }
 
 /** Lists `question` with each subject of the previous exchange. */
@@ -72,6 +82,7 @@ function addSubjects(
     context.lineupId &&
       extendQuestion(question, ['villainName'], { recordIds: [context.lineupId] }),
     species &&
+      !isAboutAllSpecies(question) &&
       extendQuestion(question, ['species'], {
         species: [species],
         hasForm: species.form !== 'normal',
@@ -112,6 +123,7 @@ export function listReadings(
     (hasTag(question, 'pronoun') && !hasTag(question, ...EVENT_KINDS));
   const continuesEvent =
     context.eventId &&
+    !hasTag(question, 'now') &&
     contentTags.length > 0 &&
     contentTags.every(tag => EVENT_ASPECTS.includes(tag));
   const withSubject =

@@ -11,11 +11,16 @@ export class CatalogService {
   private readonly getCurrent: () => Promise<{ catalog: Catalog; response: PreparedResponse }>;
 
   constructor(repository: CatalogRepository, cache: ContentCache) {
+    let current: { catalog: Catalog; response: PreparedResponse } | undefined;
     this.getCurrent = cache.createGetter(['catalog_snapshots', 'form_releases'], async () => {
       const snapshot = await repository.getLatestSnapshot();
       const catalog = createCatalog(applyReleases(snapshot, await repository.getReleases()));
-      // The version is the ETag, so an app can revalidate the snapshot that it was bundled with.
-      return { catalog, response: prepareResponse(catalog, catalog.version) };
+      // The daily reload keeps an unchanged catalog, since indexes are cached by its identity.
+      if (current?.catalog.version !== catalog.version) {
+        // The version is the ETag, so an app can revalidate the snapshot that it was bundled with.
+        current = { catalog, response: prepareResponse(catalog, catalog.version) };
+      }
+      return current;
     });
   }
 

@@ -1,15 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import {
-  type Catalog,
-  type Guide,
-  isGuideValid,
-  listGuideEncounters,
-  pickVillainTeam,
-} from '../../../domain/src/index.ts';
+import { type Catalog, type Guide, isGuideValid } from '../../../domain/src/index.ts';
 import { CatalogService } from '../catalog/catalog.service.ts';
 import { Clock } from '../clock/clock.ts';
 import { ContentCache } from '../content/content-cache.ts';
 import { type PreparedResponse, prepareResponse } from '../content/prepared-response.ts';
+import { addCounterTeam } from './counter-teams.ts';
 import { GuidesRepository } from './guides.repository.ts';
 import { guideListSchema } from './guides.schemas.ts';
 
@@ -22,21 +17,9 @@ interface GuideList {
 interface GuideLists {
   rows: Guide[];
   catalog: Catalog;
-  free: GuideList;
-  subscriber: GuideList;
-}
-
-function addCounterTeam(guide: Guide, catalog: Catalog): Guide {
-  if (guide.kind !== 'rocket' || !listGuideEncounters(guide).every(catalog.findSpecies)) {
-    return guide;
-  }
-  return {
-    ...guide,
-    counterTeam: pickVillainTeam(
-      catalog,
-      guide.payload.slots.map(slot => slot.options),
-    ),
-  };
+  /** Each list is prepared on its first request, so a free player waits for no counter team. */
+  free?: GuideList;
+  subscriber?: GuideList;
 }
 
 function prepareList(storedGuides: Guide[]): GuideList {
@@ -62,9 +45,12 @@ export class GuidesService {
   async getPublished(isSubscriber: boolean): Promise<GuideList> {
     const lists = await this.getLists();
     const tier = isSubscriber ? 'subscriber' : 'free';
+    const list = (lists[tier] ??= prepareList(
+      isSubscriber ? lists.rows.map(guide => addCounterTeam(guide, lists.catalog)) : lists.rows,
+    ));
     const nowMs = this.clock.getNow().getTime();
-    const validGuides = lists[tier].guides.filter(guide => isGuideValid(guide, nowMs));
-    if (validGuides.length < lists[tier].guides.length) {
+    const validGuides = list.guides.filter(guide => isGuideValid(guide, nowMs));
+    if (validGuides.length < list.guides.length) {
       lists[tier] = prepareList(validGuides);
     }
     return lists[tier];
@@ -73,8 +59,7 @@ export class GuidesService {
   private async getLists(): Promise<GuideLists> {
     const [rows, catalog] = await Promise.all([this.getRows(), this.catalogService.getCatalog()]);
     if (this.lists?.rows !== rows || this.lists.catalog !== catalog) {
-      const subscriber = prepareList(rows.map(guide => addCounterTeam(guide, catalog)));
-      this.lists = { rows, catalog, free: prepareList(rows), subscriber };
+      this.lists = { rows, catalog };
     }
     return this.lists;
   }

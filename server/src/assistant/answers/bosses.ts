@@ -100,7 +100,7 @@ function answerBossSchedule(question: Question, facts: Facts): Answer | undefine
 }
 
 const PRESENCE_TAGS: Tag[] = [...TIME_TAGS, 'now', 'next', 'range', 'obtain', 'featured', 'event'];
-const SCHEDULE_TAGS: Tag[] = [...BOSS_CATEGORIES, ...PRESENCE_TAGS, 'raid'];
+const SCHEDULE_TAGS: Tag[] = [...BOSS_CATEGORIES, ...PRESENCE_TAGS, 'raid', 'gym'];
 const LIST_TAGS: Tag[] = [...SCHEDULE_TAGS, 'shiny', 'change'];
 
 export const bossRules: Rule[] = [

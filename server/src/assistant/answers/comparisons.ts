@@ -39,6 +39,7 @@ const COMPARISON_TAGS: Tag[] = [
   'effective',
   'power',
   'how',
+  'powerUp',
 ];
 
 export const comparisonRules: Rule[] = [
@@ -48,7 +49,7 @@ export const comparisonRules: Rule[] = [
     answer: answerComparison,
   },
   {
-    requires: [['speciesPair'], ['alternative'], ['best', 'attack', 'cp', 'effective']],
+    requires: [['speciesPair'], ['alternative'], ['best', 'attack', 'cp', 'effective', 'powerUp']],
     accepts: COMPARISON_TAGS,
     answer: answerComparison,
   },

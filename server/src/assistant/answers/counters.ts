@@ -148,7 +148,7 @@ async function answerCurrentBoss(question: Question, facts: Facts): Promise<Answ
 // prettier-ignore
 const COUNTER_TAGS: Tag[] = [
   ...BOSS_CATEGORIES, 'beats', 'best', 'top', 'team', 'raid', 'how', 'weakness', 'effective', 'type',
-  'range', 'next', 'weatherName', 'level',
+  'range', 'next', 'weatherName', 'level', 'gym',
 ];
 
 export const counterRules: Rule[] = [

@@ -14,7 +14,13 @@ import type { Tag } from '../parser/token.ts';
 import { createBossRow } from './bosses.ts';
 import { formatCpRange } from './cp.ts';
 import type { Answer, Facts, Rule } from './rule.ts';
-import { matchesSpecies, selectBosses } from './selection.ts';
+import {
+  includesNow,
+  listGuidesInEffect,
+  matchesDays,
+  matchesSpecies,
+  selectBosses,
+} from './selection.ts';
 import { citeGuide, createEventRow, describeSpecies } from './sources.ts';
 import { BOSS_CATEGORIES, VILLAIN_TAGS } from './tag-groups.ts';
 
@@ -79,7 +85,7 @@ function isCatchableFrom({ payload }: VillainGuide, question: Question): boolean
 
 function listGuideAppearances(question: Question, facts: Facts): Appearance[] {
   const { texts } = facts;
-  return facts.guides.flatMap(guide => {
+  return listGuidesInEffect(question, facts).flatMap(guide => {
     const encounter = listGuideEncounters(guide).find(entry => matchesSpecies(question, entry));
     if (!encounter) {
       return [];
@@ -125,8 +131,9 @@ function listAppearances(question: Question, facts: Facts): Appearance[] {
   const askedBosses = hasTag(question, 'raid', ...BOSS_CATEGORIES)
     ? selectBosses(question, facts)
     : [];
-  const bosses = selectBosses({ ...question, tags: new Set(), starCount: undefined }, facts).map(
-    boss => {
+  const bosses = selectBosses({ ...question, tags: new Set(), starCount: undefined }, facts)
+    .filter(boss => matchesDays(question, boss, facts))
+    .map(boss => {
       const row = createBossRow(boss, facts);
       const name = formatName(row.source.label, boss.startMs);
       return {
@@ -135,8 +142,7 @@ function listAppearances(question: Question, facts: Facts): Appearance[] {
         isCatchable: true,
         isAsked: askedBosses.includes(boss),
       };
-    },
-  );
+    });
   const events = facts.events.flatMap(resolved => {
     const entry = resolved.event.featured.find(featured => matchesSpecies(question, featured));
     const row = entry && {
@@ -147,6 +153,7 @@ function listAppearances(question: Question, facts: Facts): Appearance[] {
     // A rotation repeats its boss.
     const isListed =
       getEventStatus(resolved, nowMs) !== 'ended' &&
+      matchesDays(question, resolved, facts) &&
       !(resolved.event.type === 'raid_rotation' && bosses.length > 0);
     return row && isListed
       ? {
@@ -172,7 +179,9 @@ function answerEncounters(question: Question, facts: Facts): Answer | undefined 
   );
   const asked = candidates.filter(appearance => appearance.isAsked);
   const shown = asked.length > 0 ? asked : candidates;
-  if (shown.length === 0) {
+  const isAbsentFromSource = asked.length === 0 && hasTag(question, ...CHANNEL_TAGS);
+  // Absence from today's guides proves nothing about other days.
+  if (shown.length === 0 || (isAbsentFromSource && !includesNow(question, facts))) {
     return undefined;
   }
   const shinies = shown.filter(({ row }) => row.canBeShiny);
@@ -188,9 +197,7 @@ function answerEncounters(question: Question, facts: Facts): Answer | undefined 
     shinies.length > 0 ? describe('shinySources', shinies) : describe('noShinySources', shown);
   return {
     sentences: [
-      ...(asked.length === 0 && hasTag(question, ...CHANNEL_TAGS)
-        ? [texts.formatMessage('notInSource', { name })]
-        : []),
+      ...(isAbsentFromSource ? [texts.formatMessage('notInSource', { name })] : []),
       hasTag(question, 'shiny')
         ? shinySentence
         : describe(asksForLineups && asked.length > 0 ? 'usedBy' : 'sources', shown),

@@ -197,6 +197,11 @@ export const eventDetailRules: Rule[] = [
     answer: answerEvent,
   },
   {
+    requires: [['species'], ['research'], [...TICKET_TAGS, ...TIME_TAGS]],
+    accepts: ['amount', 'event', 'next'],
+    answer: answerEvent,
+  },
+  {
     requires: [LEAGUE_TAGS, [...TIME_TAGS, ...BONUS_TAGS, 'now', 'next', 'range', 'event']],
     accepts: ['past', 'change', 'obtain', 'raid'],
     answer: answerEvent,

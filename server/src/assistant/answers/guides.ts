@@ -3,13 +3,14 @@ import type { Texts } from '../messages/texts.ts';
 import { hasTag, type Question } from '../parser/question.ts';
 import { formatEncounterCp } from './encounters.ts';
 import type { Answer, Facts, Rule } from './rule.ts';
+import { listGuidesInEffect } from './selection.ts';
 import { citeGuide, createSpeciesRow } from './sources.ts';
 
 const EGG_SUMMARY_COUNT = 12;
 
 function answerEggs(question: Question, facts: Facts): Answer | undefined {
   const { texts } = facts;
-  const pools = selectGuides(facts.guides, 'egg')
+  const pools = selectGuides(listGuidesInEffect(question, facts), 'egg')
     .filter(({ payload }) => (question.distanceKm ?? payload.distanceKm) === payload.distanceKm)
     .filter(
       ({ payload }) => !hasTag(question, 'adventureSync') || payload.source === 'adventure_sync',
@@ -87,7 +88,7 @@ function isTaskAsked({ id, payload }: ResearchGuide, question: Question): boolea
 
 function answerResearch(question: Question, facts: Facts): Answer | undefined {
   const { texts } = facts;
-  const tasks = selectGuides(facts.guides, 'research').filter(guide =>
+  const tasks = selectGuides(listGuidesInEffect(question, facts), 'research').filter(guide =>
     isTaskAsked(guide, question),
   );
   const [first] = tasks;
@@ -127,8 +128,9 @@ function answerResearch(question: Question, facts: Facts): Answer | undefined {
   };
 }
 
-function answerPromoCodes(_question: Question, { guides, texts }: Facts): Answer | undefined {
-  const rows = selectGuides(guides, 'promo').map(guide => {
+function answerPromoCodes(question: Question, facts: Facts): Answer | undefined {
+  const { texts } = facts;
+  const rows = selectGuides(listGuidesInEffect(question, facts), 'promo').map(guide => {
     const expiry =
       guide.validTo &&
       texts.formatMessage('until', { time: texts.formatInstant(Date.parse(guide.validTo)) });

@@ -20,6 +20,8 @@ export interface Facts {
   bosses: ResolvedBoss[];
   guides: Guide[];
   nowMs: number;
+  /** `events` omits those that ended before this instant. */
+  historyStartMs: number;
   isSubscriber: boolean;
   texts: Texts;
   getCounters(

@@ -2,6 +2,7 @@ import {
   type EventType,
   getDaysInterval,
   getEventStatus,
+  type Guide,
   type Interval,
   isMaxBattle,
   LEAGUES,
@@ -10,6 +11,7 @@ import {
   type RaidTier,
   type ResolvedBoss,
   type ResolvedEvent,
+  type ResolvedSchedule,
   type SpeciesReference,
 } from '../../../../domain/src/index.ts';
 import { hasTag, type Question } from '../parser/question.ts';
@@ -24,6 +26,7 @@ const EVENT_TYPES_BY_TAG: [Tag[], EventType[]][] = [
   [['raidDay'], ['raid_day']],
   [['maxMonday', 'dynamax', 'gigantamax'], ['max_battle']],
   [['season'], ['season']],
+  [['research'], ['research']],
   [LEAGUE_TAGS, ['league']],
 ];
 const RAID_EVENT_TYPES: EventType[] = ['raid_rotation', 'raid_hour', 'raid_day', 'max_battle'];
@@ -47,6 +50,25 @@ export function matchesSpecies(
 
 export function getInterval({ days }: Question, { texts }: Facts): Interval | undefined {
   return days && getDaysInterval(days.firstDayMs, days.dayCount, texts.timeZone);
+}
+
+/** Whether the question names no days, or days that overlap `period`. */
+export function matchesDays(question: Question, period: ResolvedSchedule, facts: Facts): boolean {
+  const interval = getInterval(question, facts);
+  return !interval || overlapsInterval(period, interval);
+}
+
+export function includesNow(question: Question, facts: Facts): boolean {
+  return matchesDays(question, { startMs: facts.nowMs, endMs: facts.nowMs + 1 }, facts);
+}
+
+function isInPast(question: Question, facts: Facts): boolean {
+  return (getInterval(question, facts)?.endMs ?? Infinity) <= facts.nowMs;
+}
+
+/** Guides describe only the present, so none answers a question about other days. */
+export function listGuidesInEffect(question: Question, facts: Facts): Guide[] {
+  return includesNow(question, facts) ? facts.guides : [];
 }
 
 function listEventTypes(question: Question): EventType[] {
@@ -75,7 +97,8 @@ export function selectEvents(question: Question, facts: Facts): ResolvedEvent[] 
         event.featured.some(entry => matchesSpecies(question, entry))),
   );
   if (interval) {
-    return matches.filter(resolved => overlapsInterval(resolved, interval));
+    const isIncomplete = isInPast(question, facts) && interval.startMs < facts.historyStartMs;
+    return isIncomplete ? [] : matches.filter(resolved => overlapsInterval(resolved, interval));
   }
   const ended = matches.filter(resolved => getEventStatus(resolved, facts.nowMs) === 'ended');
   const others = matches.filter(resolved => !ended.includes(resolved));
@@ -98,6 +121,10 @@ function matchesCategory(question: Question, boss: ResolvedBoss, { catalog }: Fa
 
 /** Lists the current and upcoming bosses that fit the question's species and category, by start. */
 export function selectBosses(question: Question, facts: Facts): ResolvedBoss[] {
+  // Ended bosses are not loaded, so a list for past days would be incomplete.
+  if (isInPast(question, facts)) {
+    return [];
+  }
   return facts.bosses
     .filter(
       boss =>

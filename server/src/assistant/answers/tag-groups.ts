@@ -4,7 +4,7 @@ import type { Tag } from '../parser/token.ts';
 // prettier-ignore
 export const IGNORED_TAGS: Tag[] = [
   'incidental', 'about', 'creature', 'pronoun', 'possessive', 'conjunction', 'alternative', 'now', 'use',
-  'what', 'choice', 'duration',
+  'what', 'choice', 'duration', 'wholeGame',
 ];
 
 export const LEAGUE_TAGS: Tag[] = ['league', 'great', 'ultra', 'master'];

@@ -4,6 +4,7 @@ import { hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
 import { listCounterNames } from './counters.ts';
 import type { Answer, Facts, Rule } from './rule.ts';
+import { listGuidesInEffect } from './selection.ts';
 import { citeGuide, createSpeciesRow } from './sources.ts';
 import { VILLAIN_TAGS } from './tag-groups.ts';
 
@@ -93,7 +94,7 @@ function answerLineup(guide: VillainGuide, question: Question, facts: Facts): An
 
 function answerLineups(question: Question, facts: Facts): Answer | undefined {
   const { texts } = facts;
-  const lineups = selectGuides(facts.guides, 'rocket').filter(guide =>
+  const lineups = selectGuides(listGuidesInEffect(question, facts), 'rocket').filter(guide =>
     isLineupAsked(guide, question),
   );
   if (lineups.length <= 1) {
@@ -127,7 +128,7 @@ function answerLineups(question: Question, facts: Facts): Answer | undefined {
 // prettier-ignore
 const LINEUP_TAGS: Tag[] = [
   'team', 'typeName', 'type', 'shadow', 'legendary', 'obtain', 'reward', 'shiny', 'featured', 'range',
-  'weakness', 'season',
+  'weakness', 'season', 'ordinal',
 ];
 
 export const villainRules: Rule[] = [

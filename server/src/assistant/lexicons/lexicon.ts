@@ -22,7 +22,7 @@ export const DATE_CONCEPTS = [
 export const CONCEPTS = [
   // Question words and references
   'when', 'start', 'end', 'until', 'where', 'how', 'amount', 'now', 'next', 'past', 'best', 'about',
-  'duration', 'what', 'choice', 'release',
+  'duration', 'what', 'choice', 'release', 'pastTense', 'ordinal', 'wholeGame',
   'definition', 'creature', 'pronoun', 'possessive', 'mine', 'conjunction', 'alternative',
   // Events
   'event', 'bonus', 'stardust', 'experience', 'ticket', 'price', 'free', 'featured', 'change',
@@ -30,9 +30,11 @@ export const CONCEPTS = [
   // Raids and match-ups. `beats`, `losesTo`, `use` and `agent` depend on word order.
   'raid', 'tier', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax', 'shadow', 'counter', 'top',
   'beats', 'losesTo', 'use', 'agent', 'weakness', 'resistance', 'offense', 'effective', 'team', 'type',
+  'gym',
   // Creatures and moves
   'cp', 'perfect', 'maximum', 'level', 'weather', 'stats', 'attack', 'moves', 'fast', 'charged',
   'elite', 'power', 'learn', 'evolve', 'candy', 'iv', 'league', 'great', 'ultra', 'master', 'compare',
+  'powerUp',
   // Guides
   'obtain', 'shiny', 'egg', 'distance', 'adventureSync', 'research',
   'reward', 'villain', 'grunt', 'leader', 'promo',

@@ -116,7 +116,12 @@ export class PhraseIndex {
       ...listTranspositions(spelling).filter(target => this.nodesBySpelling.has(target)),
     ];
     const isLong = allowsTwoEdits && keys.length === 1 && spelling.length >= TWO_EDIT_MIN_LENGTH;
-    const targets = nearest.length === 0 && isLong ? findWithin(2) : nearest;
+    // Two edits reach a short name or a plural too easily: "meantime" is Mantine, "settings" Seakings.
+    const isSimilar = (target: string) =>
+      target.length >= TWO_EDIT_MIN_LENGTH &&
+      target[0] === spelling[0] &&
+      !this.nodesBySpelling.has(target.slice(0, -1));
+    const targets = nearest.length === 0 && isLong ? findWithin(2).filter(isSimilar) : nearest;
     return targets.map(target => ({
       meaning: this.nodesBySpelling.get(target)!.meaning!,
       distance: target === spelling ? 0 : nearest.length > 0 ? 1 : 2,

@@ -1,6 +1,7 @@
 import type { CreatureType, Move, Species, Weather } from '../../../../domain/src/index.ts';
 import { isDateToken, resolveDays } from './dates.ts';
 import { resolveDirections } from './direction.ts';
+import { asksForHistory } from './tense.ts';
 import { type DayRange, hasAnyTag, type Tag, type Token } from './token.ts';
 
 const MAX_SUBJECT_COUNT = 2;
@@ -107,9 +108,11 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
   if (asksWhatIs || tokens.length === 1) {
     tags.add('about');
   }
+  const isHistory = tags.delete('pastTense') && asksForHistory(tags, days, todayMs);
   const hasTooManySubjects = [species, moves, types].some(list => list.length > MAX_SUBJECT_COUNT);
   if (
     isDefinition ||
+    isHistory ||
     hasTooManySubjects ||
     hasRepeatedValue(tokens) ||
     (tags.has('range') && !days)
