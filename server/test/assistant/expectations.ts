@@ -98,6 +98,8 @@ export const EXPECTATIONS: Record<string, string[]> = {
   waterGrunt: ['species:mudkip', 'species:swampert'],
   promoCodes: ['SAMPLEBALLS', 'SAMPLESCARF'],
   eventsLastWeek: ['@sample-festival-ember', '!@sample-festival-winter'],
+  eventsYesterday: ['@sample-festival-winter', '!@sample-raid_hour-rayquaza'],
+  spotlightLastWeek: ['@sample-spotlight-growlithe', 'species:growlithe'],
   eventsSunday: ['@sample-raid_day-absol', '!@sample-community-treecko'],
   absolRaidDay: ['@sample-raid_day-absol', '17', '14:00'],
   celebiTicket: ['@sample-research-celebi', '99'],

@@ -85,7 +85,7 @@ export const es: Lexicon = {
     featured: `destacad(o|a|os|as), protagonista(s|), aparec(e|en|er|erá|erán), salvaje(s|),
       protagoniza, temática`,
     change: `cambi(o|os|a|an|ado|aron), novedad(es|), nuev(o|a|os|as), hay de nuevo, noticias,
-      actualizaci(ón|ones), retras(ó|ado|aron), aplaz(ó|ado), movieron, rota(n|),
+      actualizaci(ón|ones), retras(ó|ado|aron), aplaz(ó|ado), mov(ió|ieron|ido), rota(n|),
       modific(ado|aron|ación), adelant(ó|aron|ado), reprogram(ado|aron)`,
     community: 'día(s|) de (la|) comunidad, día comunitario, community, dc, cd',
     raidHour:
@@ -123,7 +123,7 @@ export const es: Lexicon = {
     offense: `fortalezas, contra (qué|quién|quiénes) (tipo|tipos|pokémon|) (es|sirve|va) (bueno|fuerte|eficaz|efectivo|),
       a (qué|quién|quiénes) (tipo|tipos|pokémon|) (le|les|) (gana|vence|derrota)`,
     effective: `(súper|super|)(eficaz|eficaces|efectivo|efectiva|efectivos), efectividad, eficacia, fuerte(s|), ventaja,
-      neutro, va bien, rinde`,
+      neutro, le hace (mucho|poco), va bien, rinde`,
     team: 'equipo(s|), alineaci(ón|ones), formaci(ón|ones)',
     type: 'tipo(s|), elemento',
     cp: 'pc(s|), puntos de combate',
