@@ -12,6 +12,7 @@ const VARIANTS = {
   retro: { themeName: 'retro' },
   midnight: { themeName: 'midnight' },
   blossom: { themeName: 'blossom' },
+  'no-artwork': { hasArtwork: false },
   es: { language: 'es', width: 320, height: 640 },
   pt: { language: 'pt-BR' },
   ja: { language: 'ja' },
@@ -37,6 +38,7 @@ export function defineCapture(title, run) {
       colorScheme = 'light',
       textScale = 1,
       themeName,
+      hasArtwork = true,
     } = VARIANTS[variantName];
     base.describe(variantName, () => {
       base.use({
@@ -52,6 +54,10 @@ export function defineCapture(title, run) {
       base(title, async ({ page, phone, addPhone, server }) => {
         const session = await page.context().newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+
+        if (!hasArtwork) {
+          await page.route(`${server.url}/artwork/**`, route => route.fulfill({ status: 404 }));
+        }
 
         async function capture(name) {
           await page.waitForTimeout(ANIMATION_SETTLE_MS);

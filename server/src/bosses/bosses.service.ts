@@ -131,11 +131,6 @@ export class BossesService {
     await this.repository.setVerifiedFingerprint(id, fingerprint);
   }
 
-  async clearVerification(id: string): Promise<void> {
-    await this.requireRow(id);
-    await this.repository.setVerifiedFingerprint(id, null);
-  }
-
   private async requireRow(id: string): Promise<BossRow> {
     const boss = await this.repository.find(id);
     if (!boss) {

@@ -1,5 +1,6 @@
 export * from './ContentPlaceholder';
 export * from './LoadFailure';
+export * from './MissingRecordScreen';
 export * from './StaleNotice';
 export * from './useLastUpdatedText';
 export * from './useRefreshControl';

@@ -7,6 +7,7 @@ export * from './ConfirmSheet';
 export * from './Divider';
 export * from './EmptyState';
 export * from './FieldMessage';
+export * from './GroupedListItems';
 export * from './HeroBackground';
 export * from './HeroPill';
 export * from './HeroScreen';

@@ -1,4 +1,4 @@
-import { Card } from '@mui/material';
+import { Card, createTheme, type Theme, ThemeProvider } from '@mui/material';
 import type { ReactNode } from 'react';
 import { DataTable, ListBase } from 'react-admin';
 import { Page } from '../components/Page.tsx';
@@ -16,6 +16,12 @@ const STATUS_OPTIONS = [
   [undefined, 'All'],
   [false, 'Drafts'],
 ] as const;
+
+/** react-admin labels the element around a row's checkbox, which leaves the input without a name. */
+function labelCheckboxes(theme: Theme): Theme {
+  const defaultProps = { role: 'group', slotProps: { input: { 'aria-label': 'Select' } } };
+  return createTheme(theme, { components: { MuiCheckbox: { defaultProps } } });
+}
 
 interface RecordListProps {
   title: string;
@@ -47,18 +53,20 @@ export function RecordList({ sortField, filters, children, ...pageProps }: Recor
             emptyTitle="Nothing here"
             emptyMessage="Add a record, or change the filters."
           >
-            <DataTable<ContentRecord>
-              rowClick="edit"
-              isRowSelectable={record => !record.isPublished}
-              bulkActionButtons={<PublishButton />}
-            >
-              {children}
-              <DataTable.Col<ContentRecord>
-                source="isPublished"
-                label="Status"
-                render={record => <StatusBadges record={record} />}
-              />
-            </DataTable>
+            <ThemeProvider theme={labelCheckboxes}>
+              <DataTable<ContentRecord>
+                rowClick="edit"
+                isRowSelectable={record => !record.isPublished}
+                bulkActionButtons={<PublishButton />}
+              >
+                {children}
+                <DataTable.Col<ContentRecord>
+                  source="isPublished"
+                  label="Status"
+                  render={record => <StatusBadges record={record} />}
+                />
+              </DataTable>
+            </ThemeProvider>
           </ListContent>
         </Card>
       </Page>

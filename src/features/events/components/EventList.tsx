@@ -4,12 +4,10 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ResolvedEvent } from '../../../../domain/src';
 import type { CachedContent } from '../../../api';
 import { StaleNotice, useLastUpdatedText, useRefreshControl } from '../../../components/content';
-import { Button, Divider, EmptyState, SectionHeader, Text } from '../../../components/ui';
-import { createStyles, spacing } from '../../../theme';
+import { Button, EmptyState, Footnote, GroupHeader, GroupItem } from '../../../components/ui';
 import { DEFAULT_FILTERS, type EventFilters, hasActiveFilter } from '../utils/eventFilters';
 import type { EventListItem } from '../utils/eventListItems';
 import { EventRow } from './EventRow';
@@ -33,7 +31,6 @@ export function EventList({
   onOpenEvent,
 }: EventListProps) {
   const { t } = useTranslation(['events', 'common']);
-  const styles = useStyles();
   const listRef = useRef<FlashListRef<EventListItem>>(null);
   const refreshControl = useRefreshControl(content.refresh);
   const lastUpdatedText = useLastUpdatedText(content);
@@ -66,17 +63,14 @@ export function EventList({
 
   function renderItem({ item, index }: ListRenderItemInfo<EventListItem>) {
     return item.kind === 'header' ? (
-      <View style={styles.groupHeader}>
-        <SectionHeader
-          title={t(`groups.${item.group}`)}
-          detail={index === 0 && !content.failure ? lastUpdatedText : undefined}
-        />
-      </View>
+      <GroupHeader
+        title={t(`groups.${item.group}`)}
+        detail={index === 0 && !content.failure ? lastUpdatedText : undefined}
+      />
     ) : (
-      <View style={[styles.row, item.isLastInGroup && styles.lastRow]}>
+      <GroupItem isLast={item.isLastInGroup}>
         <EventRow resolved={item.resolved} nowMs={nowMs} onOpen={onOpenEvent} />
-        {!item.isLastInGroup && <Divider />}
-      </View>
+      </GroupItem>
     );
   }
 
@@ -98,26 +92,10 @@ export function EventList({
         </>
       }
       ListFooterComponent={
-        <Text variant="caption" color="secondary" align="center" style={styles.footer}>
+        <Footnote>
           {t(events.some(({ event }) => event.isSample) ? 'sampleNote' : 'mayChange')}
-        </Text>
+        </Footnote>
       }
     />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  groupHeader: {
-    paddingHorizontal: spacing.l,
-    paddingTop: spacing.l,
-    paddingBottom: spacing.xs,
-    backgroundColor: colors.section,
-  },
-  row: { paddingHorizontal: spacing.l, backgroundColor: colors.section },
-  lastRow: {
-    paddingBottom: spacing.xs,
-    borderBottomWidth: spacing.section,
-    borderColor: colors.page,
-  },
-  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.l },
-}));

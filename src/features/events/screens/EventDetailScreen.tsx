@@ -1,16 +1,6 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContentPlaceholder } from '../../../components/content';
-import {
-  Button,
-  EmptyState,
-  Screen,
-  Section,
-  SkeletonBlock,
-  SkeletonRows,
-  StackHeader,
-} from '../../../components/ui';
+import { MissingRecordScreen } from '../../../components/content';
 import { useNow } from '../../../hooks/useNow';
 import { useShareText } from '../../../hooks/useShareText';
 import { useFormat } from '../../../i18n';
@@ -34,31 +24,17 @@ export function EventDetailScreen({ route, navigation }: ScreenProps<'EventDetai
   const content = useEvents();
   const resolved = content.value?.find(({ event }) => event.id === eventId);
 
-  // A link can name an event that was published after the saved copy.
-  const { refresh } = content;
-  const isMissing = content.value !== undefined && resolved === undefined;
-  useEffect(() => {
-    if (isMissing) {
-      void refresh();
-    }
-  }, [isMissing, eventId, refresh]);
-
   if (!resolved) {
     return (
-      <Screen header={<StackHeader title={t('types.other')} />}>
-        {isMissing && !content.isFetching && !content.failure ? (
-          <EmptyState icon={CalendarX} title={t('notFound.title')} message={t('notFound.message')}>
-            <Button label={t('notFound.back')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        ) : (
-          <ContentPlaceholder content={content}>
-            <Section>
-              <SkeletonBlock height={160} radius="hero" />
-              <SkeletonRows rowCount={4} tileSize={40} />
-            </Section>
-          </ContentPlaceholder>
-        )}
-      </Screen>
+      <MissingRecordScreen
+        key={eventId}
+        content={content}
+        headerTitle={t('types.other')}
+        icon={CalendarX}
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.back'), onPress: () => navigation.goBack() }}
+      />
     );
   }
 

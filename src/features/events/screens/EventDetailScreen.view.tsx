@@ -10,6 +10,7 @@ import type { ContentState } from '../../../api';
 import { StaleNotice, useRefreshControl } from '../../../components/content';
 import {
   ActionButtons,
+  Footnote,
   HeroPill,
   HeroScreen,
   Icon,
@@ -131,9 +132,7 @@ export function EventDetailView({
           ))}
         </RowGroup>
       </Section>
-      <Text variant="caption" color="secondary" align="center" style={styles.note}>
-        {t(event.isSample ? 'sampleNote' : 'mayChange')}
-      </Text>
+      <Footnote>{t(event.isSample ? 'sampleNote' : 'mayChange')}</Footnote>
     </HeroScreen>
   );
 }

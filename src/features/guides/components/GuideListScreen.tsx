@@ -13,15 +13,15 @@ import {
 } from '../../../components/content';
 import {
   Button,
-  Divider,
   EmptyState,
+  Footnote,
+  GroupHeader,
+  GroupItem,
   Screen,
   SearchField,
   Section,
-  SectionHeader,
   SkeletonRows,
   StackHeader,
-  Text,
 } from '../../../components/ui';
 import { createStyles, spacing } from '../../../theme';
 import { useGuidesOfKind } from '../hooks/useGuides';
@@ -69,17 +69,12 @@ export function GuideListScreen<Kind extends GuideKind, Row>({
 
   function renderItem({ item, index }: { item: ListItem<Row>; index: number }) {
     return 'title' in item ? (
-      <View style={styles.groupHeader}>
-        <SectionHeader
-          title={item.title}
-          detail={index === 0 && !content.failure ? lastUpdatedText : undefined}
-        />
-      </View>
+      <GroupHeader
+        title={item.title}
+        detail={index === 0 && !content.failure ? lastUpdatedText : undefined}
+      />
     ) : (
-      <View style={[styles.row, item.isLast && styles.lastRow]}>
-        {renderRow(item.row)}
-        {!item.isLast && <Divider />}
-      </View>
+      <GroupItem isLast={item.isLast}>{renderRow(item.row)}</GroupItem>
     );
   }
 
@@ -121,9 +116,9 @@ export function GuideListScreen<Kind extends GuideKind, Row>({
         refreshControl={refreshControl}
         ListHeaderComponent={<StaleNotice content={content} />}
         ListFooterComponent={
-          <Text variant="caption" color="secondary" align="center" style={styles.footer}>
+          <Footnote>
             {t(`${textKey}.note`)} {guides.some(guide => guide.isSample) && t('sampleNote')}
-          </Text>
+          </Footnote>
         }
       />
     );
@@ -146,17 +141,4 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.xs,
     backgroundColor: colors.section,
   },
-  groupHeader: {
-    paddingHorizontal: spacing.l,
-    paddingTop: spacing.l,
-    paddingBottom: spacing.xs,
-    backgroundColor: colors.section,
-  },
-  row: { paddingHorizontal: spacing.l, backgroundColor: colors.section },
-  lastRow: {
-    paddingBottom: spacing.xs,
-    borderBottomWidth: spacing.section,
-    borderColor: colors.page,
-  },
-  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.l },
 }));

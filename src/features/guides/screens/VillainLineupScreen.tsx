@@ -1,19 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { VillainGuide } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
-import { ContentPlaceholder, StaleNotice, useRefreshControl } from '../../../components/content';
+import { MissingRecordScreen, StaleNotice, useRefreshControl } from '../../../components/content';
 import { CreatureArtwork } from '../../../components/creature';
-import {
-  Button,
-  EmptyState,
-  HeroPill,
-  HeroScreen,
-  Screen,
-  Section,
-  SkeletonRows,
-  StackHeader,
-  Text,
-} from '../../../components/ui';
+import { HeroPill, HeroScreen, Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
@@ -67,18 +57,13 @@ export function VillainLineupScreen({ route, navigation }: ScreenProps<'VillainL
     return <VillainLineupView key={guide.id} guide={guide} content={content} />;
   }
   return (
-    <Screen header={<StackHeader title={t('rocket.title')} />}>
-      {content.value && !content.isFetching ? (
-        <EmptyState icon={icon} title={t('rocket.gone')}>
-          <Button label={t('rocket.seeCurrent')} onPress={() => navigation.popTo('VillainGuide')} />
-        </EmptyState>
-      ) : (
-        <ContentPlaceholder content={content}>
-          <Section>
-            <SkeletonRows rowCount={7} />
-          </Section>
-        </ContentPlaceholder>
-      )}
-    </Screen>
+    <MissingRecordScreen
+      key={route.params.guideId}
+      content={content}
+      headerTitle={t('rocket.title')}
+      icon={icon}
+      title={t('rocket.gone')}
+      action={{ label: t('rocket.seeCurrent'), onPress: () => navigation.popTo('VillainGuide') }}
+    />
   );
 }

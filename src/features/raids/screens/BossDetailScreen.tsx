@@ -1,21 +1,10 @@
 import Swords from 'lucide-react-native/icons/swords';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContentPlaceholder } from '../../../components/content';
-import {
-  Button,
-  EmptyState,
-  Screen,
-  Section,
-  SkeletonBlock,
-  SkeletonRows,
-  StackHeader,
-} from '../../../components/ui';
+import { MissingRecordScreen } from '../../../components/content';
 import { useNow } from '../../../hooks/useNow';
 import { useShareText } from '../../../hooks/useShareText';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services';
-import { COUNTER_TILE_SIZE } from '../components/CounterRow';
 import { useBosses } from '../hooks/useBosses';
 import { useBossTexts } from '../hooks/useBossTexts';
 import { BossDetailView } from './BossDetailScreen.view';
@@ -30,32 +19,17 @@ export function BossDetailScreen({ route, navigation }: ScreenProps<'BossDetail'
   const content = useBosses();
   const boss = content.value?.find(({ id }) => id === bossId);
 
-  // A link can name a boss that was published after the saved copy.
-  const { refresh } = content;
-  const isMissing = content.value !== undefined && boss === undefined;
-  useEffect(() => {
-    if (isMissing) {
-      void refresh();
-    }
-  }, [isMissing, bossId, refresh]);
-
   if (!boss) {
     return (
-      <Screen header={<StackHeader title={t('notFound.header')} />}>
-        {isMissing && !content.isFetching && !content.failure ? (
-          <EmptyState icon={Swords} title={t('notFound.title')} message={t('notFound.message')}>
-            <Button label={t('notFound.back')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        ) : (
-          <ContentPlaceholder content={content}>
-            <Section>
-              <SkeletonBlock height={160} radius="hero" />
-              <SkeletonBlock height={76} radius="control" />
-              <SkeletonRows rowCount={6} tileSize={COUNTER_TILE_SIZE} />
-            </Section>
-          </ContentPlaceholder>
-        )}
-      </Screen>
+      <MissingRecordScreen
+        key={bossId}
+        content={content}
+        headerTitle={t('notFound.header')}
+        icon={Swords}
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.back'), onPress: () => navigation.goBack() }}
+      />
     );
   }
 
