@@ -210,3 +210,15 @@ test('unfolding keeps the open event and shows the list beside it', async ({ pag
   await expect(page.getByRole('heading', { name: 'Key times' })).toBeVisible();
   await expect(page.getByRole('searchbox')).toHaveValue('winter');
 });
+
+test('in two panes, a choice in the list replaces the open detail', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 840, height: 900 });
+  await phone.launch('/weekend');
+  await page.getByRole('searchbox').fill('winter');
+  await page.getByRole('button', { name: 'Winter Trails' }).first().click();
+  await page.getByRole('heading', { name: 'Key times' }).waitFor();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('Pick an event to see its times and bonuses')).toBeVisible();
+});

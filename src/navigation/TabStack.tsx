@@ -14,6 +14,7 @@ import { InsetsProvider } from './InsetsProvider';
 import { ROUTES, SCREEN_NAMES } from './routes';
 import { TABS } from './tabs';
 import type { ScreenName, StackParamList, TabName } from './types';
+import { useListPaneNavigation } from './useListPaneNavigation';
 
 type StackLayoutProps = Parameters<NonNullable<NativeStackNavigatorProps['layout']>>[0];
 type ScreenLayoutProps = Parameters<NonNullable<NativeStackNavigatorProps['screenLayout']>>[0];
@@ -28,7 +29,8 @@ function getComponent(screenName: string) {
 function StackLayout({ state, descriptors, children }: StackLayoutProps) {
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const { route, navigation } = descriptors[state.routes[0]!.key]!;
+  const { route, navigation: stackNavigation } = descriptors[state.routes[0]!.key]!;
+  const navigation = useListPaneNavigation(stackNavigation, route);
   const ListScreen = getComponent(route.name);
   return (
     <View style={styles.panes}>

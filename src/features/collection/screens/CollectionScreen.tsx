@@ -1,8 +1,6 @@
-import { CommonActions } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { Screen, SkeletonRows } from '../../../components/ui';
-import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import type { ScreenName, ScreenProps, StackParamList } from '../../../navigation/types';
+import type { ScreenProps } from '../../../navigation/types';
 import { useCreatures } from '../../../store/collection';
 import { CollectionPlaceholder } from '../components/CollectionPlaceholder';
 import { type AddActions, AddMenu } from '../components/list/AddMenu';
@@ -13,8 +11,7 @@ import { SelectionActions } from '../components/list/SelectionActions';
 import { useListState } from '../hooks/useListState';
 import { useVisibleEntries } from '../hooks/useVisibleEntries';
 
-export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'>) {
-  const isWide = useIsWideLayout();
+export function CollectionScreen({ navigation }: ScreenProps<'Collection'>) {
   const creatures = useCreatures();
   const [listState, setListState] = useListState();
   const entries = useVisibleEntries(creatures, listState);
@@ -25,30 +22,15 @@ export function CollectionScreen({ navigation, route }: ScreenProps<'Collection'
     [creatures, selectedIds],
   );
 
-  const openScreen = useCallback(
-    <Name extends ScreenName>(name: Name, params?: StackParamList[Name]) => {
-      if (isWide) {
-        // Beside the list a screen replaces the open one, which can then ask about unsaved changes.
-        const routes = [
-          { key: route.key, name: route.name },
-          { name, params },
-        ];
-        navigation.dispatch(CommonActions.reset({ routes }));
-      } else {
-        navigation.dispatch(CommonActions.navigate(name, params));
-      }
-    },
-    [navigation, route.key, route.name, isWide],
-  );
   const openCreature = useCallback(
-    (creatureId: string) => openScreen('CreatureDetail', { creatureId }),
-    [openScreen],
+    (creatureId: string) => navigation.navigate('CreatureDetail', { creatureId }),
+    [navigation],
   );
 
   const addActions: AddActions = {
-    onImportScreenshots: () => openScreen('ScreenshotImport'),
-    onAddManually: () => openScreen('CreatureForm'),
-    onImportCsv: () => openScreen('CsvImport'),
+    onImportScreenshots: () => navigation.navigate('ScreenshotImport'),
+    onAddManually: () => navigation.navigate('CreatureForm'),
+    onImportCsv: () => navigation.navigate('CsvImport'),
   };
 
   return (
