@@ -176,6 +176,17 @@ test('players see counters as verified once an editor saves their fingerprint', 
   expect(boss.counters[0]).toEqual({ ...ranking.counters[0], verified: true });
 });
 
+test('an editor can withdraw a verification', async () => {
+  const { body: ranking } = await editor.request('POST', '/admin/counters', buildAdminBoss());
+  await editor.save('bosses', buildAdminBoss({ verifiedFingerprint: ranking.fingerprint }));
+  const [verifiedBoss] = await editor.list('bosses');
+
+  await editor.save('bosses', { ...verifiedBoss, verifiedFingerprint: null });
+
+  const [boss] = await getPublic('/bosses');
+  expect(boss.counters[0].verified).toBe(false);
+});
+
 describe('samples', () => {
   test('an edited sample stops being a sample and survives a reload', async () => {
     await loadSamples(server.app);
