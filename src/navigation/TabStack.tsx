@@ -4,13 +4,13 @@ import {
   type NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { EmptyState } from '../components/ui';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { createStyles } from '../theme';
+import { EmptyPane } from './EmptyPane';
 import { InsetsProvider } from './InsetsProvider';
+import { OpenDetailContext } from './OpenDetailContext';
 import { ROUTES, SCREEN_NAMES } from './routes';
 import { TABS } from './tabs';
 import type { ScreenName, StackParamList, TabName } from './types';
@@ -40,7 +40,9 @@ function StackLayout({ state, descriptors, children }: StackLayoutProps) {
             <NavigationRouteContext value={route}>
               <InsetsProvider isLeftCovered isRightCovered>
                 <ErrorBoundary>
-                  <ListScreen {...{ navigation, route }} />
+                  <OpenDetailContext value={state.routes[1]}>
+                    <ListScreen {...{ navigation, route }} />
+                  </OpenDetailContext>
                 </ErrorBoundary>
               </InsetsProvider>
             </NavigationRouteContext>
@@ -53,10 +55,9 @@ function StackLayout({ state, descriptors, children }: StackLayoutProps) {
 }
 
 function ScreenLayout({ tab, route, children }: ScreenLayoutProps & { tab: TabName }) {
-  const { t } = useTranslation();
   const isWide = useIsWideLayout();
   if (isWide && route.name === TABS[tab].rootScreen) {
-    return <EmptyState icon={TABS[tab].icon} title={t(`emptyPane.${tab}`)} />;
+    return <EmptyPane tab={tab} />;
   }
   return (
     <InsetsProvider

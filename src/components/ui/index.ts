@@ -20,6 +20,7 @@ export * from './OptionList';
 export * from './OptionSheet';
 export * from './ProgressBar';
 export * from './RowGroup';
+export * from './RowHighlight';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './ScreenScrollView';

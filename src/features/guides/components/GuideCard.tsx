@@ -30,7 +30,7 @@ export function GuideCard({ kind, guides, isLoading }: GuideCardProps) {
         <IconTile icon={icon} tone={useTheme().types[colorType]} />
         <Row gap="none">
           {previews.map((species, index) => (
-            <CreatureArtwork key={index} species={species} size={34} />
+            <CreatureArtwork key={index} species={species} size={30} />
           ))}
         </Row>
       </Row>

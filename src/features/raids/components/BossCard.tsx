@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getCatchEncounter, type RaidBoss } from '../../../../domain/src';
 import { useCatalog, useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
 import { Badge, Card, Column, Row, Text } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { useOpenDetailParams } from '../../../navigation/OpenDetailContext';
+import { createStyles, spacing } from '../../../theme';
 import { useBossTexts } from '../hooks/useBossTexts';
 import { BossTypes } from './BossTypes';
 
@@ -21,8 +21,13 @@ export function BossCard({ boss, isWide, availability, onPress }: BossCardProps)
   const { getSpeciesName } = useGameNames();
   const { formatCpRange } = useBossTexts();
   const encounter = getCatchEncounter(useCatalog(), boss);
+  const styles = useStyles();
+  const isOpen = useOpenDetailParams('BossDetail')?.bossId === boss.id;
   return (
-    <Card onPress={onPress} style={[styles.card, isWide && styles.wideCard]}>
+    <Card
+      onPress={onPress}
+      style={[styles.card, isWide && styles.wideCard, isOpen && styles.openCard]}
+    >
       <CreatureTile
         species={boss}
         size={isWide ? 80 : 98}
@@ -56,8 +61,9 @@ export function BossCard({ boss, isWide, availability, onPress }: BossCardProps)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ tones }) => ({
   card: { flexGrow: 1, flexBasis: '40%', padding: spacing.section },
   wideCard: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  openCard: { borderColor: tones.accent.strong, backgroundColor: tones.accent.tint },
   name: { flexShrink: 1 },
-});
+}));

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { CollectionEntry } from '../../../../../domain/src';
 import { useGameNames } from '../../../../catalog';
 import { CreatureTile } from '../../../../components/creature';
-import { Badge, Icon, ListRow, Text } from '../../../../components/ui';
+import { Badge, Icon, ListRow, RowHighlight, Text } from '../../../../components/ui';
 import { useFormat } from '../../../../i18n';
+import { useOpenDetailParams } from '../../../../navigation/OpenDetailContext';
 import { needsValueCheck } from '../../utils/deriveStats';
 import { findLeagueFit } from '../../utils/leagueFit';
 import { CreatureBadges } from '../CreatureBadges';
@@ -45,44 +46,50 @@ export const CreatureRow = memo(
     const speciesName = useGameNames().getSpeciesName(creature);
     const detailText = useDetailText(entry, hasCaughtDate);
     const isSelectable = isSelected !== undefined;
+    const isOpen = useOpenDetailParams('CreatureDetail')?.creatureId === creature.id;
 
     return (
-      <ListRow
-        role={isSelectable ? 'checkbox' : 'button'}
-        aria-checked={isSelected}
-        title={creature.nickname ?? speciesName}
-        titleAccessory={
-          <>
-            <CreatureBadges creature={creature} />
-            {creature.needsDetails && <Badge tone="warning" label={t('needsDetails')} />}
-            {needsValueCheck(species, creature) && <Badge tone="danger" label={t('checkValues')} />}
-          </>
-        }
-        subtitle={
-          <>
-            <Text variant="label" isTabular>
-              {creature.cp === null ? t('list.unknownCp') : t('cpValue', { cp: creature.cp })}
-            </Text>
-            {detailText && ` · ${detailText}`}
-          </>
-        }
-        leading={
-          <>
-            {isSelectable && (
-              <Icon
-                icon={isSelected ? SquareCheck : Square}
-                size={22}
-                color={isSelected ? 'accent' : 'secondary'}
-                isBold={isSelected}
-              />
-            )}
-            <CreatureTile species={creature} />
-          </>
-        }
-        trailing={ivPercent !== null && <IvRing percent={ivPercent} />}
-        onPress={() => onPress(creature.id)}
-        onLongPress={() => onLongPress(creature.id)}
-      />
+      <RowHighlight isActive={isOpen}>
+        {' '}
+        <ListRow
+          role={isSelectable ? 'checkbox' : 'button'}
+          aria-checked={isSelected}
+          title={creature.nickname ?? speciesName}
+          titleAccessory={
+            <>
+              <CreatureBadges creature={creature} />
+              {creature.needsDetails && <Badge tone="warning" label={t('needsDetails')} />}
+              {needsValueCheck(species, creature) && (
+                <Badge tone="danger" label={t('checkValues')} />
+              )}
+            </>
+          }
+          subtitle={
+            <>
+              <Text variant="label" isTabular>
+                {creature.cp === null ? t('list.unknownCp') : t('cpValue', { cp: creature.cp })}
+              </Text>
+              {detailText && ` · ${detailText}`}
+            </>
+          }
+          leading={
+            <>
+              {isSelectable && (
+                <Icon
+                  icon={isSelected ? SquareCheck : Square}
+                  size={22}
+                  color={isSelected ? 'accent' : 'secondary'}
+                  isBold={isSelected}
+                />
+              )}
+              <CreatureTile species={creature} />
+            </>
+          }
+          trailing={ivPercent !== null && <IvRing percent={ivPercent} />}
+          onPress={() => onPress(creature.id)}
+          onLongPress={() => onLongPress(creature.id)}
+        />
+      </RowHighlight>
     );
   },
 );
