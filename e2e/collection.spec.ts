@@ -58,7 +58,7 @@ test('acceptance check 7: an IV of 16 blocks saving with an error', async ({ pag
   await getButton(page, 'Save').click();
 
   await expect(page.getByText('Enter a whole number from 0 to 15')).toBeVisible();
-  await expect(page.getByText('Fix the fields in red to save.')).toBeVisible();
+  await expect(page.getByText('Fix the marked fields to save.')).toBeVisible();
   expect(await readCollection(phone)).toMatchObject([{ ivAtk: 15 }]);
 });
 

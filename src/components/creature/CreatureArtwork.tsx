@@ -26,9 +26,12 @@ export function CreatureArtwork({ species, size, isOnHero }: CreatureArtworkProp
   // A list reuses this component for other creatures, so the state names the image that it is for.
   const [loadedUri, setLoadedUri] = useState<string>();
   const isLoaded = loadedUri === uri;
+  // Retro artwork has the same dark shades as the hero, so it needs a light backing.
+  const hasBacking = isLoaded && isOnHero && theme.artworkStyle === 'retro';
+  const backgroundColor = hasBacking ? theme.types[type].tint : undefined;
 
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.frame, { width: size, height: size, backgroundColor }]}>
       {!isLoaded && (
         <Icon
           icon={TYPE_ICONS[type]}

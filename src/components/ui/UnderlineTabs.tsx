@@ -50,7 +50,7 @@ const useStyles = createStyles(({ colors, tones, borderWidth }) => ({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     padding: spacing.xs,
-    borderBottomWidth: 2,
+    borderBottomWidth: 2 * borderWidth,
     borderColor: colors.section,
   },
   selected: { borderColor: tones.accent.strong },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SIGN_IN_CODE_LENGTH } from '../../../../domain/src';
-import { Column, Row, Text } from '../../../components/ui';
+import { Column, FieldMessage, Row, Text } from '../../../components/ui';
 import { createStyles } from '../../../theme';
 
 const DIGIT_INDEXES = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => index);
@@ -56,11 +56,7 @@ export function CodeField({ code, error, onChangeText }: CodeFieldProps) {
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error !== undefined && (
-        <Text variant="secondary" color="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      <FieldMessage error={error} />
     </Column>
   );
 }

@@ -103,7 +103,7 @@ export const en = {
     clearDate: 'Clear the date',
     nickname: 'Nickname',
     optional: 'Optional',
-    invalid: 'Fix the fields in red to save.',
+    invalid: 'Fix the marked fields to save.',
     saved: 'Saved',
   },
   errors: {

@@ -106,7 +106,7 @@ export const es: Translation<typeof en> = {
     clearDate: 'Borrar la fecha',
     nickname: 'Mote',
     optional: 'Opcional',
-    invalid: 'Corrige los campos en rojo para guardar.',
+    invalid: 'Corrige los campos marcados para guardar.',
     saved: 'Guardado',
   },
   errors: {

@@ -102,7 +102,7 @@ export const ja: Translation<typeof en> = {
     clearDate: '日付を消去',
     nickname: 'ニックネーム',
     optional: '任意',
-    invalid: '赤い項目を直すと保存できます。',
+    invalid: 'エラーのある項目を直すと保存できます。',
     saved: '保存しました',
   },
   errors: {

@@ -106,7 +106,7 @@ export const ptBr: Translation<typeof en> = {
     clearDate: 'Limpar a data',
     nickname: 'Apelido',
     optional: 'Opcional',
-    invalid: 'Corrija os campos em vermelho para salvar.',
+    invalid: 'Corrija os campos marcados para salvar.',
     saved: 'Salvo',
   },
   errors: {

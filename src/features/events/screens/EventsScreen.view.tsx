@@ -1,7 +1,6 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ContentPlaceholder } from '../../../components/content';
 import {
   IconButton,
@@ -14,7 +13,6 @@ import {
 } from '../../../components/ui';
 import { EventFilterBar } from '../components/EventFilterBar';
 import { EventList, type EventListProps } from '../components/EventList';
-import { useStyles } from './EventsScreen.styles';
 
 interface EventsViewProps extends EventListProps {
   onOpenBrief(): void;
@@ -23,7 +21,6 @@ interface EventsViewProps extends EventListProps {
 
 export function EventsView({ onOpenBrief, onOpenPlanner, ...listProps }: EventsViewProps) {
   const { t } = useTranslation(['events', 'common']);
-  const styles = useStyles();
   const { content, filters, onChangeFilters } = listProps;
 
   const header = (
@@ -51,10 +48,10 @@ export function EventsView({ onOpenBrief, onOpenPlanner, ...listProps }: EventsV
         <EventList {...listProps} />
       ) : (
         <ContentPlaceholder content={content}>
-          <View style={styles.heroSkeleton}>
+          <Section>
             <SkeletonBlock height={176} radius="hero" />
             <SkeletonBlock height={60} radius="card" />
-          </View>
+          </Section>
           <Section>
             <SkeletonBlock width={110} height={18} />
             <SkeletonRows rowCount={6} tileSize={60} />

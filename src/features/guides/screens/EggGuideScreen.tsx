@@ -32,7 +32,7 @@ function EggRow({ entry }: { entry: EggEntry }) {
           gap="none"
         >
           {[...Array(entry.rarity).keys()].map(index => (
-            <Icon key={index} icon={Egg} size={15} color="secondary" isBold />
+            <Icon key={index} icon={Egg} size={15} color="secondary" isFilled />
           ))}
         </Row>
       }
