@@ -12,7 +12,7 @@ export const es: Translation<typeof en> = {
   emptyPane: {
     events: 'Elige un evento para ver sus horarios y bonus',
     raids: 'Elige un jefe para ver sus counters',
-    collection: 'Elige una criatura para ver sus datos y rangos',
+    collection: 'Elige una criatura para ver sus datos y puestos',
     guides: 'Elige una guía o pregunta al asistente',
     settings: 'Elige un ajuste para cambiarlo',
   },

@@ -8,7 +8,7 @@ export const ja: Translation<typeof en> = {
   question: '質問',
   send: '送信',
   signIn: {
-    title: 'サインインして質問しましょう',
+    title: 'ログインして質問しましょう',
     message: 'イベント・レイド・わざについて、出典つきでお答えします。',
   },
   welcome: {

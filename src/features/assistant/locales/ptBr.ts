@@ -38,7 +38,7 @@ export const ptBr: Translation<typeof en> = {
   showLess: 'Ver menos',
   verified: 'Verificado',
   lockedCounters: 'Mais {{total}} com o Dexday Plus',
-  lockedTeam: 'Time com o Dexday Plus',
+  lockedTeam: 'Equipe com o Dexday Plus',
   clear: {
     action: 'Limpar histórico',
     title: 'Limpar o histórico?',

@@ -70,7 +70,7 @@ export const es: Translation<typeof en> = {
     quote: '«{{quote}}»',
     slot: 'Puesto {{number}}',
     catchable: 'Se puede capturar',
-    weakTo: 'Débil a',
+    weakTo: 'Débil contra',
     team: 'Equipo de counters',
     ownedTeam: 'De tu colección',
     noOwnedTeam: 'Añade criaturas a tu colección para tener tu propio equipo.',

@@ -70,7 +70,7 @@ export const ptBr: Translation<typeof en> = {
     quote: '“{{quote}}”',
     slot: 'Posição {{number}}',
     catchable: 'Pode ser pego',
-    weakTo: 'Fraco a',
+    weakTo: 'Fraco contra',
     team: 'Equipe de counters',
     ownedTeam: 'Da sua coleção',
     noOwnedTeam: 'Adicione criaturas à sua coleção para ter sua própria equipe.',

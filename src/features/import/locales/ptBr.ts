@@ -17,14 +17,14 @@ export const ptBr: Translation<typeof en> = {
     message:
       'No jogo, avalie uma criatura e tire uma captura quando as três barras encherem. Escolha até {{max}} por vez. A leitura é feita no seu celular.',
     choose: 'Escolher capturas',
-    addManually: 'Adicionar à mão',
+    addManually: 'Adicionar manualmente',
     limited: 'Só as primeiras {{max}} capturas são importadas.',
     pickerFailed: 'Não foi possível abrir essas fotos. Tente só com capturas.',
   },
   denied: {
     title: 'O Dexday não vê suas fotos',
     message:
-      'Permita o acesso às fotos nos Ajustes para importar capturas, ou adicione sua criatura à mão.',
+      'Permita o acesso às fotos nos Ajustes para importar capturas, ou adicione sua criatura manualmente.',
     openSettings: 'Abrir Ajustes',
   },
   scan: {

@@ -86,14 +86,14 @@ export const ja: Translation<typeof en> = {
     maxParty: '上位のアタッカー2匹とタンク1匹での目安です',
     estimateNote:
       '未入力の項目は、通常のわざで最適なものと個体値10で推定します。入力すると正確になります。',
-    changeMove: '{{name}}に「{{move}}」をおぼえさせる',
+    changeMove: '{{name}}に「{{move}}」を覚えさせる',
     powerUp: '{{name}}をレベル{{level}}まで強化',
     gain: 'パーティが{{percent}}強くなります',
     stardust: 'ほしのすな{{amount}}',
     empty: {
       title: '自分のベストパーティを見る',
-      message: '評価画面のスクリーンショットを取り込むと、ボスごとに最適な6匹を選びます。',
-      import: 'スクリーンショットを取り込む',
+      message: '評価画面のスクリーンショットを読み込むと、ボスごとに最適な6匹を選びます。',
+      import: 'スクリーンショットを読み込む',
     },
     noMaxCreatures:
       '参加できるのはダイマックスとキョダイマックスのポケモンだけです。コレクションでタグを付けると表示されます。',
@@ -104,7 +104,7 @@ export const ja: Translation<typeof en> = {
     title: 'あなたへのおすすめ',
     saved_other: '{{count}}匹保存',
     best: '最高{{percent}}',
-    evolve: '{{name}}を進化させて「{{move}}」をおぼえさせよう',
+    evolve: '{{name}}を進化させて「{{move}}」を覚えさせよう',
     nameWithIv: '{{name}}（{{percent}}）',
     improveType: '{{name}}は{{type}}タイプの主力になります',
     teamReady: '{{name}}に挑めるパーティがあります',

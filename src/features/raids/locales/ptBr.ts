@@ -47,8 +47,8 @@ export const ptBr: Translation<typeof en> = {
     weakTo: 'Fraco contra',
     resists: 'Resiste a',
     moves: 'Ataques do chefe',
-    fast: 'Ataques Ágeis',
-    charged: 'Ataques Carregados',
+    fast: 'Ataques ágeis',
+    charged: 'Ataques carregados',
     unknownSpecies: 'O Dexday ainda não tem os dados deste chefe. Puxe para baixo para conferir.',
   },
   search: {

@@ -124,7 +124,7 @@ export const es: Translation<typeof en> = {
     },
     admitting: {
       title: 'Alguien quiere unirse a {{boss}}',
-      hint: 'Admite a cada persona para compartirle tu código.',
+      hint: 'Admite a cada persona para darle tu código.',
     },
     guestsReady: {
       title: 'Tus invitados están listos para {{boss}}',

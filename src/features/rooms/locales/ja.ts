@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ja: Translation<typeof en> = {
   unknownBoss: 'レイドボス',
-  signedOut: 'リモートレイドのホストや参加にはサインインが必要です。完了するとこの画面に戻ります。',
+  signedOut: 'リモートレイドのホストや参加にはログインが必要です。完了するとこの画面に戻ります。',
   disconnected: '制限時間は進んでいます。接続が戻ると自動で更新されます。',
   none: {
     title: '順番待ちやルームはありません',

@@ -16,7 +16,7 @@ export const ptBr: Translation<typeof en> = {
     openRoom: 'Voltar para sua sala',
     rejoin: 'Entrar na fila de novo',
     hostAgain: 'Criar outra sala',
-    back: 'Voltar aos reides',
+    back: 'Voltar às reides',
   },
   profile: {
     title: 'Seu Treinador',
@@ -44,7 +44,7 @@ export const ptBr: Translation<typeof en> = {
     open: 'Abrir sala',
   },
   queue: {
-    title: 'Fila do reide',
+    title: 'Fila da reide',
     status: 'Você é o nº {{position}} para {{boss}}',
     position: 'Sua posição na fila',
     number: 'Nº {{position}}',
@@ -79,7 +79,7 @@ export const ptBr: Translation<typeof en> = {
     close: 'para fechar',
   },
   room: {
-    title: 'Sala do reide',
+    title: 'Sala da reide',
     size: '{{memberCount}} de {{capacity}}',
     hostCode: 'Código do anfitrião',
     copyCode: 'Copiar o código do anfitrião',
@@ -111,10 +111,10 @@ export const ptBr: Translation<typeof en> = {
     },
     ready: {
       title: 'Tudo pronto para {{boss}}',
-      hint: 'Aguarde no jogo. O convite aparece lá quando o reide começar.',
+      hint: 'Aguarde no jogo. O convite aparece lá quando a reide começar.',
     },
     invited: {
-      title: 'Seu reide de {{boss}} começou',
+      title: 'Sua reide de {{boss}} começou',
       hint: 'O anfitrião está convidando. Abra o jogo e aceite seu convite.',
     },
     gathering: {
@@ -130,7 +130,7 @@ export const ptBr: Translation<typeof en> = {
       hint: 'Todos estão prontos. Aceite as solicitações e comece.',
     },
     inviting: {
-      title: 'Seu reide de {{boss}} começou',
+      title: 'Sua reide de {{boss}} começou',
       hint: 'Entre no lobby do jogo, cole os nomes na busca de amigos e convide.',
     },
   },
@@ -202,7 +202,7 @@ export const ptBr: Translation<typeof en> = {
     match_missed: 'Surgiu uma sala enquanto você estava fora. Você manteve sua posição.',
     host_left: 'Seu anfitrião anterior saiu e você recuperou sua posição.',
     host_timeout: 'Seu anfitrião anterior não começou a tempo e você recuperou sua posição.',
-    already_started: 'Um reide começou antes de você entrar. Você manteve sua posição.',
+    already_started: 'Uma reide começou antes de você entrar. Você manteve sua posição.',
     removed: 'Um anfitrião não admitiu você. Você manteve sua posição.',
   },
   ended: {
@@ -223,12 +223,12 @@ export const ptBr: Translation<typeof en> = {
       message: 'Entre na fila de novo para conseguir outra sala.',
     },
     boss_unavailable: {
-      title: 'Este chefe saiu dos reides',
+      title: 'Este chefe saiu das reides',
       message: 'A fila e as salas foram fechadas. Escolha outro chefe.',
     },
     raid_finished: {
       title: 'Sala fechada',
-      message: 'O reide começou e a sala terminou. Todos os códigos foram apagados.',
+      message: 'A reide começou e a sala terminou. Todos os códigos foram apagados.',
     },
     host_left: {
       title: 'Sala fechada',
@@ -236,15 +236,15 @@ export const ptBr: Translation<typeof en> = {
     },
     host_timeout: {
       title: 'Sua sala expirou',
-      message: 'O reide não começou a tempo e os convidados voltaram para a fila.',
+      message: 'A reide não começou a tempo e os convidados voltaram para a fila.',
     },
   },
   errors: {
     offline: 'Requer conexão. Verifique e tente de novo.',
     changed: 'A sala acabou de mudar.',
-    boss_unavailable: 'Este chefe não está nos reides agora.',
+    boss_unavailable: 'Este chefe não está nas reides agora.',
     ticket_exists: 'Você já está em uma fila ou sala.',
-    rate_limited: 'Você entrou em muitos reides nesta hora. Tente mais tarde.',
+    rate_limited: 'Você entrou em muitas reides nesta hora. Tente mais tarde.',
     unknown: 'Algo deu errado. Tente de novo.',
   },
 };

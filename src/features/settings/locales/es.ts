@@ -49,7 +49,7 @@ export const es: Translation<typeof en> = {
       },
       rooms: {
         title: 'En las salas de incursión',
-        text: 'Los miembros de tu sala ven tu nombre de entrenador. Tu código solo llega a tu anfitrión, o a tus invitados si lo eres tú. Se borra cuando sales, cuando la sala se cierra o 30 minutos después del inicio.',
+        text: 'Los miembros de tu sala ven tu nombre de Entrenador. Tu código solo llega a tu anfitrión, o a tus invitados si lo eres tú. Se borra cuando sales, cuando la sala se cierra o 30 minutos después del inicio.',
       },
       diagnostics: {
         title: 'Diagnóstico',
@@ -66,7 +66,7 @@ export const es: Translation<typeof en> = {
     sections: {
       service: {
         title: 'El servicio',
-        text: 'Dexday es una ayuda no oficial para planificar y se ofrece tal cual. Los horarios proceden de anuncios oficiales y pueden cambiar. Los counters y los rangos son estimaciones calculadas.',
+        text: 'Dexday es una ayuda no oficial para planificar y se ofrece tal cual. Los horarios proceden de anuncios oficiales y pueden cambiar. Los counters y los puestos son estimaciones calculadas.',
       },
       subscription: {
         title: 'Dexday Plus',

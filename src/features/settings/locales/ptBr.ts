@@ -49,7 +49,7 @@ export const ptBr: Translation<typeof en> = {
       },
       rooms: {
         title: 'Nas salas de reide',
-        text: 'Os membros da sua sala veem seu nome de treinador. Seu código vai apenas para o anfitrião, ou para seus convidados quando você é o anfitrião. Ele é apagado quando você sai, quando a sala fecha ou 30 minutos após o início.',
+        text: 'Os membros da sua sala veem seu nome de Treinador. Seu código vai apenas para o anfitrião, ou para seus convidados quando você é o anfitrião. Ele é apagado quando você sai, quando a sala fecha ou 30 minutos após o início.',
       },
       diagnostics: {
         title: 'Diagnóstico',

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ja: Translation<typeof en> = {
   title: 'Dexday Plus',
-  tagline: '待ち時間を短く、チームを強く',
+  tagline: '待ち時間を短く、パーティを強く',
   benefits: {
     priority: {
       title: 'レイドの順番待ちで優先',
@@ -14,7 +14,7 @@ export const ja: Translation<typeof en> = {
       detail: 'ボスごとの全リスト',
     },
     villains: {
-      title: 'GOロケット団の対策チーム',
+      title: 'GOロケット団の対策パーティ',
       detail: '連れていくポケモンがわかる',
     },
     themes: {
