@@ -56,7 +56,12 @@ export function ChipRow({ children }: PropsWithChildren) {
 }
 
 const useStyles = createStyles(({ colors, radius, borderWidth }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 34,
     minWidth: MIN_TOUCH_SIZE,

@@ -6,6 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createStyles, spacing } from '../../theme';
 import { HeroBackground } from './HeroBackground';
@@ -43,6 +44,7 @@ export function HeroScreen({
 }: PropsWithChildren<HeroScreenProps>) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const [isScrolled, setIsScrolled] = useState(false);
   // In two panes the status bar also covers the list, so it keeps the theme's style.
   const hasHeroStatusBar = !useIsWideLayout() && !isScrolled;
@@ -76,9 +78,17 @@ export function HeroScreen({
         scrollEventThrottle={32}
         refreshControl={refreshControl}
       >
-        <View style={[styles.hero, { paddingTop: top + HEADER_BAR_HEIGHT }]}>
+        <View
+          style={[
+            styles.hero,
+            hasLargeText && styles.stackedHero,
+            { paddingTop: top + HEADER_BAR_HEIGHT },
+          ]}
+        >
           <HeroBackground gradient={gradient} />
-          <View style={styles.heroContent}>{heroContent}</View>
+          <View style={hasLargeText ? styles.stackedHeroContent : styles.heroContent}>
+            {heroContent}
+          </View>
           {artwork}
         </View>
         {children}
@@ -105,4 +115,6 @@ const useStyles = createStyles(() => ({
     overflow: 'hidden',
   },
   heroContent: { flex: 1, gap: spacing.s },
+  stackedHero: { flexDirection: 'column' },
+  stackedHeroContent: { alignSelf: 'stretch', gap: spacing.s },
 }));

@@ -57,10 +57,12 @@ export function BackButton({ color }: { color?: TextColor }) {
 
 export function StackHeader({ title, actions, leading }: StackHeaderProps) {
   const styles = useStyles();
+  // Equal sides centre the title. Without actions, each needs the width of one button only.
+  const sideStyle = [styles.side, Boolean(actions) && styles.twoButtonSide];
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <View role="banner" style={[styles.bar, styles.stackBar]}>
-        <View style={styles.side}>{leading ?? <BackButton />}</View>
+        <View style={sideStyle}>{leading ?? <BackButton />}</View>
         <Text
           variant="section"
           role="heading"
@@ -70,7 +72,7 @@ export function StackHeader({ title, actions, leading }: StackHeaderProps) {
         >
           {title}
         </Text>
-        <View style={[styles.side, styles.endSide]}>{actions}</View>
+        <View style={[sideStyle, styles.endSide]}>{actions}</View>
       </View>
     </View>
   );
@@ -90,10 +92,11 @@ const useStyles = createStyles(({ colors, borderWidth }) => ({
   side: {
     flexGrow: 1,
     flexShrink: 0,
-    minWidth: 2 * MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  twoButtonSide: { minWidth: 2 * MIN_TOUCH_SIZE },
   endSide: { justifyContent: 'flex-end' },
   stackTitle: { flexShrink: 1 },
 }));

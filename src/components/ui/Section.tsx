@@ -73,5 +73,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   shrink: { flexShrink: 1 },
   // The padding makes a 44 dp target and the margin cancels it in the layout.
-  action: { paddingVertical: 13, marginVertical: -13, paddingLeft: spacing.s },
+  action: { paddingVertical: 13, marginVertical: -13 },
 }));

@@ -97,7 +97,7 @@ const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
     backgroundColor: colors.toast,
     boxShadow: floatingShadow,
   },
-  message: { flex: 1, paddingVertical: spacing.m, color: colors.onToast },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.m, color: colors.onToast },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { color: colors.onToast, textDecorationLine: 'underline' },
 }));

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyles, MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { Option } from './OptionList';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,7 +28,12 @@ export function UnderlineTabs<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selected]}
           >
-            <Text variant="item" color={isSelected ? 'accent' : 'secondary'} align="center">
+            <Text
+              variant="item"
+              color={isSelected ? 'accent' : 'secondary'}
+              align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

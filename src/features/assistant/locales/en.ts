@@ -2,7 +2,7 @@ export const en = {
   title: 'Assistant',
   remaining_one: '{{count}} left',
   remaining_other: '{{count}} left',
-  placeholder: 'Ask about events, raids or moves',
+  placeholder: 'Ask a question',
   question: 'Your question',
   send: 'Send',
   signIn: {

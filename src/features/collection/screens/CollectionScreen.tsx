@@ -63,7 +63,7 @@ export function CollectionScreen({ navigation }: ScreenProps<'Collection'>) {
       {totalCount > 0 && (
         <CreatureList entries={entries} totalCount={totalCount} onOpenCreature={openCreature} />
       )}
-      {totalCount > 0 && !selectedCreatures && <AddMenu {...addActions} />}
+      {entries.length > 0 && !selectedCreatures && <AddMenu {...addActions} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BriefEntry, BriefEntryKind } from '../../../../domain/src';
 import { Badge, Column, ListRow, RowGroup, Text } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import { createStyles, spacing, type ToneName } from '../../../theme';
 import { useBriefEntryText } from '../hooks/useBriefEntryText';
@@ -26,6 +27,7 @@ export function BriefDay({ dayStartMs, entries, nowMs, onOpen }: BriefDayProps) 
   const styles = useStyles();
   const { localize, formatWallClock, getLocalDay } = useFormat();
   const getEntryText = useBriefEntryText(nowMs);
+  const hasLargeText = useHasLargeText();
   const isToday = getLocalDay(nowMs) === dayStartMs;
 
   return (
@@ -52,11 +54,13 @@ export function BriefDay({ dayStartMs, entries, nowMs, onOpen }: BriefDayProps) 
               kind === 'ended' && entry.endMs! > nowMs
                 ? t('brief.ending')
                 : t(`brief.kinds.${kind}`);
+            const badge = <Badge label={label} tone={KIND_TONES[kind]} />;
             return (
               <ListRow
                 key={`${event.id}:${kind}`}
                 leading={<EventTile event={event} size={44} />}
                 title={localize(event.name)}
+                titleAccessory={hasLargeText && badge}
                 subtitle={
                   previousText === undefined ? (
                     text
@@ -69,11 +73,7 @@ export function BriefDay({ dayStartMs, entries, nowMs, onOpen }: BriefDayProps) 
                     </>
                   )
                 }
-                trailing={
-                  <View style={styles.badge}>
-                    <Badge label={label} tone={KIND_TONES[kind]} />
-                  </View>
-                }
+                trailing={!hasLargeText && <View style={styles.badge}>{badge}</View>}
                 onPress={() => onOpen(event.id)}
               />
             );

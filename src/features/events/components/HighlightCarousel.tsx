@@ -1,8 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { getEventStatus, type ResolvedEvent } from '../../../../domain/src';
-import { Column, HeroBackground, HeroPill, Text, Touchable } from '../../../components/ui';
+import { Column, HeroBackground, HeroPill, Row, Text, Touchable } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import { createStyles, spacing } from '../../../theme';
 import { useEventTexts } from '../hooks/useEventTexts';
@@ -28,6 +29,7 @@ function HighlightCard({
   const styles = useStyles();
   const { localize } = useFormat();
   const { describeCountdown, describeSchedule } = useEventTexts();
+  const hasLargeText = useHasLargeText();
   const { event } = resolved;
   const artworkSize = Math.min(MAX_ARTWORK_SIZE, width * ARTWORK_WIDTH_SHARE);
 
@@ -37,13 +39,13 @@ function HighlightCard({
         gradient={useEventTone(event).gradient}
         ringInset={spacing.l + artworkSize / 2}
       />
-      <Column fill justify="space-between" gap="m">
-        <HeroPill
-          icon={Clock}
-          isLive={getEventStatus(resolved, nowMs) === 'live'}
-          label={describeCountdown(resolved, nowMs)}
-        />
-        <Column gap="xs">
+      <HeroPill
+        icon={Clock}
+        isLive={getEventStatus(resolved, nowMs) === 'live'}
+        label={describeCountdown(resolved, nowMs)}
+      />
+      <Row align="flex-end">
+        <Column fill gap="xs">
           <Text variant="figure" color="onHero" numberOfLines={3}>
             {localize(event.name)}
           </Text>
@@ -51,10 +53,8 @@ function HighlightCard({
             {describeSchedule(resolved, nowMs)}
           </Text>
         </Column>
-      </Column>
-      <View style={styles.artwork}>
-        <EventArtwork event={event} size={artworkSize} />
-      </View>
+        {!hasLargeText && <EventArtwork event={event} size={artworkSize} />}
+      </Row>
     </Touchable>
   );
 }
@@ -95,11 +95,10 @@ const useStyles = createStyles(({ radius }) => ({
   row: { gap: spacing.section, paddingHorizontal: spacing.l },
   card: {
     minHeight: 176,
-    flexDirection: 'row',
-    gap: spacing.s,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
     padding: spacing.l,
     borderRadius: radius.hero,
     overflow: 'hidden',
   },
-  artwork: { alignSelf: 'flex-end' },
 }));

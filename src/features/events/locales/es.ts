@@ -99,14 +99,14 @@ export const es: Translation<typeof en> = {
     announcement: 'Anuncio oficial',
   },
   calendar: {
-    add: 'Añadir al calendario',
+    add: 'Agendar',
     added: 'Añadido a tu calendario',
     updated: 'Actualizado en tu calendario',
     denied: 'Dexday necesita acceso al calendario para añadir eventos.',
     failed: 'No se pudo guardar en tu calendario. Reinténtalo.',
   },
   brief: {
-    title: 'Resumen semanal',
+    title: 'Tu semana',
     summary: 'Nuevos: {{newCount}} · Cambios: {{changedCount}}',
     counts: {
       new: 'Nuevos',

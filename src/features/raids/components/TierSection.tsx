@@ -1,10 +1,8 @@
-import { useWindowDimensions } from 'react-native';
 import type { TierGroup } from '../../../../domain/src';
 import { Row, Section } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useBossTexts } from '../hooks/useBossTexts';
 import { BossCard } from './BossCard';
-
-const MAX_GRID_FONT_SCALE = 1.3;
 
 interface TierSectionProps extends TierGroup {
   nowMs: number;
@@ -13,11 +11,11 @@ interface TierSectionProps extends TierGroup {
 
 export function TierSection({ tier, bosses, nowMs, onOpen }: TierSectionProps) {
   const { getTierLabel, describeAvailability } = useBossTexts();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const availabilities = bosses.map(boss => describeAvailability(boss, nowMs));
   const hasSharedEnd = new Set(availabilities).size === 1;
   // Cards come in pairs, and an unpaired one fills its row.
-  const pairedCount = fontScale > MAX_GRID_FONT_SCALE ? 0 : bosses.length - (bosses.length % 2);
+  const pairedCount = hasLargeText ? 0 : bosses.length - (bosses.length % 2);
   return (
     <Section title={getTierLabel(tier)} detail={hasSharedEnd ? availabilities[0] : undefined}>
       <Row wrap align="stretch" gap="section">

@@ -73,7 +73,7 @@ export const es: Translation<typeof en> = {
   },
   conditions: {
     level: 'Nivel de los counters',
-    weather: 'Tiempo atmosférico',
+    weather: 'Clima',
     anyWeather: 'Sin clima',
     anyMoves: 'Cualquier ataque',
     anyMove: 'Cualquiera',
