@@ -35,7 +35,6 @@ export const EventRow = memo(function EventRowContent({ resolved, nowMs, onOpen 
 
   return (
     <RowHighlight isActive={isOpen}>
-      {' '}
       <Touchable onPress={() => onOpen(event.id)} style={styles.row}>
         <EventTile event={event} size={60} />
         <Column fill style={styles.texts}>

@@ -50,7 +50,6 @@ export const CreatureRow = memo(
 
     return (
       <RowHighlight isActive={isOpen}>
-        {' '}
         <ListRow
           role={isSelectable ? 'checkbox' : 'button'}
           aria-checked={isSelected}
