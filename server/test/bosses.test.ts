@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { buildBoss } from '../../domain/src/raids/__tests__/fixtures.ts';
 import { loadSamples } from '../dev/samples/load-samples.ts';
 import { BossesRepository } from '../src/bosses/bosses.repository.ts';
 import { BossesService } from '../src/bosses/bosses.service.ts';
