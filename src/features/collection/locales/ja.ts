@@ -25,7 +25,7 @@ export const ja: Translation<typeof en> = {
     leagueRank: '{{league}}{{rank, number}}位',
   },
   empty: {
-    title: 'スクリーンショットを読み込むか、手入力で追加しましょう',
+    title: 'ポケモンを追加しましょう',
     message:
       'スクリーンショットは端末内で読み取ります。リーグ順位やレイドのおすすめパーティがわかります。',
     add: '手入力で追加',

@@ -31,7 +31,7 @@ export const ja: Translation<typeof en> = {
   },
   time: {
     dayAndTime: '{{day}} {{time}}',
-    local: '{{time}}（現地時間）',
+    local: '{{time}}（現地）',
     today: '今日',
     unannounced: '日程は後日発表',
     startOnly: '{{time}}から',
@@ -69,7 +69,7 @@ export const ja: Translation<typeof en> = {
   },
   noMatch: {
     title: '該当するイベントはありません',
-    message: '別の名前で検索するか、条件を変えてみてください。',
+    message: '名前や条件を変えてみてください。',
     clear: '条件をクリア',
   },
   none: {

@@ -49,7 +49,7 @@ export const ja: Translation<typeof en> = {
     },
   },
   rocket: {
-    title: 'GOロケット団の手持ち',
+    title: 'ロケット団の手持ち',
     count_other: '{{count}}パターン',
     search: '名前・タイプ・セリフで検索',
     empty: '手持ちの情報はまだありません',
