@@ -83,7 +83,7 @@ export function PaywallLayout({
       actions={
         <Column gap="section">
           {outcome && <OutcomeNotice outcome={outcome} />}
-          {!outcome && priceTerms !== undefined && (
+          {priceTerms !== undefined && (
             <Text variant="caption" color="secondary" align="center">
               {priceTerms}
             </Text>

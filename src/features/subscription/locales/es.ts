@@ -30,7 +30,7 @@ export const es: Translation<typeof en> = {
     title: 'Plan',
     yearly: 'Anual',
     monthly: 'Mensual',
-    saving: 'Ahorra {{percent}} %',
+    saving: 'Ahorra {{percent}}%',
   },
   renewal: {
     yearly: '{{price}} al año. Se renueva hasta que la canceles en tu cuenta de la tienda.',
