@@ -13,12 +13,12 @@ async function waitForStatus(instance, path, expectedStatus) {
 
 /** Starts `GET /events` and keeps it waiting on a table lock until `unlock` is called. */
 async function startBlockedRequest(instance, database) {
-  await database.query('BEGIN; LOCK TABLE events');
+  await database.query('BEGIN; LOCK TABLE content_versions');
   const response = instance.get('/events');
   const countWaiters = async () =>
     (
       await database.query(
-        `SELECT FROM pg_locks WHERE relation = 'events'::regclass AND NOT granted`,
+        `SELECT FROM pg_locks WHERE relation = 'content_versions'::regclass AND NOT granted`,
       )
     ).rowCount;
   await expect.poll(countWaiters, POLL_OPTIONS).toBe(1);
