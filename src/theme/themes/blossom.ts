@@ -24,7 +24,7 @@ export const blossomTheme: Theme = {
     accent: { strong: '#B81556', tint: '#FDE6EE' },
     neutral: { strong: '#75525F', tint: '#F8EBEF' },
   },
-  accentGradient: ['#86103F', '#CF2568'],
+  accentGradient: ['#86103F', '#B81556'],
   types: createTypeTones('light', SECTION_COLOR),
   radius: { badge: 10, control: 18, card: 22, hero: 28, round: 999 },
 };
