@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { MINUTE_MS } from '../../domain/src';
 import { type Services, useServices } from '../services';
-import { getAccountStore, getTokenStore } from '../store/session';
+import { getTokenStore, saveAccount } from '../store/session';
 import { getApi, readData } from './client';
 import { getQueryClient } from './queryClient';
 
@@ -29,7 +29,7 @@ export function useAccountRefresh(): void {
 
   useEffect(() => {
     if (account) {
-      getAccountStore(services).setState({ account });
+      void saveAccount(services, account);
     }
   }, [account, services]);
 }

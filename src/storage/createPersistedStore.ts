@@ -5,7 +5,11 @@ import type { Services } from '../services';
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Resolves when the stored state has been read, also if reading failed. */
   loaded: Promise<void>;
+  /** Writes `state` to storage without changing the store. `setState` does not wait for its write. */
+  writeState(state: State): Promise<void>;
 }
+
+const FORMAT_VERSION = 1;
 
 type AllowedValues<State> = { [Name in keyof State]?: readonly State[Name][] };
 
@@ -35,8 +39,8 @@ function mergeStoredState<State extends object>(
 }
 
 /**
- * Creates a store for a small JSON state, saved under `key` with the format version 1. A stored
- * field keeps its initial value if it has another type or is not one of its `allowedValues`.
+ * Creates a store for a small JSON state, saved under `key`. A stored field keeps
+ * its initial value if it has another type or is not one of its `allowedValues`.
  */
 export function createPersistedStore<State extends object>(
   { storage, crashReporter }: Services,
@@ -50,11 +54,12 @@ export function createPersistedStore<State extends object>(
       storage.setItem(name, value).catch(crashReporter.reportError),
     removeItem: (name: string) => storage.removeItem(name),
   };
+  const jsonStorage = createJSONStorage<State>(() => reportingStorage)!;
   const store = createStore<State>()(
     persist(() => initialState, {
       name: key,
-      version: 1,
-      storage: createJSONStorage(() => reportingStorage),
+      version: FORMAT_VERSION,
+      storage: jsonStorage,
       merge: storedState =>
         mergeStoredState(initialState, storedState as Partial<State>, allowedValues),
       skipHydration: true,
@@ -73,5 +78,9 @@ export function createPersistedStore<State extends object>(
     }
   }
 
-  return { ...store, setState, loaded };
+  async function writeState(state: State): Promise<void> {
+    await jsonStorage.setItem(key, { state, version: FORMAT_VERSION });
+  }
+
+  return { ...store, setState, loaded, writeState };
 }

@@ -25,6 +25,16 @@ export async function loadSession(services: Services): Promise<void> {
   getTokenStore(services).setState({ token });
 }
 
+/** Stores `account` before showing it, so that an entitlement on screen survives closing the app. */
+export async function saveAccount(services: Services, account: Account): Promise<void> {
+  const tokenStore = getTokenStore(services);
+  const { token } = tokenStore.getState();
+  await getAccountStore(services).writeState({ account });
+  if (tokenStore.getState().token === token) {
+    getAccountStore(services).setState({ account });
+  }
+}
+
 export async function startSession(services: Services, token: string): Promise<void> {
   await services.keystore.writeToken(token);
   getAccountStore(services).setState({ account: null });
