@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { DeviceState } from '../../dev/fakes/device';
 import { DEVICE_STORAGE_KEY } from '../../dev/preview/previewDevice';
+import { waitForStartedWrites } from './storage';
 
 /** The time at which each test starts: a Saturday, during the sample Community Day in UTC. */
 export const START_TIME = '2027-01-16T14:46:00.000Z';
@@ -26,6 +27,7 @@ export function createPhone(page: Page, previewUrl: string, defaults: LaunchOpti
     /** Starts the app at the deep link `path`. What it stored earlier stays, as after a restart. */
     async launch(path: string, options: LaunchOptions = {}) {
       const { now, locale, ...state } = { ...defaults, ...options };
+      await waitForStartedWrites(page);
       await page.goto(`${previewUrl}/files/src/assets/licenses/PretendardJP.txt`);
       await page.evaluate(
         ([key, initialState, changes, localeChanges]) => {
