@@ -69,6 +69,16 @@ test.each(TARGET_NAMES)('%s is entitled to the App Group of the code', targetNam
   expect(entitlements['com.apple.security.application-groups']).toEqual(groups);
 });
 
+test('the scene manifest names the class that starts the registered component', () => {
+  const [{ UISceneDelegateClassName }] =
+    info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const className = UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+
+  expect(readText(`ios/Dexday/${className}.swift`)).toContain(
+    `withModuleName: "${appSettings.name}"`,
+  );
+});
+
 test('the app embeds the widget extension', () => {
   expect(listBuildFiles('Dexday', 'PBXCopyFilesBuildPhase')).toEqual(['DexdayWidgets.appex']);
 });
