@@ -8,7 +8,7 @@ import {
   type StorePurchase,
 } from '../services/billing';
 
-const ERROR_CODES: Partial<Record<Iap.ErrorCode, BillingErrorCode>> = {
+const ERROR_CODES: Record<string, BillingErrorCode> = {
   [Iap.ErrorCode.UserCancelled]: 'cancelled',
   [Iap.ErrorCode.DeferredPayment]: 'pending',
   [Iap.ErrorCode.Pending]: 'pending',
@@ -18,27 +18,31 @@ const ERROR_CODES: Partial<Record<Iap.ErrorCode, BillingErrorCode>> = {
   [Iap.ErrorCode.IapNotAvailable]: 'unavailable',
   [Iap.ErrorCode.InitConnection]: 'unavailable',
   [Iap.ErrorCode.NetworkError]: 'unavailable',
+  [Iap.ErrorCode.NotPrepared]: 'unavailable',
   [Iap.ErrorCode.ServiceDisconnected]: 'unavailable',
+  [Iap.ErrorCode.ServiceError]: 'unavailable',
   [Iap.ErrorCode.ServiceTimeout]: 'unavailable',
 };
 const PLAY_SUBSCRIPTIONS_URL = 'https://play.google.com/store/account/subscriptions';
 
-let isConnected = false;
+let idleErrorListener: Iap.EventSubscription | undefined;
 
-/** Connects to the store if necessary, and converts the library's errors. */
+/** Connects to the store, runs `request` and converts the library's errors. */
 async function callStore<Result>(request: () => Promise<Result>): Promise<Result> {
   try {
-    isConnected ||= await Iap.initConnection();
-    if (!isConnected) {
-      throw new BillingError('unavailable', 'This phone cannot make payments.');
+    // The library buffers an error that has no listener, and would report it to the next purchase.
+    idleErrorListener ??= Iap.purchaseErrorListener(() => {});
+    // Google Play can disconnect without an event. While connected, the call returns at once.
+    if (!(await Iap.initConnection())) {
+      throw new BillingError('unavailable', 'initConnection resolved to false.');
     }
     return await request();
   } catch (error) {
     if (error instanceof BillingError) {
       throw error;
     }
-    const { code, message } = error as Iap.PurchaseError;
-    isConnected &&= ERROR_CODES[code] !== 'unavailable';
+    // `getAvailablePurchases` rethrows the native error, whose code is in a JSON message.
+    const { code, message } = Iap.parseErrorStringToJsonObj(error);
     throw new BillingError(ERROR_CODES[code] ?? 'failed', message);
   }
 }
@@ -59,7 +63,11 @@ async function listPaidPurchases(): Promise<StorePurchase[]> {
 /** Google Play prices a subscription per offer. The base plan is the one with a single phase. */
 async function fetchPlans(skus: string[]) {
   const products = (await Iap.fetchProducts({ skus, type: 'subs' })) ?? [];
-  return (products as Iap.ProductSubscription[]).map(product => {
+  // On Android, a product that is not on sale is returned as a placeholder without a price.
+  const productsOnSale = (products as Iap.ProductSubscription[]).filter(
+    ({ displayPrice }) => displayPrice !== '',
+  );
+  return productsOnSale.map(product => {
     const basePlan = product.subscriptionOffers?.find(
       offer => offer.pricingPhasesAndroid?.pricingPhaseList.length === 1,
     );
@@ -68,8 +76,18 @@ async function fetchPlans(skus: string[]) {
   });
 }
 
+/** Google Play would charge for a second plan while the first one awaits its payment. */
+async function assertNoPendingPurchase(): Promise<void> {
+  const purchases = await Iap.getAvailablePurchases();
+  const pendingPurchase = purchases.find(({ purchaseState }) => purchaseState === 'pending');
+  if (pendingPurchase) {
+    throw new BillingError('pending', `The purchase of ${pendingPurchase.productId} is pending.`);
+  }
+}
+
 /** `requestPurchase` only starts the payment. Its result arrives through the listeners. */
 async function runPurchase(sku: string, accountId: string): Promise<StorePurchase> {
+  await assertNoPendingPurchase();
   const offerToken = (await fetchPlans([sku]))[0]?.offerToken;
   const request = {
     apple: { sku, appAccountToken: accountId },
@@ -81,7 +99,11 @@ async function runPurchase(sku: string, accountId: string): Promise<StorePurchas
   };
   const listeners: Iap.EventSubscription[] = [];
   const result = await new Promise<Iap.Purchase>((resolve, reject) => {
-    listeners.push(Iap.purchaseUpdatedListener(resolve), Iap.purchaseErrorListener(reject));
+    listeners.push(
+      // By default iOS emits nothing when the result is a transaction that it has already reported.
+      Iap.purchaseUpdatedListener(resolve, { dedupeTransactionIOS: false }),
+      Iap.purchaseErrorListener(reject),
+    );
     Iap.requestPurchase({ type: 'subs', request }).catch(reject);
   }).finally(() => listeners.forEach(listener => listener.remove()));
 
