@@ -22,8 +22,14 @@ async function findAndroidCalendarId(): Promise<string> {
   return writableCalendar.id;
 }
 
+/** An Android id is a row number: on the player's next phone it can belong to any entry. */
+async function hasEntry(id: string, url: string): Promise<boolean> {
+  const entry = await loadLibrary().findEventById(id);
+  return (entry?.notes ?? entry?.description ?? '').includes(url);
+}
+
 export const calendar: Calendar = {
-  async saveEntry({ title, notes, startMs, endMs }, existingId) {
+  async saveEntry({ title, notes, url, startMs, endMs }, existingId) {
     const CalendarEvents = loadLibrary();
     const details = {
       startDate: new Date(startMs).toISOString(),
@@ -32,7 +38,7 @@ export const calendar: Calendar = {
       notes,
       description: notes,
     };
-    if (existingId && (await CalendarEvents.findEventById(existingId))) {
+    if (existingId && (await hasEntry(existingId, url))) {
       return CalendarEvents.saveEvent(title, { ...details, id: existingId });
     }
     const target = Platform.OS === 'android' ? { calendarId: await findAndroidCalendarId() } : {};

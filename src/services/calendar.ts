@@ -1,6 +1,8 @@
 export interface CalendarEntry {
   title: string;
   notes: string;
+  /** A link within `notes`, which identifies the entry as this event's. */
+  url: string;
   startMs: number;
   endMs: number;
 }

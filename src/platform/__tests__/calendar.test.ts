@@ -9,7 +9,8 @@ jest.mock('react-native-calendar-events', () => ({
 
 const ENTRY = {
   title: 'Raid Hour',
-  notes: 'Bonus',
+  notes: 'Bonus\nhttps://dexday.test/open/events/raid-hour',
+  url: 'https://dexday.test/open/events/raid-hour',
   startMs: Date.parse('2027-01-20T18:00:00Z'),
   endMs: Date.parse('2027-01-20T19:00:00Z'),
 };
@@ -28,12 +29,20 @@ test('times are sent in the ISO format with milliseconds that Android parses', a
   });
 });
 
-test('an existing entry is updated', async () => {
-  CalendarEvents.findEventById.mockResolvedValueOnce({ id: '7' });
+test.each(['notes', 'description'])('an entry with the link in its %s is updated', async field => {
+  CalendarEvents.findEventById.mockResolvedValueOnce({ id: '7', [field]: ENTRY.notes });
 
   await calendar.saveEntry(ENTRY, '7');
 
   expect(getSavedDetails().id).toBe('7');
+});
+
+test('an unrelated entry with the stored id is not overwritten', async () => {
+  CalendarEvents.findEventById.mockResolvedValueOnce({ id: '7', description: 'Dentist' });
+
+  await calendar.saveEntry(ENTRY, '7');
+
+  expect(getSavedDetails()).not.toHaveProperty('id');
 });
 
 test('an entry that the player deleted is created again', async () => {

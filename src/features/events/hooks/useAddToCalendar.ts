@@ -19,11 +19,10 @@ export function useAddToCalendar() {
   async function saveEvent({ event, startMs, endMs }: ResolvedEvent): Promise<boolean> {
     const storageKey = `calendarEntry:v1:${event.id}`;
     const existingId = (await storage.getItem(storageKey)) ?? undefined;
-    const notes = [...event.bonuses.map(localize), getEventLink(network.apiUrl, event.id)].join(
-      '\n',
-    );
+    const url = getEventLink(network.apiUrl, event.id);
+    const notes = [...event.bonuses.map(localize), url].join('\n');
     const entryId = await calendar.saveEntry(
-      { title: localize(event.name), notes, startMs: startMs!, endMs: endMs! },
+      { title: localize(event.name), notes, url, startMs: startMs!, endMs: endMs! },
       existingId,
     );
     await storage.setItem(storageKey, entryId).catch(crashReporter.reportError);
