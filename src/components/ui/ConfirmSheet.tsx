@@ -26,10 +26,16 @@ export function ConfirmSheet({
   }
 
   return (
-    <Sheet {...sheetProps}>
+    <Sheet
+      {...sheetProps}
+      footer={
+        <>
+          <Button variant="danger" label={confirmLabel} onPress={confirmOnce} />
+          <Button variant="text" label={t('cancel')} onPress={sheetProps.onClose} />
+        </>
+      }
+    >
       <Text color="secondary">{message}</Text>
-      <Button variant="danger" label={confirmLabel} onPress={confirmOnce} />
-      <Button variant="text" label={t('cancel')} onPress={sheetProps.onClose} />
     </Sheet>
   );
 }

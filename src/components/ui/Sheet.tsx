@@ -1,18 +1,11 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createStyles, MOTION_DURATION_MS, spacing } from '../../theme';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { SheetBackdrop } from './SheetBackdrop';
+import { SheetContent } from './SheetContent';
 import { useSheetPresentation } from './useSheetPresentation';
 
 const MAX_SHEET_WIDTH = 560;
@@ -22,24 +15,9 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 export interface SheetProps {
   isOpen: boolean;
   title: string;
+  /** The confirming buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
   onClose(): void;
-}
-
-function SheetBackdrop(props: BottomSheetBackdropProps) {
-  const style = [props.style, useStyles().backdrop];
-  // The close button serves screen readers, and the backdrop's own label is English only.
-  return (
-    <View aria-hidden style={props.style}>
-      <BottomSheetBackdrop
-        {...props}
-        style={style}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        accessible={false}
-        accessibilityRole={null}
-      />
-    </View>
-  );
 }
 
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
@@ -50,18 +28,12 @@ function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 
-function SheetContent({ children }: PropsWithChildren) {
-  const paddingBottom = useSafeAreaInsets().bottom + spacing.l;
-  return <View style={[useStyles().content, { paddingBottom }]}>{children}</View>;
-}
-
 /**
  * A bottom sheet that fits its content. The native modal around it takes the Android back button
  * and the screen reader's focus. A form that needs the keyboard belongs on a screen instead.
  * The modal covers toasts, so a sheet that stays open shows a failure as a `Notice`.
  */
-export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<SheetProps>) {
-  const { t } = useTranslation();
+export function Sheet({ isOpen, title, footer, onClose, children }: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
@@ -99,30 +71,16 @@ export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<Sh
             enableOverDrag={false}
             overDragResistanceFactor={0}
             animationConfigs={ANIMATION_CONFIG}
-            maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
+            maxDynamicContentSize={Math.floor(height * MAX_HEIGHT_SHARE)}
             style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
             backdropComponent={SheetBackdrop}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             onClose={() => isOpen && onClose()}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <SheetContent>
-                <View style={styles.header}>
-                  <Text variant="section" role="heading" style={styles.title}>
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon={X}
-                    size={20}
-                    color="secondary"
-                    label={t('close')}
-                    onPress={onClose}
-                  />
-                </View>
-                {children}
-              </SheetContent>
-            </BottomSheetScrollView>
+            <SheetContent title={title} footer={footer} onClose={onClose}>
+              {children}
+            </SheetContent>
           </BottomSheet>
         </GestureHandlerRootView>
       </SafeAreaProvider>
@@ -132,7 +90,6 @@ export function Sheet({ isOpen, title, onClose, children }: PropsWithChildren<Sh
 
 const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
   root: { flex: 1 },
-  backdrop: { backgroundColor: colors.backdrop },
   background: {
     borderTopLeftRadius: radius.hero,
     borderTopRightRadius: radius.hero,
@@ -147,12 +104,4 @@ const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.border,
   },
-  content: { gap: spacing.m, paddingHorizontal: spacing.l },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -spacing.m,
-    marginBottom: -spacing.s,
-  },
-  title: { flex: 1 },
 }));

@@ -95,14 +95,18 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
         />
       </ChipRow>
 
-      <Sheet isOpen={openSheet === 'type'} title={t('filters.type')} onClose={closeSheet}>
+      <Sheet
+        isOpen={openSheet === 'type'}
+        title={t('filters.type')}
+        onClose={closeSheet}
+        footer={<Button label={t('common:done')} onPress={closeSheet} />}
+      >
         <OptionList
           isMultiple
           options={typeOptions}
           selectedValues={types}
           onSelect={type => onChange({ types: toggleValue(types, type) })}
         />
-        <Button label={t('common:done')} onPress={closeSheet} />
       </Sheet>
       <OptionSheet
         isOpen={openSheet === 'ticket'}
@@ -112,7 +116,12 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
         onChange={value => onChange({ ticket: value })}
         onClose={closeSheet}
       />
-      <Sheet isOpen={openSheet === 'dates'} title={t('filters.dates')} onClose={closeSheet}>
+      <Sheet
+        isOpen={openSheet === 'dates'}
+        title={t('filters.dates')}
+        onClose={closeSheet}
+        footer={<Button label={t('common:done')} onPress={closeSheet} />}
+      >
         <Row wrap gap="xs">
           {DATE_PRESETS.map(preset => (
             <Chip
@@ -127,7 +136,6 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
           range={typeof dates === 'string' ? null : dates}
           onChange={range => onChange({ dates: range })}
         />
-        <Button label={t('common:done')} onPress={closeSheet} />
       </Sheet>
     </>
   );

@@ -122,9 +122,13 @@ export function ConditionsBar({ boss, conditions, onChange }: ConditionsBarProps
         onChange={value => onChange({ weather: value })}
         onClose={closeSheet}
       />
-      <Sheet isOpen={openSheet === 'moves'} title={t('detail.moves')} onClose={closeSheet}>
+      <Sheet
+        isOpen={openSheet === 'moves'}
+        title={t('detail.moves')}
+        onClose={closeSheet}
+        footer={<Button label={t('common:done')} onPress={closeSheet} />}
+      >
         <BossMoveOptions boss={boss} conditions={conditions} onChange={onChange} />
-        <Button label={t('common:done')} onPress={closeSheet} />
       </Sheet>
     </>
   );

@@ -76,9 +76,13 @@ export function CaughtDateField({ value, error, onChange }: CaughtDateFieldProps
       {presentation === 'dialog' ? (
         isOpen && <DateInput {...inputProps} onChange={confirmDate} />
       ) : (
-        <Sheet title={label} isOpen={isOpen} onClose={closePicker}>
+        <Sheet
+          title={label}
+          isOpen={isOpen}
+          onClose={closePicker}
+          footer={<Button label={t('common:done')} onPress={() => confirmDate(draftDate)} />}
+        >
           <DateInput {...inputProps} onChange={setDraftDate} />
-          <Button label={t('common:done')} onPress={() => confirmDate(draftDate)} />
         </Sheet>
       )}
     </Column>

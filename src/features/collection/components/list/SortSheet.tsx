@@ -27,7 +27,12 @@ export function SortSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): voi
   const { t } = useTranslation(['collection', 'common']);
   const [{ sort }, setListState] = useListState();
   return (
-    <Sheet title={t('sort.title')} isOpen={isOpen} onClose={onClose}>
+    <Sheet
+      title={t('sort.title')}
+      isOpen={isOpen}
+      onClose={onClose}
+      footer={<Button label={t('common:done')} onPress={onClose} />}
+    >
       <UnderlineTabs
         options={DIRECTIONS[sort.field].map(([value, key]) => ({ value, label: t(`sort.${key}`) }))}
         value={sort.direction}
@@ -38,7 +43,6 @@ export function SortSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): voi
         selectedValues={[sort.field]}
         onSelect={field => setListState({ sort: { field, direction: DIRECTIONS[field][0][0] } })}
       />
-      <Button label={t('common:done')} onPress={onClose} />
     </Sheet>
   );
 }
