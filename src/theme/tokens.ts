@@ -46,7 +46,7 @@ export interface GradientTone extends Tone {
 
 export interface Theme {
   statusBarStyle: StatusBarStyle;
-  /** `retro` draws artwork in pixels, icons with square ends and heroes with a dot matrix. */
+  /** `retro` draws artwork in pixels and icons with square ends, and replaces blends with patterns. */
   artworkStyle: ArtworkStyle;
   colors: {
     page: string;
@@ -55,13 +55,15 @@ export interface Theme {
     border: string;
     /** The empty part of a bar or ring, and the blocks of a skeleton. */
     track: string;
-    /** The outline of an unselected control, and the track of a switch. */
+    /** The track of a switch that is off, and a disabled icon. */
     outline: string;
     text: string;
     textSecondary: string;
     /** The background of a primary button or a selected chip. */
     accentFill: string;
     onAccentFill: string;
+    disabledFill: string;
+    disabledText: string;
     /** Text and icons on a gradient. */
     onHero: string;
     heroPill: string;
@@ -76,6 +78,8 @@ export interface Theme {
   fonts: Record<FontWeight, string>;
   radius: { badge: number; control: number; card: number; hero: number; round: number };
   borderWidth: number;
+  /** Above 0 in a theme that has too few colours to identify a button by its fill. */
+  buttonBorderWidth: number;
   /** The `boxShadow` of floating things: the floating button, sheets and toasts. */
   floatingShadow: string;
 }

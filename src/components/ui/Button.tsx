@@ -18,7 +18,11 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-function getColors({ colors, tones }: Theme, variant: ButtonVariant) {
+function getColors({ colors, tones }: Theme, variant: ButtonVariant, isDisabled?: boolean) {
+  if (isDisabled) {
+    const backgroundColor = variant === 'text' ? undefined : colors.disabledFill;
+    return { color: colors.disabledText, backgroundColor };
+  }
   return {
     primary: { color: colors.onAccentFill, backgroundColor: colors.accentFill },
     secondary: { color: tones.accent.strong, backgroundColor: tones.accent.tint },
@@ -39,14 +43,21 @@ export function Button({
   style,
 }: ButtonProps) {
   const styles = useStyles();
-  const { color, backgroundColor } = getColors(useTheme(), variant);
+  const { color, backgroundColor } = getColors(useTheme(), variant, isDisabled);
   return (
     <Touchable
       onPress={isLoading ? undefined : onPress}
       disabled={isDisabled}
       aria-busy={isLoading}
       aria-label={accessibilityLabel}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        variant !== 'text' && styles.bordered,
+        isDisabled && styles.disabled,
+        { backgroundColor },
+        style,
+      ]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={color} />
@@ -72,5 +83,7 @@ const useStyles = createStyles(theme => ({
     borderRadius: theme.radius.control,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, gap: 6, paddingHorizontal: spacing.m },
+  bordered: { borderWidth: theme.buttonBorderWidth, borderColor: theme.colors.accentFill },
+  disabled: { borderStyle: 'dashed', borderColor: theme.colors.disabledText },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../theme';
+import { MIN_TOUCH_SIZE, useTheme } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
 import type { TextColor } from './Text';
 import { Touchable } from './Touchable';
@@ -23,9 +23,16 @@ export function IconButton({
   isDisabled,
   isFilled,
 }: IconButtonProps) {
+  const { outline } = useTheme().colors;
   return (
     <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
-      <Icon icon={icon} size={size} color={color} isFilled={isFilled} />
+      <Icon
+        icon={icon}
+        size={size}
+        color={color}
+        tintColor={isDisabled ? outline : undefined}
+        isFilled={isFilled}
+      />
     </Touchable>
   );
 }

@@ -14,6 +14,8 @@ export interface ListRowProps extends Pick<
   /** Badges that follow the title and wrap below it. */
   titleAccessory?: ReactNode;
   subtitle?: ReactNode;
+  /** Shortens a subtitle that has no break opportunity, such as an email address, in its middle. */
+  isSubtitleSingleLine?: boolean;
   leading?: ReactNode;
   /** Defaults to a chevron on a row that can be pressed. */
   trailing?: ReactNode;
@@ -24,28 +26,35 @@ export function ListRow({
   title,
   titleAccessory,
   subtitle,
+  isSubtitleSingleLine,
   leading,
   trailing,
   onPress,
   ...touchableProps
 }: ListRowProps) {
+  const isDisabled = touchableProps.disabled;
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <Text variant="item" style={styles.title}>
+          <Text variant="item" color={isDisabled ? 'disabled' : 'primary'} style={styles.title}>
             {title}
           </Text>
           {titleAccessory}
         </View>
         {subtitle ? (
-          <Text variant="secondary" color="secondary">
+          <Text
+            variant="secondary"
+            color="secondary"
+            numberOfLines={isSubtitleSingleLine ? 1 : undefined}
+            ellipsizeMode="middle"
+          >
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {trailing === undefined && onPress ? (
+      {trailing === undefined && onPress && !isDisabled ? (
         <Icon icon={ChevronRight} size={18} color="secondary" />
       ) : (
         trailing

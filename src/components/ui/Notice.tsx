@@ -41,7 +41,7 @@ export function Notice({ message, detail, icon, tone = 'accent', onPress }: Noti
   );
 }
 
-const useStyles = createStyles(({ radius }) => ({
+const useStyles = createStyles(({ colors, radius, buttonBorderWidth }) => ({
   notice: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -50,6 +50,9 @@ const useStyles = createStyles(({ radius }) => ({
     paddingHorizontal: spacing.m,
     paddingVertical: spacing.section,
     borderRadius: radius.control,
+    // Where a notice and a button have the same fill, a bar at the start tells them apart.
+    borderLeftWidth: 3 * buttonBorderWidth,
+    borderColor: colors.text,
   },
   texts: { flex: 1, gap: 2 },
 }));

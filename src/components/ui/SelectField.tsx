@@ -30,6 +30,8 @@ export function SelectField({
   onPress,
 }: SelectFieldProps) {
   const styles = useStyles();
+  const valueColor = value === null ? 'secondary' : 'primary';
+
   function openPicker() {
     // The keyboard would cover the picker.
     Keyboard.dismiss();
@@ -45,13 +47,13 @@ export function SelectField({
         aria-label={`${label}: ${value ?? placeholder}`}
         disabled={isDisabled}
         onPress={openPicker}
-        style={[styles.box, error !== undefined && styles.invalid]}
+        style={[styles.box, isDisabled && styles.disabled, error !== undefined && styles.invalid]}
       >
         {leading}
-        <Text color={value === null ? 'secondary' : 'primary'} style={styles.value}>
+        <Text color={isDisabled ? 'disabled' : valueColor} style={styles.value}>
           {value ?? placeholder}
         </Text>
-        <Icon icon={icon} size={18} color="secondary" />
+        <Icon icon={icon} size={18} color={isDisabled ? 'disabled' : 'secondary'} />
       </Touchable>
       <FieldMessage error={error} />
     </View>
@@ -71,6 +73,7 @@ const useStyles = createStyles(({ colors, tones, radius, borderWidth }) => ({
     borderWidth,
     borderColor: colors.border,
   },
+  disabled: { borderStyle: 'dashed' },
   invalid: { borderColor: tones.danger.strong },
   value: { flex: 1 },
 }));

@@ -17,9 +17,13 @@ export function Skeleton({ children }: PropsWithChildren) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+  // A pulse would blend shades that the Retro palette does not have.
+  const hasPulse = useTheme().artworkStyle !== 'retro';
   useEffect(() => {
-    opacity.value = withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true);
-  }, [opacity]);
+    opacity.value = hasPulse
+      ? withRepeat(withTiming(0.55, { duration: PULSE_DURATION_MS }), -1, true)
+      : 1;
+  }, [hasPulse, opacity]);
 
   return (
     <Animated.View

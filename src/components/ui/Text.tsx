@@ -14,7 +14,7 @@ import {
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
-export type TextColor = ToneName | 'primary' | 'secondary' | 'onHero';
+export type TextColor = ToneName | 'primary' | 'secondary' | 'disabled' | 'onHero';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,6 +30,8 @@ export function getTextColor({ colors, tones }: Theme, color: TextColor): string
       return colors.text;
     case 'secondary':
       return colors.textSecondary;
+    case 'disabled':
+      return colors.disabledText;
     case 'onHero':
       return colors.onHero;
     default:
@@ -49,6 +51,8 @@ export function Text({
   const styles = useStyles();
   return (
     <NativeText
+      // UILabel's strategy, which avoids a single word on the last line. The default is `none`.
+      lineBreakStrategyIOS="standard"
       {...props}
       style={[
         styles[variant],

@@ -25,8 +25,16 @@ export function ToggleRow({ value, onChange, ...rowProps }: ToggleRowProps) {
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.activeTrack]}>
-          <Animated.View style={[styles.thumb, thumbStyle]} />
+        <View
+          style={[
+            styles.track,
+            value && styles.activeTrack,
+            rowProps.disabled && styles.disabledTrack,
+          ]}
+        >
+          <Animated.View
+            style={[styles.thumb, rowProps.disabled && styles.disabledThumb, thumbStyle]}
+          />
         </View>
       }
     />
@@ -36,6 +44,8 @@ export function ToggleRow({ value, onChange, ...rowProps }: ToggleRowProps) {
 const useStyles = createStyles(({ colors, radius }) => ({
   track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   activeTrack: { backgroundColor: colors.accentFill },
+  disabledTrack: { backgroundColor: colors.disabledFill },
+  disabledThumb: { backgroundColor: colors.outline },
   thumb: {
     width: 24,
     height: 24,

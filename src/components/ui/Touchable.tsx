@@ -10,16 +10,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: it has a role and shows that it is pressed or disabled. */
-export function Touchable({ style, disabled, role = 'button', ...props }: TouchableProps) {
+/** The base of every control: it has a role and shows that it is pressed. */
+export function Touchable({ style, role = 'button', ...props }: TouchableProps) {
   return (
-    <Pressable
-      {...props}
-      role={role}
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-    />
+    <Pressable {...props} role={role} style={({ pressed }) => [style, pressed && styles.pressed]} />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 }, disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -17,6 +17,8 @@ export const blossomTheme: Theme = {
     text: '#33141F',
     textSecondary: '#75525F',
     accentFill: '#C2185B',
+    disabledFill: '#F3E2E7',
+    disabledText: '#9C7582',
     toast: '#451B2A',
   },
   tones: {

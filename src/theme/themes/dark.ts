@@ -18,6 +18,8 @@ export const darkTheme: Theme = {
     text: '#F3F4F6',
     textSecondary: '#A3ABB8',
     accentFill: '#3560FF',
+    disabledFill: '#262B35',
+    disabledText: '#7C8594',
     toast: '#353B49',
   },
   tones: {

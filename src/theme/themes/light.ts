@@ -17,6 +17,8 @@ export const lightTheme: Theme = {
     textSecondary: '#5B6472',
     accentFill: '#1344FF',
     onAccentFill: '#FFFFFF',
+    disabledFill: '#E5E7EB',
+    disabledText: '#7C8594',
     onHero: '#FFFFFF',
     heroPill: '#00000052',
     heroLiveDot: '#6EF09B',
@@ -41,5 +43,6 @@ export const lightTheme: Theme = {
   },
   radius: { badge: 6, control: 12, card: 16, hero: 20, round: 999 },
   borderWidth: 1,
+  buttonBorderWidth: 0,
   floatingShadow: '0 6px 20px #10182838',
 };

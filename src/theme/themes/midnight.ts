@@ -17,6 +17,8 @@ export const midnightTheme: Theme = {
     text: '#F4F0FF',
     textSecondary: '#B0A6D4',
     accentFill: '#7443F0',
+    disabledFill: '#241C43',
+    disabledText: '#8276B0',
     toast: '#372B66',
   },
   tones: {

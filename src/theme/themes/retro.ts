@@ -19,6 +19,8 @@ export const retroTheme: Theme = {
     textSecondary: DARK,
     accentFill: DARKEST,
     onAccentFill: LIGHTEST,
+    disabledFill: LIGHTEST,
+    disabledText: DARK,
     onHero: LIGHTEST,
     heroPill: DARKEST,
     heroLiveDot: LIGHTEST,
@@ -32,5 +34,6 @@ export const retroTheme: Theme = {
   fonts: { regular: PIXEL_FONT, semibold: PIXEL_FONT, bold: PIXEL_FONT },
   radius: { badge: 0, control: 0, card: 0, hero: 0, round: 0 },
   borderWidth: 2,
+  buttonBorderWidth: 2,
   floatingShadow: `4px 4px 0 ${DARK}`,
 };

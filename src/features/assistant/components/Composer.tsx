@@ -64,9 +64,14 @@ export function Composer({ chat }: { chat: Chat }) {
           aria-label={t('send')}
           disabled={!canSend}
           onPress={sendDraft}
-          style={styles.send}
+          style={[styles.send, !canSend && styles.disabledSend]}
         >
-          <Icon icon={ArrowUp} size={22} tintColor={colors.onAccentFill} isBold />
+          <Icon
+            icon={ArrowUp}
+            size={22}
+            tintColor={canSend ? colors.onAccentFill : colors.disabledText}
+            isBold
+          />
         </Touchable>
       </Row>
       {draft.length >= COUNTER_MIN_LENGTH && (
@@ -80,7 +85,7 @@ export function Composer({ chat }: { chat: Chat }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius }) => ({
+const useStyles = createStyles(({ colors, radius, buttonBorderWidth }) => ({
   input: { flex: 1, borderRadius: radius.round },
   send: {
     width: MIN_TOUCH_SIZE,
@@ -89,5 +94,11 @@ const useStyles = createStyles(({ colors, radius }) => ({
     justifyContent: 'center',
     borderRadius: radius.round,
     backgroundColor: colors.accentFill,
+  },
+  disabledSend: {
+    borderWidth: buttonBorderWidth,
+    borderStyle: 'dashed',
+    borderColor: colors.disabledText,
+    backgroundColor: colors.disabledFill,
   },
 }));
