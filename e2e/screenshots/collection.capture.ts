@@ -106,7 +106,7 @@ defineCapture('creature detail', async ({ page, phone, capture, t }) => {
 defineCapture('creature form', async ({ page, phone, capture, t }) => {
   await phone.launch('/creature-form');
   await pressButton(page, t('collection:form.chooseSpecies'), false);
-  await page.getByPlaceholder(t('collection:form.searchSpecies')).fill('meow');
+  await page.getByRole('searchbox', { name: t('collection:form.searchSpecies') }).fill('meow');
   await capture('creature-form-species');
   await pressButton(page, '#0052', false);
 

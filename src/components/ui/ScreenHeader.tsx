@@ -9,6 +9,8 @@ import { IconButton } from './IconButton';
 import { Text, type TextColor } from './Text';
 
 export const HEADER_BAR_HEIGHT = 52;
+/** A longer title is likely to wrap, so it takes the smaller text variant. */
+const MAX_SHORT_TITLE_LENGTH = 24;
 
 interface HeaderProps {
   title: string;
@@ -57,22 +59,24 @@ export function BackButton({ color }: { color?: TextColor }) {
 
 export function StackHeader({ title, actions, leading }: StackHeaderProps) {
   const styles = useStyles();
-  // Equal sides centre the title. Without actions, each needs the width of one button only.
-  const sideStyle = [styles.side, Boolean(actions) && styles.twoButtonSide];
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <View role="banner" style={[styles.bar, styles.stackBar]}>
-        <View style={sideStyle}>{leading ?? <BackButton />}</View>
+        <View style={[styles.side, Boolean(actions) && styles.sideOppositeActions]}>
+          {leading ?? <BackButton />}
+        </View>
         <Text
-          variant="section"
+          variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'item' : 'section'}
           role="heading"
-          numberOfLines={1}
+          align="center"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.stackTitle}
         >
           {title}
         </Text>
-        <View style={[sideStyle, styles.endSide]}>{actions}</View>
+        <View style={[styles.side, styles.endSide, Boolean(actions) && styles.actionSide]}>
+          {actions}
+        </View>
       </View>
     </View>
   );
@@ -96,7 +100,9 @@ const useStyles = createStyles(({ colors, borderWidth }) => ({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  twoButtonSide: { minWidth: 2 * MIN_TOUCH_SIZE },
+  actionSide: { minWidth: 2 * MIN_TOUCH_SIZE },
+  // Equal sides centre the title. This side gives up its spare width before the title wraps.
+  sideOppositeActions: { flexBasis: 2 * MIN_TOUCH_SIZE, flexShrink: 1000 },
   endSide: { justifyContent: 'flex-end' },
-  stackTitle: { flexShrink: 1 },
+  stackTitle: { flexShrink: 1, paddingVertical: spacing.xs },
 }));

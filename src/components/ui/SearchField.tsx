@@ -2,6 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './TextField';
@@ -17,12 +18,14 @@ interface SearchFieldProps {
 
 export function SearchField({ value, placeholder, onChange, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
+  // A placeholder cannot wrap.
+  const visiblePlaceholder = useHasLargeText() ? t('search') : placeholder;
   return (
     <InputBox
       role="searchbox"
       aria-label={placeholder}
       value={value}
-      placeholder={placeholder}
+      placeholder={visiblePlaceholder}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}
       autoFocus={autoFocus}

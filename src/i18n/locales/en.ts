@@ -26,6 +26,7 @@ export const en = {
   copied: 'Copied',
   signIn: 'Sign in',
   openSettings: 'Settings',
+  search: 'Search',
   clearSearch: 'Clear search',
   loading: 'Loading',
   sample: 'Sample',

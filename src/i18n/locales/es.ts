@@ -29,6 +29,7 @@ export const es: Translation<typeof en> = {
   copied: 'Copiado',
   signIn: 'Iniciar sesión',
   openSettings: 'Ajustes',
+  search: 'Buscar',
   clearSearch: 'Borrar búsqueda',
   loading: 'Cargando',
   sample: 'Ejemplo',

@@ -29,6 +29,7 @@ export const ja: Translation<typeof en> = {
   copied: 'コピーしました',
   signIn: 'ログイン',
   openSettings: '設定',
+  search: '検索',
   clearSearch: '検索をクリア',
   loading: '読み込み中',
   sample: 'サンプル',

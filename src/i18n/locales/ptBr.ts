@@ -29,6 +29,7 @@ export const ptBr: Translation<typeof en> = {
   copied: 'Copiado',
   signIn: 'Entrar',
   openSettings: 'Ajustes',
+  search: 'Buscar',
   clearSearch: 'Limpar busca',
   loading: 'Carregando',
   sample: 'Exemplo',
