@@ -25,6 +25,8 @@ defineCapture('villain lineup', async ({ page, phone, server, capture, t }) => {
 
   const { token } = await server.call('createUser', { isSubscriber: true });
   await phone.launch('/villains/sample-rocket-02', { token });
+  await page.getByText(t('guides:rocket.noOwnedTeam')).waitFor();
+  await page.getByRole('progressbar').waitFor({ state: 'detached' });
   await page.getByText(t('guides:rocket.noOwnedTeam')).scrollIntoViewIfNeeded();
   await capture('guides-lineup-team');
 });

@@ -10,3 +10,7 @@ export function useOpenDetailParams<Name extends ScreenName>(screenName: Name) {
   const route = useContext(OpenDetailContext);
   return route?.name === screenName ? (route.params as StackParamList[Name]) : undefined;
 }
+
+export function useIsDetailOpen(screenName: ScreenName): boolean {
+  return useContext(OpenDetailContext)?.name === screenName;
+}

@@ -4,12 +4,15 @@ import { createStyles, spacing } from '../../theme';
 import { Touchable } from './Touchable';
 
 interface CardProps {
+  /** Marks the card whose detail is open in the other pane. */
+  isHighlighted?: boolean;
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ onPress, style, children }: PropsWithChildren<CardProps>) {
-  const cardStyle = [useStyles().card, style];
+export function Card({ isHighlighted, onPress, style, children }: PropsWithChildren<CardProps>) {
+  const styles = useStyles();
+  const cardStyle = [styles.card, isHighlighted && styles.highlighted, style];
   return onPress ? (
     <Touchable onPress={onPress} style={cardStyle}>
       {children}
@@ -19,7 +22,7 @@ export function Card({ onPress, style, children }: PropsWithChildren<CardProps>)
   );
 }
 
-const useStyles = createStyles(({ colors, radius, borderWidth }) => ({
+const useStyles = createStyles(({ colors, tones, radius, borderWidth }) => ({
   card: {
     gap: spacing.s,
     padding: spacing.m,
@@ -28,4 +31,5 @@ const useStyles = createStyles(({ colors, radius, borderWidth }) => ({
     borderColor: colors.border,
     backgroundColor: colors.section,
   },
+  highlighted: { borderColor: tones.accent.strong, backgroundColor: tones.accent.tint },
 }));

@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScreenLinkRow } from '../../../components/ScreenLinkRow';
 import { IconTile, ListRow, Notice, RowGroup, Section } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/types';
 import { useAccount, useHasSessionExpired, useIsSignedIn } from '../../../store/session';
 import { useTheme } from '../../../theme';
 import { SignOutRow } from './SignOutRow';
@@ -13,7 +13,6 @@ import { SignOutRow } from './SignOutRow';
 /** The account part of Settings. `children` are rows that follow the first one. */
 export function AccountSection({ children }: PropsWithChildren) {
   const { t } = useTranslation(['account', 'common']);
-  const navigation = useAppNavigation();
   const { tones } = useTheme();
   const isSignedIn = useIsSignedIn();
   const account = useAccount();
@@ -27,22 +26,23 @@ export function AccountSection({ children }: PropsWithChildren) {
             leading={<IconTile icon={UserRound} />}
             title={t('signedInTitle')}
             subtitle={account?.email}
+            isSubtitleSingleLine
           />
         ) : (
-          <ListRow
+          <ScreenLinkRow
             leading={<IconTile icon={LogIn} />}
             title={t('common:signIn')}
             subtitle={t('benefits')}
-            onPress={() => navigation.navigate('SignIn')}
+            screenName="SignIn"
           />
         )}
         {children}
         {isSignedIn && <SignOutRow />}
         {isSignedIn && (
-          <ListRow
+          <ScreenLinkRow
             leading={<IconTile icon={Trash} tone={tones.danger} />}
             title={t('deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
+            screenName="DeleteAccount"
           />
         )}
       </RowGroup>

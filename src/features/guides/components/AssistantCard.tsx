@@ -2,6 +2,7 @@ import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-ques
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Column, HeroBackground, Icon, Row, Text, Touchable } from '../../../components/ui';
+import { useIsDetailOpen } from '../../../navigation/OpenDetailContext';
 import { useAppNavigation } from '../../../navigation/types';
 import { createStyles, spacing, useTheme } from '../../../theme';
 
@@ -9,8 +10,12 @@ export function AssistantCard() {
   const { t } = useTranslation('guides');
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isOpen = useIsDetailOpen('Assistant');
   return (
-    <Touchable onPress={() => navigation.navigate('Assistant', {})} style={styles.card}>
+    <Touchable
+      onPress={() => navigation.navigate('Assistant', {})}
+      style={[styles.card, isOpen && styles.openCard]}
+    >
       <HeroBackground gradient={useTheme().accentGradient} ringInset={60} />
       <Row>
         <Column fill gap="xs">
@@ -30,8 +35,14 @@ export function AssistantCard() {
   );
 }
 
-const useStyles = createStyles(({ colors, radius }) => ({
+const useStyles = createStyles(({ colors, tones, radius }) => ({
   card: { gap: spacing.l, padding: spacing.l, borderRadius: radius.hero, overflow: 'hidden' },
+  openCard: {
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: 2,
+    outlineColor: tones.accent.strong,
+  },
   prompt: {
     paddingHorizontal: 14,
     paddingVertical: spacing.m,

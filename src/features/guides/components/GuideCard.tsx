@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { type Guide, type GuideKind, listGuideEncounters } from '../../../../domain/src';
 import { CreatureArtwork } from '../../../components/creature';
 import { Card, Column, IconTile, Row, SkeletonBlock, Text } from '../../../components/ui';
+import { useIsDetailOpen } from '../../../navigation/OpenDetailContext';
 import { useAppNavigation } from '../../../navigation/types';
 import { spacing, useTheme } from '../../../theme';
 import { GUIDE_STYLES } from '../utils/guideStyles';
@@ -25,7 +26,11 @@ export function GuideCard({ kind, guides, isLoading }: GuideCardProps) {
     .slice(0, PREVIEW_COUNT);
 
   return (
-    <Card onPress={() => navigation.navigate(screenName)} style={styles.card}>
+    <Card
+      isHighlighted={useIsDetailOpen(screenName)}
+      onPress={() => navigation.navigate(screenName)}
+      style={styles.card}
+    >
       <Row justify="space-between" gap="xs">
         <IconTile icon={icon} tone={useTheme().types[colorType]} />
         <Row gap="none">

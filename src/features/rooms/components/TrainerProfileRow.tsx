@@ -1,18 +1,17 @@
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListRow } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/types';
+import { ScreenLinkRow } from '../../../components/ScreenLinkRow';
+import { IconTile } from '../../../components/ui';
 import { useTrainerProfile } from '../hooks/useTrainerProfile';
 
 export function TrainerProfileRow() {
   const { t } = useTranslation('rooms');
-  const navigation = useAppNavigation();
   return (
-    <ListRow
+    <ScreenLinkRow
       leading={<IconTile icon={IdCard} />}
       title={t('profile.title')}
       subtitle={useTrainerProfile()?.trainerName ?? t('profile.notSet')}
-      onPress={() => navigation.navigate('TrainerProfile')}
+      screenName="TrainerProfile"
     />
   );
 }

@@ -3,8 +3,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { version } from '../../../../package.json';
-import { IconTile, ListRow, RowGroup, Section, Text } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/types';
+import { ScreenLinkRow } from '../../../components/ScreenLinkRow';
+import { IconTile, RowGroup, Section, Text } from '../../../components/ui';
 import { useTheme } from '../../../theme';
 
 const PAGES = [
@@ -15,17 +15,16 @@ const PAGES = [
 
 export function AboutSection() {
   const { t } = useTranslation('settings');
-  const navigation = useAppNavigation();
   const { neutral } = useTheme().tones;
   return (
     <Section title={t('about')} detail={t('version', { version })}>
       <RowGroup>
         {PAGES.map(({ screenName, textKey, icon }) => (
-          <ListRow
+          <ScreenLinkRow
             key={screenName}
             leading={<IconTile icon={icon} tone={neutral} />}
             title={t(`${textKey}.title`)}
-            onPress={() => navigation.navigate(screenName)}
+            screenName={screenName}
           />
         ))}
       </RowGroup>

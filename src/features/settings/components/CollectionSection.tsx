@@ -2,25 +2,24 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { ScreenLinkRow } from '../../../components/ScreenLinkRow';
 import { IconTile, ListRow, RowGroup, Section } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
 import { useCsvExport } from '../../csv';
 
 export function CollectionSection() {
   const { t } = useTranslation(['settings', 'collection']);
-  const navigation = useAppNavigation();
   const { tones } = useTheme();
   const csvExport = useCsvExport();
 
   return (
     <Section title={t('collection')}>
       <RowGroup>
-        <ListRow
+        <ScreenLinkRow
           leading={<IconTile icon={FileDown} />}
           title={t('collection:add.importCsv')}
           subtitle={t('collection:add.importCsvHint')}
-          onPress={() => navigation.navigate('CsvImport')}
+          screenName="CsvImport"
         />
         <ListRow
           leading={<IconTile icon={Share} />}

@@ -1,19 +1,18 @@
 import Palette from 'lucide-react-native/icons/palette';
 import { useTranslation } from 'react-i18next';
-import { IconTile, ListRow } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/types';
+import { ScreenLinkRow } from '../../../components/ScreenLinkRow';
+import { IconTile } from '../../../components/ui';
 import { useThemeChoice } from '../../../theme/useThemeChoice';
 
 export function ThemeRow() {
   const { t } = useTranslation('settings');
-  const navigation = useAppNavigation();
   const { choice } = useThemeChoice();
   return (
-    <ListRow
+    <ScreenLinkRow
       leading={<IconTile icon={Palette} />}
       title={t('theme.title')}
       subtitle={t(`theme.${choice}`)}
-      onPress={() => navigation.navigate('Themes')}
+      screenName="Themes"
     />
   );
 }

@@ -3,8 +3,8 @@ import Gem from 'lucide-react-native/icons/gem';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { ScreenLinkRow } from '../../../components/ScreenLinkRow';
 import { Badge, IconTile, ListRow, RowGroup, Section } from '../../../components/ui';
-import { useAppNavigation } from '../../../navigation/types';
 import { useIsSubscriber } from '../../../store/session';
 import { useTheme } from '../../../theme';
 import { useEntitlementText } from '../hooks/useEntitlementText';
@@ -14,7 +14,6 @@ import { OutcomeNotice } from './OutcomeNotice';
 /** The Dexday Plus part of Settings. */
 export function SubscriptionSection() {
   const { t } = useTranslation('subscription');
-  const navigation = useAppNavigation();
   const { tones } = useTheme();
   const isSubscriber = useIsSubscriber();
   const entitlementText = useEntitlementText();
@@ -23,12 +22,12 @@ export function SubscriptionSection() {
   return (
     <Section title={t('section')}>
       <RowGroup>
-        <ListRow
+        <ScreenLinkRow
           leading={<IconTile icon={Gem} tone={tones.shadow} />}
           title={t('title')}
           titleAccessory={isSubscriber && <Badge tone="success" label={t('active')} />}
           subtitle={entitlementText ?? t('tagline')}
-          onPress={() => navigation.navigate('Paywall')}
+          screenName="Paywall"
         />
         {entitlementText !== undefined && (
           <ListRow leading={<IconTile icon={CreditCard} />} title={t('manage')} onPress={manage} />
