@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,29 +12,38 @@ import { ToastHost } from './components/ui';
 import { loadCachedEvents } from './features/events';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { AppNavigator } from './navigation/AppNavigator';
+import { takeSuspendedScreens } from './navigation/screenRestoration';
 import { type Services, ServicesContext } from './services';
 import { loadSession } from './store/session';
 import { getSettingsStore } from './store/settings';
 import { ThemeProvider } from './theme/ThemeProvider';
 
+interface StartupState {
+  navigationState: InitialState | undefined;
+}
+
 /** Reads what the first frame depends on. A failure is reported and leaves the defaults. */
-async function loadStartupState(services: Services): Promise<void> {
+async function loadStartupState(services: Services): Promise<StartupState> {
   const tasks = [
+    takeSuspendedScreens(services),
     getSettingsStore(services).loaded,
     loadSession(services),
     loadStoredCatalog(services),
     loadCachedEvents(services),
   ];
-  await Promise.all(tasks.map(task => task.catch(services.crashReporter.reportError)));
+  const [navigationState] = await Promise.all(
+    tasks.map(task => task.catch(services.crashReporter.reportError)),
+  );
+  return { navigationState: navigationState ?? undefined };
 }
 
 export function App({ services }: { services: Services }) {
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [startupState, setStartupState] = useState<StartupState>();
   useEffect(() => {
-    void loadStartupState(services).then(() => setIsLoaded(true));
+    void loadStartupState(services).then(setStartupState);
   }, [services]);
 
-  if (!isLoaded) {
+  if (!startupState) {
     return null;
   }
   return (
@@ -44,7 +54,7 @@ export function App({ services }: { services: Services }) {
             <LanguageProvider>
               <ThemeProvider>
                 <ErrorBoundary>
-                  <AppNavigator>
+                  <AppNavigator initialState={startupState.navigationState}>
                     <BackgroundTasks />
                   </AppNavigator>
                 </ErrorBoundary>

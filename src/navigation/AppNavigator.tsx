@@ -1,10 +1,16 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { type PropsWithChildren, useMemo } from 'react';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useServices } from '../services';
 import { useTheme } from '../theme';
 import { createLinking } from './linking';
+import { useScreenSuspension } from './screenRestoration';
 import { TabBar } from './TabBar';
 import { TAB_NAMES } from './tabs';
 import { TabStack } from './TabStack';
@@ -14,7 +20,12 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 /** `children` render inside the navigation container, so they can open links. */
-export function AppNavigator({ children }: PropsWithChildren) {
+export function AppNavigator({
+  initialState,
+  children,
+}: PropsWithChildren<{ initialState?: InitialState }>) {
+  const navigation = useNavigationContainerRef<TabParamList>();
+  useScreenSuspension(navigation);
   const { apiUrl } = useServices().network;
   const { colors } = useTheme();
   const isWide = useIsWideLayout();
@@ -25,7 +36,12 @@ export function AppNavigator({ children }: PropsWithChildren) {
   );
 
   return (
-    <NavigationContainer linking={linking} theme={navigationTheme}>
+    <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
+      linking={linking}
+      theme={navigationTheme}
+    >
       <Tab.Navigator
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
