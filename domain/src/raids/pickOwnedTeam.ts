@@ -49,8 +49,9 @@ function excludePicks(combatants: OwnedCombatant[], picks: OwnedRating[]): Owned
 
 /** Adds the Mega that raises the total most. It replaces its own base form or the last pick. */
 function addBestMega(scorer: Scorer, team: OwnedRating[], megas: OwnedCombatant[]): OwnedRating[] {
+  const lowestScore = team[TEAM_SIZE - 1]?.score;
   // Each pick has up to two Mega forms, so this many include the best Mega outside the team.
-  const candidates = selectBest(scorer, megas, 2 * TEAM_SIZE + 1).map(mega => {
+  const candidates = selectBest(scorer, megas, 2 * TEAM_SIZE + 1, lowestScore).map(mega => {
     const others = team.filter(({ combatant }) => combatant.creature !== mega.combatant.creature);
     return [mega, ...others.slice(0, TEAM_SIZE - 1)].sort(
       (first, second) => second.score - first.score,

@@ -8,6 +8,8 @@ import { getLearnset, type BattleMove, type Learnset } from './learnset.ts';
 const SHADOW_ATTACK_MULTIPLIER = Math.fround(1.2);
 const SHADOW_DEFENSE_MULTIPLIER = Math.fround(0.8333333);
 const CATALOG_MEGA_LEVEL = 1;
+/** Affects only the speed of a ranking. */
+const STRONG_BASE_ATTACK = 240;
 
 interface CombatantTraits<Saved extends Creature | null> {
   shadow: boolean;
@@ -59,10 +61,17 @@ export function createCatalogCombatant(
   });
 }
 
-/** Lists every released form, and its shadow where that is released. */
+/**
+ * Lists every released form, and its shadow where that is released. Strong attackers come first,
+ * so that `selectBest` has a high score to reject the others with.
+ */
 export function listRaidCombatants(catalog: Catalog, level: number): Combatant[] {
+  const releasedSpecies = catalog.species.filter(({ isReleased }) => isReleased);
   const combatants: Combatant[] = [];
-  for (const species of catalog.species.filter(({ isReleased }) => isReleased)) {
+  for (const species of [
+    ...releasedSpecies.filter(({ baseAtk }) => baseAtk >= STRONG_BASE_ATTACK),
+    ...releasedSpecies.filter(({ baseAtk }) => baseAtk < STRONG_BASE_ATTACK),
+  ]) {
     combatants.push(createCatalogCombatant(species, level, 'plain'));
     if (species.shadow?.isReleased && !species.mega) {
       combatants.push(createCatalogCombatant(species, level, 'shadow'));

@@ -6,6 +6,7 @@ import {
   getDamageEnergyGain,
   getEffectiveDps,
   getEnergyDrain,
+  getMoveDps,
   getSurvivalSeconds,
   listIncomingDamage,
   type IncomingDamage,
@@ -104,4 +105,25 @@ export function getTightBound(matchup: Matchup, combatant: Combatant): number {
     sum += getEffectiveDps(opponent.hp, dps, getSurvivalSeconds(combatant, damage));
   }
   return sum / incomingDamage.length;
+}
+
+/** Returns a bound on the effective DPS of one moveset, from the most favourable boss moveset. */
+export function createMovesetBound({ threat, minMovesetEnergy }: Matchup, combatant: Combatant) {
+  const { opponent, incomingDamage } = threat;
+  let maxEnergyGain = -Infinity;
+  let maxSurvivalSeconds = 0;
+  for (const damage of incomingDamage) {
+    const energyGain = getDamageEnergyGain(combatant, damage, minMovesetEnergy);
+    maxEnergyGain = Math.max(maxEnergyGain, energyGain);
+    maxSurvivalSeconds = Math.max(maxSurvivalSeconds, getSurvivalSeconds(combatant, damage));
+  }
+  return (fast: BattleMove, charged: BattleMove): number => {
+    const fastDps = getMoveDps(opponent, combatant, fast);
+    const chargedDpsGain = Math.max(0, getMoveDps(opponent, combatant, charged) - fastDps);
+    const fastEnergyGain = fast.energy / fast.seconds;
+    const energyTurnover = fastEnergyGain + getEnergyDrain(fast, charged);
+    const chargedTimeShare = Math.max(0, fastEnergyGain + maxEnergyGain) / energyTurnover;
+    const dps = fastDps + chargedDpsGain * chargedTimeShare;
+    return getEffectiveDps(opponent.hp, dps, maxSurvivalSeconds);
+  };
 }

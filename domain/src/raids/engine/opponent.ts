@@ -76,7 +76,9 @@ export function requireSpecies(catalog: Catalog, reference: SpeciesReference): S
 }
 
 function findMoves(catalog: Catalog, moveIds: string[], kind: Move['kind']): Move[] {
-  return moveIds.flatMap(moveId => catalog.findMove(moveId) ?? []).filter(m => m.kind === kind);
+  return moveIds
+    .flatMap(moveId => catalog.findMove(moveId) ?? [])
+    .filter(move => move.kind === kind);
 }
 
 /**

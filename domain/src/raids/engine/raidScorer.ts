@@ -4,6 +4,7 @@ import { listUsableMoves, type Combatant } from './combatant.ts';
 import { getLearnset } from './learnset.ts';
 import {
   createMatchup,
+  createMovesetBound,
   createThreat,
   getLooseBound,
   getTightBound,
@@ -52,16 +53,21 @@ export function createRaidScorer(catalog: Catalog, opponents: Opponent[]): Score
   function findBestMoveset<Subject extends Combatant>(combatant: Subject, minScore: number) {
     const matchups = getMatchups(combatant.species);
     const moves = listUsableMoves(catalog, combatant);
+    const bounds = matchups.map(matchup => createMovesetBound(matchup, combatant));
     let best: Rating<Subject> | null = null;
     for (const fast of moves.fast) {
       for (const charged of moves.charged) {
+        const scoreToExceed: number = best?.score ?? minScore;
+        if (bounds.every(getBound => getBound(fast, charged) < scoreToExceed)) {
+          continue;
+        }
         const score = getMean(
           matchups,
           combatant,
           ({ threat: { opponent, incomingDamage } }) =>
             calculatePerformance(opponent, incomingDamage, combatant, fast, charged).effectiveDps,
         );
-        if (score > (best?.score ?? minScore)) {
+        if (score > scoreToExceed) {
           best = { combatant, fast, charged, score };
         }
       }

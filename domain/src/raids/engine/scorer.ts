@@ -22,23 +22,25 @@ export function sumScores(ratings: readonly Rating[]): number {
 }
 
 /**
- * Returns the `count` best ratings in descending order; ties keep the order of `combatants`.
- * The lowest kept score is passed to the scorer, so it can reject most combatants by a bound.
+ * Returns the `count` best ratings above `initialMinScore` in descending order; ties keep the
+ * order of `combatants`. The lowest kept score is passed to the scorer, so it can reject most
+ * combatants by a bound.
  */
 export function selectBest<Subject extends Combatant>(
   scorer: Scorer,
   combatants: readonly Subject[],
   count: number,
+  initialMinScore = 0,
 ): Rating<Subject>[] {
   const ratings: Rating<Subject>[] = [];
-  let minScore = 0;
+  let minScore = initialMinScore;
   combatants.forEach(combatant => {
     const rating = scorer.rate(combatant, minScore);
     if (rating) {
       const index = ratings.findIndex(({ score }) => score < rating.score);
       ratings.splice(index === -1 ? ratings.length : index, 0, rating);
       ratings.splice(count);
-      minScore = ratings[count - 1]?.score ?? 0;
+      minScore = ratings[count - 1]?.score ?? initialMinScore;
     }
   });
   return ratings;
