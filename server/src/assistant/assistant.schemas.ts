@@ -8,14 +8,7 @@ import {
   speciesReferenceSchema,
 } from '../content/content.schemas.ts';
 import { CONCEPTS } from './lexicons/lexicon.ts';
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
+import { isTimeZone } from './time-zone.ts';
 
 /** What a follow-up question can refer to. The app returns it unchanged with its next question. */
 const conversationContextSchema = z

@@ -17,6 +17,7 @@ import type { QuestionRequest } from './assistant.schemas.ts';
 import { composeReply, type ReplyContent } from './compose-reply.ts';
 import { createTexts, type Texts } from './messages/texts.ts';
 import { parseQuestion } from './parser/parse-question.ts';
+import { getCanonicalTimeZone } from './time-zone.ts';
 
 const TEXTS_CACHE_SIZE = 200;
 const WARM_UP_QUESTION = 'Pikachu counters';
@@ -74,13 +75,10 @@ export class AssistantService {
 
   private getTexts(catalog: Catalog, request: QuestionRequest): Texts {
     const { language, uses24HourClock = language !== 'en' } = request;
-    const key = [catalog.version, language, request.timeZone, uses24HourClock].join();
+    const timeZone = getCanonicalTimeZone(request.timeZone);
+    const key = [catalog.version, language, timeZone, uses24HourClock].join();
     let texts = this.textsCache.get(key);
     if (!texts) {
-      // The canonical name bounds the domain's per-zone cache, since zone names ignore case.
-      const { timeZone } = new Intl.DateTimeFormat('en', {
-        timeZone: request.timeZone,
-      }).resolvedOptions();
       texts = createTexts(catalog, { language, timeZone, uses24HourClock });
       this.textsCache.set(key, texts);
     }

@@ -14,7 +14,10 @@ export class QuotaRepository {
     return usage?.questionCount ?? 0;
   }
 
-  /** Returns the new count, or undefined at `limit`. A repeated `requestHash` adds nothing. */
+  /**
+   * Returns the new count, or undefined at `limit`. A repeated `requestHash` adds nothing.
+   * The commit does not wait for the disk: a database crash can at worst uncount a question.
+   */
   async incrementCount(
     userId: string,
     utcDate: string,
@@ -24,7 +27,7 @@ export class QuotaRepository {
     const [usage] = await this.database.queryPrepared<{ questionCount: number }>(
       'increment_assistant_usage',
       `INSERT INTO assistant_usage AS stored (user_id, utc_date, question_count, request_hash)
-       VALUES ($1, $2, 1, $4)
+       SELECT $1, $2, 1, $4 FROM set_config('synchronous_commit', 'off', true)
        ON CONFLICT (user_id) DO UPDATE SET
          utc_date = greatest(stored.utc_date, excluded.utc_date),
          request_hash = excluded.request_hash,
