@@ -73,6 +73,10 @@ export function HeroScreen({
       statusBarStyle={hasHeroStatusBar ? 'light-content' : undefined}
     >
       {header}
+      {/* Keeps the header's white controls readable when a pull moves the hero from under them. */}
+      <View
+        style={[styles.backdrop, { height: top + HEADER_BAR_HEIGHT, backgroundColor: gradient[1] }]}
+      />
       <ScreenScrollView
         onScroll={updateIsScrolled}
         scrollEventThrottle={32}
@@ -99,6 +103,7 @@ export function HeroScreen({
 
 const useStyles = createStyles(() => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
   heroBar: {
     height: HEADER_BAR_HEIGHT,
     flexDirection: 'row',
