@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   CREATURE_STATUSES,
+  isMediaPath,
   MEDIA_PATH_PATTERN,
   MEGA_KINDS,
   validateCreature,
@@ -11,11 +12,33 @@ import { instantSchema } from '../content/content.schemas.ts';
 const MIN_INSTANT = '1900';
 const LONE_SURROGATE = /\p{Surrogate}/u;
 
-/** Lower case only, because devices compare ids as text. */
-export const creatureIdSchema = z.string().regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
-const timestampSchema = instantSchema.max(40).refine(instant => instant >= MIN_INSTANT);
+function convertToUtc(instant: string): string {
+  return instant.endsWith('Z') ? instant : new Date(instant).toISOString();
+}
+
+/** Stored in lower case, because devices compare ids as text. */
+export const creatureIdSchema = z.guid().toLowerCase();
+const timestampInputSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .max(40)
+  .overwrite(convertToUtc)
+  .refine(instant => instant >= MIN_INSTANT);
 const statSchema = z.number().nullable();
 const optionalTextSchema = z.string().nullable().default(null);
+
+const megaFormSchema = z.object({
+  kind: z.enum(MEGA_KINDS),
+  megaLevel: z.number(),
+  screenshotUri: z.string().regex(MEDIA_PATH_PATTERN).nullable(),
+});
+
+const megaFormInputSchema = megaFormSchema.extend({
+  screenshotUri: optionalTextSchema
+    .overwrite(uri => (uri !== null && isMediaPath(uri) ? uri : null))
+    .describe(
+      'Stored as null unless it is from POST /media: no other device can read a local URI.',
+    ),
+});
 
 const creatureSchema = z.object({
   id: creatureIdSchema,
@@ -33,16 +56,10 @@ const creatureSchema = z.object({
   status: z.array(z.enum(CREATURE_STATUSES)),
   caughtDate: optionalTextSchema,
   isBuddy: z.boolean(),
-  megaForms: z.array(
-    z.object({
-      kind: z.enum(MEGA_KINDS),
-      megaLevel: z.number(),
-      screenshotUri: z.string().regex(MEDIA_PATH_PATTERN).nullable().default(null),
-    }),
-  ),
+  megaForms: z.array(megaFormSchema),
   needsDetails: z.boolean(),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
 });
 
 export const storedCreatureSchema = creatureSchema.meta({ id: 'StoredCreature' });
@@ -52,6 +69,11 @@ export const ownedCreatureSchema = creatureSchema
   .meta({ id: 'OwnedCreature' });
 
 export const creatureInputSchema = creatureSchema
+  .extend({
+    megaForms: z.array(megaFormInputSchema),
+    createdAt: timestampInputSchema,
+    updatedAt: timestampInputSchema,
+  })
   .superRefine((creature, context) => {
     const errors = validateCreature(creature);
     if (LONE_SURROGATE.test(creature.nickname ?? '')) {
@@ -63,7 +85,7 @@ export const creatureInputSchema = creatureSchema
   })
   .meta({ id: 'CreatureInput' });
 
-const deletionSchema = z.object({ id: creatureIdSchema, updatedAt: timestampSchema });
+const deletionSchema = z.object({ id: creatureIdSchema, updatedAt: timestampInputSchema });
 
 const invalidRecordSchema = z
   .object({ id: z.string() })
