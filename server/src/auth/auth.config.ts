@@ -8,8 +8,10 @@ export const authSettings = {
   SESSION_LIFETIME_DAYS: countSchema.default(180),
   CODE_LIFETIME_MINUTES: countSchema.default(10),
   CODE_MAX_ATTEMPTS: countSchema.default(5),
-  CODE_REQUESTS_PER_EMAIL_PER_HOUR: countSchema.default(5),
+  CODE_REQUESTS_PER_EMAIL_AND_ADDRESS_PER_HOUR: countSchema.default(5),
+  CODE_REQUESTS_PER_EMAIL_PER_HOUR: countSchema.default(15),
   CODE_REQUESTS_PER_ADDRESS_PER_HOUR: countSchema.default(30),
-  CODE_FAILURES_PER_EMAIL_PER_DAY: countSchema.default(20),
+  CODE_FAILURES_PER_EMAIL_AND_ADDRESS_PER_DAY: countSchema.default(10),
+  CODE_FAILURES_PER_EMAIL_PER_DAY: countSchema.default(30),
   CODE_FAILURES_PER_ADDRESS_PER_HOUR: countSchema.default(50),
 };

@@ -10,7 +10,7 @@ import { RateLimiter } from '../rate-limit/rate-limiter.ts';
 import type { CodeRequest, CodeVerification } from './auth.schemas.ts';
 import { calculateKeyedHash } from './keyed-hash.ts';
 import { SessionsService } from './sessions.service.ts';
-import { buildSignInLimits } from './sign-in-limits.ts';
+import { buildFailureLimits, buildRequestLimits, type SignInLimits } from './sign-in-limits.ts';
 import { buildSignInMail } from './sign-in-mail.ts';
 import { SignInRepository } from './sign-in.repository.ts';
 
@@ -31,16 +31,16 @@ export class SignInService {
   ) {}
 
   async sendCode({ email, language }: CodeRequest, address: string): Promise<void> {
-    const { addressRequests, emailRequests } = buildSignInLimits(this.config, email, address);
-    await this.rateLimiter.consume(addressRequests);
-    await this.rateLimiter.consume(emailRequests);
+    const limits = buildRequestLimits(this.config, email, address);
+    await this.consumeLimits(limits);
 
     const code = generateCode();
     const lifetimeMinutes = this.config.CODE_LIFETIME_MINUTES;
     try {
       await this.mailer.sendMail(email, buildSignInMail(language, code, lifetimeMinutes));
     } catch (error) {
-      await this.rateLimiter.release(emailRequests);
+      await this.rateLimiter.release(limits.pair);
+      await this.rateLimiter.release(limits.email);
       throw error;
     }
     // Storing comes last, so that a failed delivery leaves the previous code valid.
@@ -51,9 +51,8 @@ export class SignInService {
   /** Returns the token of a new session. */
   async verifyCode({ email, code }: CodeVerification, address: string): Promise<string> {
     // An attempt counts as a failure until it succeeds, so parallel attempts cannot pass a limit.
-    const { addressFailures, emailFailures } = buildSignInLimits(this.config, email, address);
-    await this.rateLimiter.consume(addressFailures);
-    await this.rateLimiter.consume(emailFailures);
+    const limits = buildFailureLimits(this.config, email, address);
+    await this.consumeLimits(limits);
 
     const isRedeemed = await this.repository.redeemCode(
       email,
@@ -64,14 +63,20 @@ export class SignInService {
     if (!isRedeemed) {
       throw new ApiError('invalid_code', 'The code is wrong, used or expired.');
     }
-    await this.rateLimiter.release(addressFailures);
-    await this.rateLimiter.release(emailFailures);
+    await Promise.all(Object.values(limits).map(limit => this.rateLimiter.release(limit)));
     return this.sessions.createSession(await this.repository.upsertUser(email));
   }
 
   @Cron(CronExpression.EVERY_HOUR)
   deleteExpiredCodes(): Promise<void> {
     return this.repository.deleteExpiredCodes(this.clock.getNow());
+  }
+
+  /** A request that one limit refuses does not count against the following ones. */
+  private async consumeLimits({ address, pair, email }: SignInLimits): Promise<void> {
+    for (const limit of [address, pair, email]) {
+      await this.rateLimiter.consume(limit);
+    }
   }
 
   private hashCode(email: string, code: string): Buffer {
