@@ -39,6 +39,12 @@ test('artwork is cacheable', async () => {
   expect(headers.get('cache-control')).toMatch(/^public, max-age=\d+$/);
 });
 
+test.each(['pikachu', 'sprigatito'])('another origin may load the reply for %s', async id => {
+  const { headers } = await server.request('GET', `/artwork/${id}/normal`);
+
+  expect(headers.get('cross-origin-resource-policy')).toBe('cross-origin');
+});
+
 test('retro artwork uses only the four shades', async () => {
   const { body } = await server.request('GET', '/artwork/pikachu/normal?style=retro');
 

@@ -24,13 +24,9 @@ export class ArtworkController {
     @Query('style', { schema: styleSchema }) style: ArtworkStyle,
     @Res() reply: FastifyReply,
   ): Promise<void> {
+    // Set first, so that a page on another origin may also receive the 404.
+    reply.header('cross-origin-resource-policy', 'cross-origin');
     const image = await this.service.getImage({ speciesId, form }, Number(size), style);
-    reply
-      .type('image/png')
-      .headers({
-        'cache-control': 'public, max-age=2592000',
-        'cross-origin-resource-policy': 'cross-origin',
-      })
-      .send(image);
+    reply.type('image/png').header('cache-control', 'public, max-age=2592000').send(image);
   }
 }
