@@ -14,7 +14,7 @@ import {
   speciesReferenceSchema,
 } from '../content/content.schemas.ts';
 
-export const raidTierSchema = z.enum(RAID_TIERS).meta({ id: 'RaidTier' });
+const raidTierSchema = z.enum(RAID_TIERS).meta({ id: 'RaidTier' });
 
 export const counterEntrySchema = speciesReferenceSchema
   .extend({

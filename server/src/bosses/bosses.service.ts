@@ -7,7 +7,6 @@ import {
   type CounterOptions,
   DAY_MS,
   getWorldwideInterval,
-  isBossActive,
   limitCounters,
   listBossMoves,
   type RaidBoss,
@@ -58,7 +57,7 @@ export class BossesService {
   private published: PublishedBosses | undefined;
 
   constructor(
-    private readonly repository: BossesRepository,
+    repository: BossesRepository,
     private readonly ranker: CounterRanker,
     private readonly catalogs: CatalogService,
     private readonly clock: Clock,
@@ -94,12 +93,6 @@ export class BossesService {
     return (await this.listBosses()).find(boss => boss.id === id);
   }
 
-  /** Returns a boss that can be raided now in at least one time zone, with the free counters. */
-  async findActiveBoss(id: string): Promise<RaidBoss | undefined> {
-    const boss = await this.findBoss(id);
-    return boss && isBossActive(boss, this.clock.getNow().getTime()) ? boss : undefined;
-  }
-
   /** Ranks the counters of any species. Only a published record, found by `id`, can be verified. */
   async getCounters(
     boss: BossDefinition & { id?: string },
@@ -111,32 +104,6 @@ export class BossesService {
     const ranking = this.ranker.getRanking(catalog, boss, options);
     const verifiedFingerprint = rows.find(row => row.id === boss.id)?.verifiedFingerprint;
     return limitCounters(toCounterList(ranking, verifiedFingerprint), isSubscriber);
-  }
-
-  /** Returns the full default list of any record, drafts included, for an editor to approve. */
-  async getCounterReview(id: string): Promise<CounterList & { fingerprint: string }> {
-    const boss = await this.requireRow(id);
-    const ranking = this.ranker.getRanking(await this.catalogs.getCatalog(), boss);
-    return {
-      ...toCounterList(ranking, boss.verifiedFingerprint),
-      fingerprint: ranking.fingerprint,
-    };
-  }
-
-  /** Approves the list with `fingerprint`. Fails as `conflict` if it changed since the review. */
-  async verifyCounters(id: string, fingerprint: string): Promise<void> {
-    if ((await this.getCounterReview(id)).fingerprint !== fingerprint) {
-      throw new ApiError('conflict', `The counters of boss "${id}" no longer match fingerprint.`);
-    }
-    await this.repository.setVerifiedFingerprint(id, fingerprint);
-  }
-
-  private async requireRow(id: string): Promise<BossRow> {
-    const boss = await this.repository.find(id);
-    if (!boss) {
-      throw new ApiError('not_found', `No boss has the id "${id}".`);
-    }
-    return boss;
   }
 
   private excludeEnded(bosses: RaidBoss[]): RaidBoss[] {

@@ -7,7 +7,7 @@ import {
 } from '../../../domain/src/gameMaster/index.ts';
 
 /** Five times the size of GAME_MASTER.json in 2026. */
-export const MAX_SOURCE_BYTES = 100_000_000;
+const MAX_SOURCE_BYTES = 100_000_000;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 // The result of the normalizer is validated in full, so only the outer shape is checked here.

@@ -1,24 +1,10 @@
-import {
-  applyDecorators,
-  Body,
-  Controller,
-  Delete,
-  Get,
-  Header,
-  Param,
-  Post,
-} from '@nestjs/common';
+import { Body, Controller, Delete, Get, Param, Post } from '@nestjs/common';
 import { z } from 'zod';
 import { CurrentUser } from '../auth/auth.decorators.ts';
 import type { SessionUser } from '../auth/sessions.repository.ts';
 import { Returns } from '../http/returns.decorator.ts';
 import { type HostRequest, hostRequestSchema, type Room, roomSchema } from './rooms.schemas.ts';
 import { RoomsService } from './rooms.service.ts';
-
-/** `no-store` keeps trainer codes out of the phone's HTTP cache. */
-function ReturnsRoom(): MethodDecorator {
-  return applyDecorators(Returns(roomSchema), Header('cache-control', 'no-store'));
-}
 
 function UuidParam(name: string): ParameterDecorator {
   return Param(name, { schema: z.uuid() });
@@ -29,7 +15,7 @@ export class RoomsController {
   constructor(private readonly service: RoomsService) {}
 
   @Post()
-  @ReturnsRoom()
+  @Returns(roomSchema)
   createRoom(
     @CurrentUser() user: SessionUser,
     @Body({ schema: hostRequestSchema }) request: HostRequest,
@@ -38,37 +24,37 @@ export class RoomsController {
   }
 
   @Get(':id')
-  @ReturnsRoom()
+  @Returns(roomSchema)
   getRoom(@CurrentUser() user: SessionUser, @UuidParam('id') id: string): Promise<Room> {
     return this.service.get(id, user.id);
   }
 
   @Post(':id/ready')
-  @ReturnsRoom()
+  @Returns(roomSchema)
   markReady(@CurrentUser() user: SessionUser, @UuidParam('id') id: string): Promise<Room> {
     return this.service.markReady(id, user.id);
   }
 
   @Post(':id/leave')
-  @ReturnsRoom()
+  @Returns(roomSchema)
   leaveRoom(@CurrentUser() user: SessionUser, @UuidParam('id') id: string): Promise<Room> {
     return this.service.leave(id, user.id);
   }
 
   @Post(':id/start')
-  @ReturnsRoom()
+  @Returns(roomSchema)
   startRoom(@CurrentUser() user: SessionUser, @UuidParam('id') id: string): Promise<Room> {
     return this.service.start(id, user.id);
   }
 
   @Post(':id/close')
-  @ReturnsRoom()
+  @Returns(roomSchema)
   closeRoom(@CurrentUser() user: SessionUser, @UuidParam('id') id: string): Promise<Room> {
     return this.service.close(id, user.id);
   }
 
   @Post(':id/members/:userId/admit')
-  @ReturnsRoom()
+  @Returns(roomSchema)
   admitMember(
     @CurrentUser() user: SessionUser,
     @UuidParam('id') id: string,
@@ -78,7 +64,7 @@ export class RoomsController {
   }
 
   @Delete(':id/members/:userId')
-  @ReturnsRoom()
+  @Returns(roomSchema)
   removeMember(
     @CurrentUser() user: SessionUser,
     @UuidParam('id') id: string,

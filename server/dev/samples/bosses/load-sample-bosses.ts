@@ -1,7 +1,7 @@
 import type { INestApplication } from '@nestjs/common';
 import { BossesRepository } from '../../../src/bosses/bosses.repository.ts';
-import { BossesService } from '../../../src/bosses/bosses.service.ts';
 import { Database } from '../../../src/database/database.ts';
+import { verifyCounters } from '../../verify-counters.ts';
 import { createSampleTimeGetter } from '../sample-time.ts';
 import { createSampleBosses } from './sample-bosses.ts';
 
@@ -24,8 +24,7 @@ export async function loadSampleBosses(app: INestApplication, nowMs: number): Pr
     await app.get(BossesRepository).upsert(bosses, transaction);
   });
 
-  const service = app.get(BossesService);
   for (const id of VERIFIED_BOSS_IDS) {
-    await service.verifyCounters(id, (await service.getCounterReview(id)).fingerprint);
+    await verifyCounters(app, id);
   }
 }
