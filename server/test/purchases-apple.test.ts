@@ -1,26 +1,13 @@
 import { Status } from '@apple/app-store-server-library';
-import { beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../domain/src/index.ts';
 import { setUpAppStore } from './support/stores/app-store.ts';
 import { createCertificateChain } from './support/stores/certificate-chain.ts';
-import { createPurchaseClient } from './support/stores/purchase-client.ts';
-import { setUpServer } from './support/test-server.ts';
+import { setUpPurchases } from './support/stores/purchases.ts';
 
-const server = setUpServer({ LOG_LEVEL: 'silent' });
-const { mock, buySubscription, installVerifier } = setUpAppStore(server);
-const { redeemProof, isSubscriber, runChecksAfter } = createPurchaseClient(server);
-let user;
-
-beforeEach(async () => {
-  await server.query('DELETE FROM purchases');
-  user = await server.createUser();
-});
-
-async function subscribe() {
-  const subscription = buySubscription();
-  await redeemProof(user, subscription.proof);
-  return subscription;
-}
+const { server, user, mock, buySubscription, installVerifier, ...purchases } =
+  setUpPurchases(setUpAppStore);
+const { subscribe, redeemProof, isSubscriber, runChecksAfter } = purchases;
 
 function refund(subscription) {
   subscription.status = Status.REVOKED;

@@ -1,24 +1,18 @@
-import { beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS } from '../../domain/src/index.ts';
 import { setUpGooglePlay } from './support/stores/google-play.ts';
-import { createPurchaseClient } from './support/stores/purchase-client.ts';
-import { setUpServer } from './support/test-server.ts';
+import { setUpPurchases } from './support/stores/purchases.ts';
 
-const server = setUpServer({ LOG_LEVEL: 'silent' });
-const { mock, buySubscription } = setUpGooglePlay(server);
-const { redeemProof, isSubscriber, runChecksAfter } = createPurchaseClient(server);
-let user;
-
-beforeEach(async () => {
-  await server.query('DELETE FROM purchases');
-  user = await server.createUser();
-});
-
-async function subscribe() {
-  const purchase = buySubscription();
-  await redeemProof(user, purchase.proof);
-  return purchase;
-}
+const {
+  server,
+  user,
+  mock,
+  buySubscription,
+  subscribe,
+  redeemProof,
+  isSubscriber,
+  runChecksAfter,
+} = setUpPurchases(setUpGooglePlay);
 
 test.each([
   ['ACTIVE', true],

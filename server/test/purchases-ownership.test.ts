@@ -2,12 +2,9 @@ import { Status } from '@apple/app-store-server-library';
 import { beforeEach, expect, test } from 'vitest';
 import { DAY_MS } from '../../domain/src/index.ts';
 import { setUpAppStore } from './support/stores/app-store.ts';
-import { createPurchaseClient } from './support/stores/purchase-client.ts';
-import { setUpServer } from './support/test-server.ts';
+import { setUpPurchases } from './support/stores/purchases.ts';
 
-const server = setUpServer();
-const { buySubscription } = setUpAppStore(server);
-const { redeemProof, isSubscriber } = createPurchaseClient(server);
+const { server, buySubscription, redeemProof, isSubscriber } = setUpPurchases(setUpAppStore);
 let owner;
 let otherUser;
 

@@ -7,16 +7,12 @@ import { createProductionAdapters } from '../src/adapters.ts';
 import { calculateNextCheck } from '../src/purchases/check-schedule.ts';
 import { setUpAppStore } from './support/stores/app-store.ts';
 import { createCertificateChain, generateKeyPair } from './support/stores/certificate-chain.ts';
-import { createPurchaseClient } from './support/stores/purchase-client.ts';
-import { setUpServer } from './support/test-server.ts';
+import { setUpPurchases } from './support/stores/purchases.ts';
 
-const server = setUpServer({
-  LOG_LEVEL: 'silent',
+const { server, user, mock, buySubscription, redeemProof } = setUpPurchases(setUpAppStore, {
   STORE_TIMEOUT_MS: '200',
   PURCHASE_REQUESTS_PER_USER_PER_HOUR: '1',
 });
-const { mock, buySubscription } = setUpAppStore(server);
-const { redeemProof } = createPurchaseClient(server);
 
 test.each(['apple', 'google'])('production without %s credentials grants nothing', async store => {
   const { storeVerifiers } = createProductionAdapters(server.config);
@@ -24,7 +20,7 @@ test.each(['apple', 'google'])('production without %s credentials grants nothing
 
   const proof = { ...buySubscription().proof, store };
 
-  expect(await redeemProof(await server.createUser(), proof)).toBe('unavailable');
+  expect(await redeemProof(user, proof)).toBe('unavailable');
 });
 
 test("production creates both verifiers from the stores' key files", () => {
@@ -59,11 +55,10 @@ test('incomplete App Store settings stop the start-up and name what is missing',
 test('a store that does not reply within STORE_TIMEOUT_MS is unavailable', async () => {
   mock.failure = 'timeout';
 
-  expect(await redeemProof(await server.createUser(), buySubscription().proof)).toBe('unavailable');
+  expect(await redeemProof(user, buySubscription().proof)).toBe('unavailable');
 });
 
 test('purchase requests are limited per user', async () => {
-  const user = await server.createUser();
   await redeemProof(user, buySubscription().proof);
 
   expect(await redeemProof(user, buySubscription().proof)).toBe('rate_limited');
