@@ -3,6 +3,13 @@ import { parseEnv } from 'node:util';
 
 type Environment = Record<string, string | undefined>;
 
+/** Settings for tests, whose results must not depend on the machine's speed. */
+export const LONG_TIMEOUTS = {
+  DATABASE_CONNECTION_TIMEOUT_MS: '600000',
+  SMTP_TIMEOUT_MS: '600000',
+  STORE_TIMEOUT_MS: '600000',
+};
+
 function readEnvironmentFile(fileName: string): Environment {
   const url = new URL(`../../${fileName}`, import.meta.url);
   return existsSync(url) ? (parseEnv(readFileSync(url, 'utf8')) as Environment) : {};

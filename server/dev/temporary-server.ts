@@ -1,5 +1,6 @@
+import { SchedulerRegistry } from '@nestjs/schedule';
 import { dropDatabase, generateTemporaryDatabaseUrl } from './databases.ts';
-import { readDevelopmentEnvironment } from './environment.ts';
+import { LONG_TIMEOUTS, readDevelopmentEnvironment } from './environment.ts';
 import { type DevelopmentServer, startServer } from './start-server.ts';
 
 /** Starts a server on a free port and a new database, which `stop` drops. */
@@ -10,6 +11,7 @@ export async function startTemporaryServer(
   const databaseUrl = generateTemporaryDatabaseUrl(environment.DATABASE_URL!);
   const server = await startServer({
     ...environment,
+    ...LONG_TIMEOUTS,
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
     PORT: '0',
@@ -20,6 +22,10 @@ export async function startTemporaryServer(
     QUEUE_SWEEP_INTERVAL_MS: '3600000',
     ...settings,
   });
+  // The jobs follow the system's time, so they would race with a test that calls one itself.
+  for (const job of server.app.get(SchedulerRegistry).getCronJobs().values()) {
+    await job.stop();
+  }
   return {
     ...server,
     async stop() {

@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { buildEvent } from '../../domain/src/events/__tests__/buildEvent.ts';
 import { EventsRepository } from '../src/events/events.repository.ts';
 import { setUpServer } from './support/test-server.ts';
+import { START_TIME } from './support/test-time.ts';
 
 const server = setUpServer();
 
@@ -16,7 +17,7 @@ async function listEvents() {
 }
 
 beforeEach(async () => {
-  server.adapters.clock.setNow('2027-01-12T00:00:00Z');
+  server.adapters.clock.setNow(START_TIME);
   await server.query('DELETE FROM events');
 });
 

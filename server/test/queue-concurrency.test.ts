@@ -14,14 +14,7 @@ const { server, createPlayer } = setUpRaids();
 async function startApiProcess() {
   const child = fork(new URL('support/api-process-main.ts', import.meta.url), {
     execArgv: ['--import', '@swc-node/register/esm-register'],
-    env: {
-      ...process.env,
-      DATABASE_URL: server.config.DATABASE_URL,
-      INBOX_PORT: '0',
-      // No deadline passes, however slow the machine is.
-      MATCH_RECEIPT_TIMEOUT_SECONDS: '3600',
-      READY_TIMEOUT_SECONDS: '3600',
-    },
+    env: { ...process.env, DATABASE_URL: server.config.DATABASE_URL },
   });
   onTestFinished(() => void child.kill('SIGKILL'));
   const [{ url }] = await once(child, 'message');

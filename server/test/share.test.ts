@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { buildEvent } from '../../domain/src/events/__tests__/buildEvent.ts';
 import { EventsRepository } from '../src/events/events.repository.ts';
 import { setUpServer } from './support/test-server.ts';
@@ -17,8 +17,6 @@ async function getEventPage(fields, headers = {}) {
   const { status, body } = await server.request('GET', '/open/events/test-event', { headers });
   return { status, html: body.toString() };
 }
-
-beforeEach(() => server.adapters.clock.setNow('2027-01-12T00:00:00Z'));
 
 test('shows the event in the language that the browser prefers', async () => {
   const { html } = await getEventPage(

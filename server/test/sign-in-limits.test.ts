@@ -37,7 +37,7 @@ test('a limited request says when to retry', async () => {
   await repeatCall(3, () => requestCode(email));
   server.adapters.clock.advance(HOUR_MS / 2);
 
-  expect((await requestCode(email)).body.retryAfterSeconds).toBeCloseTo(1800, -2);
+  expect((await requestCode(email)).body.retryAfterSeconds).toBe(1800);
 });
 
 test('the request limit ends with its hour', async () => {

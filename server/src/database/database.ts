@@ -3,7 +3,6 @@ import pg from 'pg';
 import { CONFIG } from '../config/config.ts';
 import type { DatabaseConfig } from './database.config.ts';
 
-const CONNECTION_TIMEOUT_MS = 5000;
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
 
@@ -28,7 +27,7 @@ export class Database implements Queryable, OnApplicationShutdown {
     this.pool = new pg.Pool({
       connectionString: config.DATABASE_URL,
       max: config.DATABASE_POOL_SIZE,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      connectionTimeoutMillis: config.DATABASE_CONNECTION_TIMEOUT_MS,
       types,
     });
     // A lost connection emits "error", which ends the process unless it has a listener. The pool

@@ -8,7 +8,7 @@ import {
   dropDatabase,
   generateTemporaryDatabaseUrl,
 } from '../../dev/databases.ts';
-import { readDevelopmentEnvironment } from '../../dev/environment.ts';
+import { LONG_TIMEOUTS, readDevelopmentEnvironment } from '../../dev/environment.ts';
 import { startInbox } from '../../dev/inbox/inbox.ts';
 
 export const INSTALL_DIRECTORY = inject('installDirectory');
@@ -29,6 +29,7 @@ export async function createSettings() {
   const inbox = await startInbox(0);
   onTestFinished(() => inbox.stop());
   const settings = {
+    ...LONG_TIMEOUTS,
     DATABASE_URL: databaseUrl,
     AUTH_SECRET: crypto.randomUUID(),
     SMTP_URL: inbox.smtpUrl,

@@ -1,6 +1,7 @@
 import { beforeEach } from 'vitest';
 import { buildEvent } from '../../../domain/src/events/__tests__/buildEvent.ts';
 import { setUpServer } from './test-server.ts';
+import { START_TIME } from './test-time.ts';
 
 export function buildAdminEvent(fields = {}) {
   const { updatedAt: _updatedAt, ...event } = buildEvent();
@@ -43,7 +44,7 @@ export function setUpAdmin(settings = {}) {
   };
 
   beforeEach(async () => {
-    server.adapters.clock.setNow('2027-01-12T00:00:00Z');
+    server.adapters.clock.setNow(START_TIME);
     await server.query(
       'TRUNCATE events, bosses, guides, form_releases, catalog_snapshots, content_changes',
     );

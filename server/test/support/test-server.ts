@@ -2,6 +2,7 @@ import { afterAll, beforeAll } from 'vitest';
 import { startTemporaryServer } from '../../dev/temporary-server.ts';
 import { createTestUser } from '../../dev/users.ts';
 import { Database } from '../../src/database/database.ts';
+import { START_TIME } from './test-time.ts';
 
 /** Runs a server on a database of its own for the tests of the calling file. */
 export function setUpServer(settings = {}) {
@@ -31,6 +32,7 @@ export function setUpServer(settings = {}) {
 
   beforeAll(async () => {
     running = await startTemporaryServer(settings);
+    running.adapters.clock.freezeAt(START_TIME);
     // Adds `app`, `adapters`, `config`, `inbox` and `url`.
     Object.assign(server, running);
   });
