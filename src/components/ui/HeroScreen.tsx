@@ -3,6 +3,7 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
   type ScrollViewProps,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,11 +17,21 @@ import { ScreenScrollView } from './ScreenScrollView';
 import type { TextColor } from './Text';
 
 const COLLAPSE_OFFSET = 24;
+const MAX_ARTWORK_SIZE = 140;
+const ARTWORK_WIDTH_SHARE = 0.34;
+
+/** Returns the size of a hero's artwork that leaves the title enough width. */
+export function useHeroArtworkSize(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.min(MAX_ARTWORK_SIZE, (width * ARTWORK_WIDTH_SHARE) / fontScale);
+}
 
 interface HeroScreenProps {
   /** Shown in the header once the hero scrolls away. */
   title: string;
   gradient: readonly [string, string];
+  /** A `HeroPill`. It has a row of its own, since it would wrap beside the artwork. */
+  pill?: ReactNode;
   heroContent: ReactNode;
   artwork: ReactNode;
   /** Receives the icon colour, which differs over the hero and in the plain header. */
@@ -34,6 +45,7 @@ interface HeroScreenProps {
 export function HeroScreen({
   title,
   gradient,
+  pill,
   heroContent,
   artwork,
   renderHeaderActions,
@@ -82,18 +94,15 @@ export function HeroScreen({
         scrollEventThrottle={32}
         refreshControl={refreshControl}
       >
-        <View
-          style={[
-            styles.hero,
-            hasLargeText && styles.stackedHero,
-            { paddingTop: top + HEADER_BAR_HEIGHT },
-          ]}
-        >
+        <View style={[styles.hero, { paddingTop: top + HEADER_BAR_HEIGHT }]}>
           <HeroBackground gradient={gradient} />
-          <View style={hasLargeText ? styles.stackedHeroContent : styles.heroContent}>
-            {heroContent}
+          {pill}
+          <View style={[styles.heroBody, hasLargeText && styles.stackedHero]}>
+            <View style={hasLargeText ? styles.stackedHeroContent : styles.heroContent}>
+              {heroContent}
+            </View>
+            {artwork}
           </View>
-          {artwork}
         </View>
         {children}
       </ScreenScrollView>
@@ -112,13 +121,8 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: 6,
   },
   heroActions: { flexDirection: 'row', alignItems: 'center' },
-  hero: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: spacing.m,
-    padding: spacing.l,
-    overflow: 'hidden',
-  },
+  hero: { gap: spacing.s, padding: spacing.l, overflow: 'hidden' },
+  heroBody: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.m },
   heroContent: { flex: 1, gap: spacing.s },
   stackedHero: { flexDirection: 'column' },
   stackedHeroContent: { alignSelf: 'stretch', gap: spacing.s },
