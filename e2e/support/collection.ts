@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 import { buildCreature } from '../../dev/samples/buildCreature';
 import type { Creature } from '../../domain/src';
 
@@ -23,7 +23,11 @@ export function readCollection({ page }: Phone): Promise<Creature[]> {
 }
 
 /** Presses the button `buttonName` and answers the file picker that it opens. */
-export async function chooseFiles({ page }: Phone, buttonName: string, files) {
+export async function chooseFiles(
+  { page }: Phone,
+  buttonName: string,
+  files: Parameters<FileChooser['setFiles']>[0],
+) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName }).click();
   await (await chooser).setFiles(files);
