@@ -1,7 +1,11 @@
 import { defineCapture } from '../support/capture';
 
 defineCapture('reminders', async ({ page, phone, capture, t }) => {
-  await phone.launch('/reminders');
+  await phone.launch('/reminders', { isOnline: false });
+  await page.getByRole('button', { name: t('retry') }).scrollIntoViewIfNeeded();
+  await capture('reminders-needs-connection');
+
+  await phone.launch('/reminders', { isOnline: true });
   await page.getByText(t('reminders:none.detail')).waitFor();
   await capture('reminders-empty');
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
 import { MINUTE_MS } from '../../../../domain/src';
 import { buildEvent } from '../../../../domain/src/events/__tests__/buildEvent';
+import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
 import { createFetch, renderApp } from '../../../__tests__/support/renderApp';
 
 const EVENT = buildEvent({ name: { en: 'Test Event', ja: 'テストイベント' } });
@@ -10,7 +11,6 @@ const EVENT_PATH = '/events/test-event';
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-12T00:10:00Z') }));
 afterEach(() => jest.useRealTimers());
 
-const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const listReminders = device => Object.values(device.getState().scheduledNotifications);
 
 async function pressBell(deviceState = {}) {
@@ -110,4 +110,36 @@ test('an offline restart keeps the one reminder', async () => {
   await advanceTime(100);
 
   expect(restarted.device.getState().scheduledNotifications).toEqual(scheduledNotifications);
+});
+
+describe('before the events have loaded', () => {
+  async function openSettings(options) {
+    await renderApp(options);
+    fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+    await advanceTime(100);
+  }
+  const fetchWithoutReply = () => new Promise(() => {});
+
+  test('Settings does not report the number of reminders', async () => {
+    await openSettings({ fetch: fetchWithoutReply });
+
+    expect(screen.getByText('Event reminders')).toBeOnTheScreen();
+  });
+
+  test('the list is loading rather than empty', async () => {
+    await openSettings({ fetch: fetchWithoutReply });
+
+    await pressButton(/^Notifications/);
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.queryByText('No reminders yet')).toBeNull();
+  });
+
+  test('the list explains a missing connection', async () => {
+    await openSettings({ deviceState: { isOnline: false } });
+
+    await pressButton(/^Notifications/);
+
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+  });
 });

@@ -6,13 +6,23 @@ import { useRemindedEvents } from '../hooks/useRemindedEvents';
 
 export function RemindersRow() {
   const { t } = useTranslation('reminders');
-  const { events, isBlocked } = useRemindedEvents();
-  const summary = events.length > 0 ? t('summary', { count: events.length }) : t('none.title');
+  const { events, isLoaded, isBlocked } = useRemindedEvents();
+
+  function getSummary(): string {
+    if (!isLoaded) {
+      return t('channels.reminders');
+    }
+    if (isBlocked) {
+      return t('blocked.title');
+    }
+    return events.length > 0 ? t('summary', { count: events.length }) : t('none.title');
+  }
+
   return (
     <ScreenLinkRow
       leading={<IconTile icon={Bell} />}
       title={t('title')}
-      subtitle={isBlocked ? t('blocked.title') : summary}
+      subtitle={getSummary()}
       screenName="Reminders"
     />
   );

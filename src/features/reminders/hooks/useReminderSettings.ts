@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { EventType } from '../../../../domain/src';
 import { memoizeByServices, useServices } from '../../../services';
 import { createPersistedStore } from '../../../storage/createPersistedStore';
+import { useIsStoreLoaded } from '../../../storage/useIsStoreLoaded';
 import { useEvents } from '../../events';
 import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '../utils/reminderSettings';
 import { useNotificationAccess } from './useNotificationAccess';
@@ -16,10 +16,7 @@ export function useReminderSettings(): ReminderSettings {
 }
 
 export function useAreReminderSettingsLoaded(): boolean {
-  const { loaded } = getReminderStore(useServices());
-  const [isLoaded, setIsLoaded] = useState(false);
-  useEffect(() => void loaded.then(() => setIsLoaded(true)), [loaded]);
-  return isLoaded;
+  return useIsStoreLoaded(getReminderStore(useServices()));
 }
 
 /** An action that turns a reminder on asks for permission first, and changes nothing without it. */

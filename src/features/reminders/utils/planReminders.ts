@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, type ResolvedEvent } from '../../../../domain/src';
 import { getOverride, hasReminder, type ReminderSettings } from './reminderSettings';
 
 /** iOS keeps 64 pending notifications, and a raid queue needs a few of them. */
-export const MAX_REMINDER_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 export const REMINDER_ID_PREFIX = 'reminder:';
 /** Android can deliver an inexact alarm this late, so a due reminder stays in the plan meanwhile. */
 const MAX_DELIVERY_DELAY_MS = HOUR_MS;
