@@ -1,7 +1,7 @@
 import Gem from 'lucide-react-native/icons/gem';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   ActionButtons,
   type ButtonProps,
@@ -13,13 +13,7 @@ import {
   getTextColor,
   Touchable,
 } from '../../../components/ui';
-import {
-  createStyles,
-  MAX_BAR_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  spacing,
-  useTheme,
-} from '../../../theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../theme';
 import type { PurchaseOutcome } from '../utils/purchaseFlows';
 import { BenefitList } from './BenefitList';
 import { LegalLinks } from './LegalLinks';
@@ -47,7 +41,6 @@ export function PaywallLayout({
   children,
 }: PropsWithChildren<PaywallLayoutProps>) {
   const { t } = useTranslation('subscription');
-  const styles = useStyles();
   const theme = useTheme();
 
   const renderRestoreButton = (color: TextColor) => (
@@ -102,7 +95,7 @@ export function PaywallLayout({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   restoreButton: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
@@ -113,4 +106,4 @@ const useStyles = createStyles(() => ({
   // Centres the icon on the rings of the hero's background.
   artwork: { marginRight: 42, marginBottom: 42 },
   content: { gap: spacing.s, paddingHorizontal: spacing.l, paddingTop: spacing.m },
-}));
+});

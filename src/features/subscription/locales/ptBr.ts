@@ -30,7 +30,7 @@ export const ptBr: Translation<typeof en> = {
     title: 'Plano',
     yearly: 'Anual',
     monthly: 'Mensal',
-    saving: 'Poupe {{percent}}%',
+    saving: 'Economize {{percent}}%',
   },
   renewal: {
     yearly: '{{price}} por ano. Renova até você cancelar na sua conta da loja.',
