@@ -43,6 +43,10 @@ defineCapture('sign-in', async ({ page, phone, server, capture, t }) => {
   await pressButton('account:deletion.action');
   await capture('account-delete-confirm');
 
+  await phone.launch('/sign-in');
+  await page.getByText(EMAIL, { exact: true }).last().waitFor();
+  await capture('sign-in-already-signed-in');
+
   await phone.launch('/settings', { token: 'revoked' });
   await page.getByText(t('account:expired')).first().waitFor();
   await capture('account-session-ended');

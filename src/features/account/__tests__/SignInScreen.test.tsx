@@ -1,5 +1,6 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
+import { MINUTE_MS } from '../../../../domain/src';
 import { ACCOUNT, buildErrorReply, createAccountApi } from '../../../__tests__/support/accountApi';
 import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
 import { renderApp } from '../../../__tests__/support/renderApp';
@@ -15,10 +16,15 @@ afterEach(() => jest.useRealTimers());
 const enterCode = async code =>
   fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), code);
 
-async function submitEmail(email, options = {}) {
+async function openSignIn(options) {
   const app = await renderApp({ fetch: api.fetch, ...options });
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   await pressButton(/^Sign in/);
+  return app;
+}
+
+async function submitEmail(email, options = {}) {
+  const app = await openSignIn(options);
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   await pressButton('Send code');
   await advanceTime(0);
@@ -109,6 +115,65 @@ test('a new code can be requested after 30 s', async () => {
 
   await screen.findByText('New code sent');
   expect(api.listBodies('/auth/request')).toHaveLength(2);
+});
+
+describe('after a restart during the code step', () => {
+  let storage;
+
+  beforeEach(async () => {
+    storage = createMemoryStorage();
+    await submitEmail(ACCOUNT.email, { storage });
+  });
+
+  async function restartApp(delayMs = 0) {
+    screen.unmount();
+    jest.setSystemTime(Date.now() + delayMs);
+    await openSignIn({ storage });
+  }
+
+  test('the code is verified for the same email', async () => {
+    await restartApp();
+
+    await enterCode('123456');
+
+    expect(api.listBodies('/auth/verify')).toEqual([{ email: ACCOUNT.email, code: '123456' }]);
+  });
+
+  test('the resend delay counts from the request', async () => {
+    await restartApp(MINUTE_MS);
+
+    expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+  });
+
+  test('an expired code leads to the email step with the same email', async () => {
+    await restartApp(10 * MINUTE_MS);
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue(ACCOUNT.email);
+  });
+
+  test('a code that the player discarded leads to the email step', async () => {
+    await pressButton('Use another email');
+
+    await restartApp();
+
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  test('a completed sign-in leaves no email behind', async () => {
+    await enterCode('123456');
+
+    await restartApp();
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('');
+  });
+});
+
+test('a signed-in player is not asked for an email', async () => {
+  const { device } = await renderApp({ fetch: api.fetch, deviceState: { token: 'token' } });
+
+  await act(async () => device.setState({ tappedNotificationPath: '/sign-in' }));
+
+  expect(await screen.findByRole('heading', { name: 'Signed in' })).toBeOnTheScreen();
 });
 
 test('a revoked token signs the app out and keeps its stored data', async () => {

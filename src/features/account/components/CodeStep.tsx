@@ -38,7 +38,7 @@ export function CodeStep({ email, onChangeEmail, onSignedIn }: CodeStepProps) {
           label={t('code.paste')}
           onPress={entry.pasteCode}
         />
-        <ResendButton email={email} onCodeSent={entry.reset} />
+        <ResendButton onCodeSent={entry.reset} />
         <Button isCompact variant="text" label={t('code.changeEmail')} onPress={onChangeEmail} />
       </Column>
     </SignInLayout>

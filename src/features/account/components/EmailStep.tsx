@@ -10,7 +10,7 @@ import { SignInLayout } from './SignInLayout';
 
 interface EmailStepProps {
   initialEmail: string;
-  onCodeSent(email: string): void;
+  onCodeSent(): void;
 }
 
 export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
@@ -22,7 +22,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     setHasSubmitted(true);
     if (isValidEmail(email)) {
       await sendCode(normalizeEmail(email));
-      onCodeSent(normalizeEmail(email));
+      onCodeSent();
     }
   });
 

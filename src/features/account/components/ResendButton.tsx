@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { SECOND_MS } from '../../../../domain/src';
 import { Button, Column, showToast, Text } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
@@ -8,26 +8,19 @@ import { useServices } from '../../../services';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { useAccountRequest } from '../hooks/useAccountRequest';
 import { useSendCode } from '../hooks/useSendCode';
+import { getCodeRequestStore } from '../utils/codeRequest';
 import { RequestErrorNotice } from './RequestErrorNotice';
 
 const RESEND_DELAY_SECONDS = 30;
 
-interface ResendButtonProps {
-  email: string;
-  onCodeSent(): void;
-}
-
-/** Counts down from the moment it appears, which is when the first code was sent. */
-export function ResendButton({ email, onCodeSent }: ResendButtonProps) {
+export function ResendButton({ onCodeSent }: { onCodeSent(): void }) {
   const { t } = useTranslation('account');
-  const { clock } = useServices();
   const sendCode = useSendCode();
-  const [sentAtMs, setSentAtMs] = useState(() => clock.getNowMs());
+  const { email, sentAtMs } = useStore(getCodeRequestStore(useServices()));
   const elapsedSeconds = Math.max(0, Math.floor((useNow(SECOND_MS) - sentAtMs) / SECOND_MS));
   const seconds = RESEND_DELAY_SECONDS - elapsedSeconds;
   const request = useAccountRequest(async () => {
     await sendCode(email);
-    setSentAtMs(clock.getNowMs());
     onCodeSent();
     showToast({ message: t('code.resent'), tone: 'success' });
   });
