@@ -12,6 +12,15 @@ async function launchSignedIn(phone, server) {
   return user;
 }
 
+async function signOutOffline(phone, server) {
+  const { page } = phone;
+  await launchSignedIn(phone, server);
+  await phone.setState({ isOnline: false });
+  await getButton(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: /keep/i }).click();
+  await page.getByText('Signed out').waitFor();
+}
+
 test('a player signs in with the emailed code and stays signed in after a restart', async ({
   page,
   phone,
@@ -37,17 +46,20 @@ test('Paste takes the code from a copied message', async ({ page, phone, server 
 });
 
 test('an offline sign-out revokes the token when the connection returns', async ({
-  page,
   phone,
   server,
 }) => {
-  await launchSignedIn(phone, server);
-  await phone.setState({ isOnline: false });
-  await getButton(page, 'Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: /keep/i }).click();
-  await page.getByText('Signed out').waitFor();
+  await signOutOffline(phone, server);
 
   await phone.setState({ isOnline: true });
+
+  await expect.poll(() => server.call('query', 'SELECT FROM sessions')).toEqual([]);
+});
+
+test('an offline sign-out revokes the token after a restart', async ({ phone, server }) => {
+  await signOutOffline(phone, server);
+
+  await phone.launch('/events', { isOnline: true });
 
   await expect.poll(() => server.call('query', 'SELECT FROM sessions')).toEqual([]);
 });

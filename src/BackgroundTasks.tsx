@@ -2,7 +2,7 @@ import { useAccountRefresh } from './api';
 import { useCatalogUpdates } from './catalog';
 import { SyncTasks } from './features/sync';
 import { useBossesRefresh } from './features/raids';
-import { useExpiredSessionNotice } from './features/account';
+import { useExpiredSessionNotice, useTokenRevocation } from './features/account';
 import { useNotificationSetup, useReminderScheduling } from './features/reminders';
 import { useRaidTracking } from './features/rooms';
 import { useWidgetUpdates } from './features/widgets';
@@ -17,6 +17,7 @@ export function BackgroundTasks() {
   useNotificationSetup();
   useRaidTracking();
   useReminderScheduling();
+  useTokenRevocation();
   useWidgetUpdates();
   usePurchaseUpdates();
   return <SyncTasks />;

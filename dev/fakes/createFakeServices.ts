@@ -46,6 +46,8 @@ export function createFakeServices(device: Device, options: FakeServicesOptions 
       readToken: async () => getState().token,
       writeToken: async token => setState({ token }),
       deleteToken: async () => setState({ token: null }),
+      readUnrevokedTokens: async () => getState().unrevokedTokens,
+      writeUnrevokedTokens: async unrevokedTokens => setState({ unrevokedTokens }),
     },
     locale: { getSettings: () => getState().locale, subscribe },
     network: createFakeNetwork(device, apiUrl, options.fetch ?? fetch),

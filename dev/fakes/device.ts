@@ -22,6 +22,7 @@ export interface DeviceState extends PushState, WidgetsState {
   /** Shows every screen in this theme, also the screens that a subscriber never sees. */
   themeName?: ThemeName;
   token: string | null;
+  unrevokedTokens: string[];
   storeMode: StoreMode;
   storeSubscription: FakeSubscription | null;
   finishedTransactionId: string | null;
@@ -51,6 +52,7 @@ export function createDevice(state: Partial<DeviceState> = {}): Device {
     isStorageFull: false,
     textScale: 1,
     token: null,
+    unrevokedTokens: [],
     storeMode: 'available',
     storeSubscription: null,
     finishedTransactionId: null,

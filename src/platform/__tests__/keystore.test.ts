@@ -54,3 +54,31 @@ test('deleting resets the same service', async () => {
 
   expect(Keychain.resetGenericPassword).toHaveBeenCalledWith({ service });
 });
+
+test('unrevoked tokens are stored apart from the session', async () => {
+  await keystore.writeUnrevokedTokens(['first', 'second']);
+
+  expect(Keychain.setGenericPassword).toHaveBeenCalledWith(
+    'session',
+    '["first","second"]',
+    expect.objectContaining({ service: 'app.dexday.unrevoked' }),
+  );
+});
+
+test.each([
+  [false, []],
+  [{ username: 'session', password: '["first"]' }, ['first']],
+])(
+  'the credentials %j are read as the unrevoked tokens %j',
+  async (credentials, expectedTokens) => {
+    Keychain.getGenericPassword.mockResolvedValueOnce(credentials);
+
+    expect(await keystore.readUnrevokedTokens()).toEqual(expectedTokens);
+  },
+);
+
+test('an empty list of unrevoked tokens deletes its entry', async () => {
+  await keystore.writeUnrevokedTokens([]);
+
+  expect(Keychain.resetGenericPassword).toHaveBeenCalledWith({ service: 'app.dexday.unrevoked' });
+});
