@@ -4,9 +4,9 @@ import { billing } from './billing';
 import { calendar } from './calendar';
 import { clipboard } from './clipboard';
 import { createCrashReporter } from './crashReporter';
-import { files } from './files';
 import { datePicker } from './datePicker';
 import { documentPicker } from './documentPicker';
+import { files } from './files';
 import { imagePicker } from './imagePicker';
 import { imageProcessor } from './imageProcessor';
 import { createKeystore } from './keystore';
@@ -34,9 +34,9 @@ export function createNativeServices({ apiUrl, sentryDsn }: BuildSettings): Serv
     clipboard,
     clock: { getNowMs: () => Date.now() },
     crashReporter: createCrashReporter(sentryDsn),
-    files,
     datePicker,
     documentPicker,
+    files,
     imagePicker,
     imageProcessor,
     keystore: createKeystore(storage),
