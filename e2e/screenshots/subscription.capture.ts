@@ -15,7 +15,11 @@ defineCapture('paywall', async ({ page, phone, server, capture, t }) => {
     await phone.setState({ storeSubscription: { ...storeSubscription, status } });
   }
 
-  await phone.launch('/plus', { storeMode: 'unavailable' });
+  await phone.launch('/plus', { isOnline: false });
+  await page.getByText(t('needsConnection.title')).last().waitFor();
+  await capture('paywall-needs-connection');
+
+  await phone.launch('/plus', { isOnline: true, storeMode: 'unavailable' });
   await captureOutcome('storeUnavailable');
 
   await phone.setState({ storeMode: 'available' });

@@ -99,6 +99,16 @@ test('a code that could not be checked stays in the field', async () => {
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('123456');
 });
 
+test('a reply without a token starts no session', async () => {
+  api.handlers['/auth/verify'] = () => Response.json({ token: null });
+  const { device } = await submitEmail(ACCOUNT.email);
+
+  await enterCode('123456');
+
+  await screen.findByText('Needs connection');
+  expect(device.getState().token).toBeNull();
+});
+
 test('a new code cannot be requested for 30 s', async () => {
   await submitEmail(ACCOUNT.email);
 

@@ -65,3 +65,11 @@ test.each([
   expect(await restore()).toBe(outcome);
   expect(device.getState().finishedTransactionId === 'id').toBe(isFinished);
 });
+
+test('a purchase that a captive portal answers stays unfinished', async () => {
+  const { api, device, buy } = setUpFlows();
+  api.handlers['/purchases'] = () => new Response('<html></html>');
+
+  expect(await buy()).toBe('unconfirmed');
+  expect(device.getState().finishedTransactionId).toBeNull();
+});
