@@ -1,3 +1,4 @@
+export * from './eventTypeLabels.ts';
 export * from './filterEvents.ts';
 export * from './gameEvent.ts';
 export * from './groupEvents.ts';

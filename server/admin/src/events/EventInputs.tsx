@@ -1,5 +1,6 @@
 import { Box } from '@mui/material';
 import { useRecordContext } from 'react-admin';
+import { EVENT_TYPE_LABELS } from '../../../../domain/src/index.ts';
 import type { AdminEvent } from '../api/types.ts';
 import { Columns } from '../components/Page.tsx';
 import { Section } from '../components/Section.tsx';
@@ -12,7 +13,6 @@ import { LocalizedTextInput } from '../inputs/LocalizedTextInput.tsx';
 import { MoveInput } from '../inputs/MoveInput.tsx';
 import { ScheduleSection } from '../inputs/ScheduleSection.tsx';
 import { TimeInput } from '../inputs/TimeInput.tsx';
-import { EVENT_TYPE_LABELS } from './eventTemplates.ts';
 
 function KeyTimesInput({ timeZone }: { timeZone: string }) {
   return (

@@ -10,16 +10,11 @@ import {
   ToggleButtonGroup,
 } from '@mui/material';
 import { type SubmitEvent, useState } from 'react';
-import type { Species } from '../../../../domain/src/index.ts';
+import { EVENT_TYPE_LABELS, type Species } from '../../../../domain/src/index.ts';
 import { useCatalog } from '../catalog/CatalogProvider.tsx';
 import { SpeciesPicker } from '../inputs/SpeciesPicker.tsx';
 import { useOpenDraft } from '../records/useOpenDraft.ts';
-import {
-  EVENT_TEMPLATES,
-  EVENT_TYPE_LABELS,
-  fillTemplate,
-  type TemplateType,
-} from './eventTemplates.ts';
+import { EVENT_TEMPLATES, fillTemplate, type TemplateType } from './eventTemplates.ts';
 
 const TEMPLATE_TYPES = Object.keys(EVENT_TEMPLATES) as TemplateType[];
 

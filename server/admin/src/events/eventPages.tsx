@@ -2,6 +2,7 @@ import { Button } from '@mui/material';
 import { Calendar, Plus, WandSparkles } from 'lucide-react';
 import { useState } from 'react';
 import { DataTable } from 'react-admin';
+import { EVENT_TYPE_LABELS } from '../../../../domain/src/index.ts';
 import type { AdminEvent } from '../api/types.ts';
 import { formatScheduleTime } from '../components/formatTime.ts';
 import { ItemLabel } from '../components/ItemLabel.tsx';
@@ -12,7 +13,7 @@ import { RecordList } from '../records/RecordList.tsx';
 import type { RecordType } from '../records/recordType.ts';
 import { useOpenDraft } from '../records/useOpenDraft.ts';
 import { EventInputs } from './EventInputs.tsx';
-import { BLANK_EVENT, EVENT_TYPE_LABELS } from './eventTemplates.ts';
+import { BLANK_EVENT } from './eventTemplates.ts';
 import { TemplateDialog } from './TemplateDialog.tsx';
 
 const Column = DataTable.Col<AdminEvent>;

@@ -12,19 +12,6 @@ import {
 } from '../../../../domain/src/index.ts';
 import type { AdminEvent } from '../api/types.ts';
 
-export const EVENT_TYPE_LABELS: Record<EventType, string> = {
-  community: 'Community Day',
-  raid_hour: 'Raid Hour',
-  spotlight: 'Spotlight Hour',
-  raid_day: 'Raid Day',
-  raid_rotation: 'Raid rotation',
-  max_battle: 'Max Battle',
-  league: 'Battle League',
-  research: 'Research',
-  season: 'Season',
-  other: 'Other event',
-};
-
 export const BLANK_EVENT: AdminEvent = {
   id: '',
   name: { en: '' },

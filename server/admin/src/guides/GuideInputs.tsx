@@ -1,7 +1,13 @@
 import { Box } from '@mui/material';
 import type { ComponentType } from 'react';
 import { NumberInput, TextInput, useRecordContext } from 'react-admin';
-import { CREATURE_TYPES, type GuideKind, MAX_EGG_RARITY } from '../../../../domain/src/index.ts';
+import {
+  CREATURE_TYPES,
+  type GuideKind,
+  MAX_EGG_RARITY,
+  RESEARCH_CATEGORY_LABELS,
+  VILLAIN_RANK_LABELS,
+} from '../../../../domain/src/index.ts';
 import type { AdminGuide } from '../api/types.ts';
 import { useCatalog } from '../catalog/CatalogProvider.tsx';
 import { EDITOR_TIME_ZONE, formatZoneName } from '../components/formatTime.ts';
@@ -13,7 +19,7 @@ import { EncounterListInput } from '../inputs/EncounterListInput.tsx';
 import { ItemListInput } from '../inputs/ListInput.tsx';
 import { LocalizedTextInput } from '../inputs/LocalizedTextInput.tsx';
 import { TimeInput } from '../inputs/TimeInput.tsx';
-import { EGG_SOURCE_LABELS, RESEARCH_CATEGORY_LABELS, VILLAIN_RANK_LABELS } from './guideKinds.ts';
+import { EGG_SOURCE_LABELS } from './guideKinds.ts';
 
 const RARITY_CHOICES = Array.from(
   { length: MAX_EGG_RARITY },

@@ -1,10 +1,5 @@
 import { ClipboardList, Egg, type LucideIcon, ShieldAlert, Ticket } from 'lucide-react';
-import type {
-  EggPool,
-  GuideKind,
-  ResearchTask,
-  VillainLineup,
-} from '../../../../domain/src/index.ts';
+import type { EggPool, GuideKind } from '../../../../domain/src/index.ts';
 import type { AdminGuide } from '../api/types.ts';
 
 export const GUIDE_KIND_LABELS: Record<GuideKind, { label: string; icon: LucideIcon }> = {
@@ -18,24 +13,6 @@ export const EGG_SOURCE_LABELS: Record<EggPool['source'], string> = {
   standard: 'Standard',
   adventure_sync: 'Adventure Sync',
   gift_exchange: 'Gift exchange',
-};
-
-export const RESEARCH_CATEGORY_LABELS: Record<ResearchTask['category'], string> = {
-  event: 'Event',
-  catch: 'Catching',
-  throw: 'Throwing',
-  battle: 'Battling',
-  explore: 'Exploring',
-  training: 'Training',
-  buddy: 'Buddy and friends',
-  rocket: 'Villains',
-  other: 'Other',
-};
-
-export const VILLAIN_RANK_LABELS: Record<VillainLineup['rank'], string> = {
-  boss: 'Boss',
-  leader: 'Leader',
-  grunt: 'Grunt',
 };
 
 const COMMON_FIELDS = { id: '', validTo: null, isPublished: false };

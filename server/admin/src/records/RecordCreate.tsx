@@ -17,7 +17,7 @@ export function RecordCreate<Fields extends ContentRecord>({ type }: { type: Rec
   }
 
   return (
-    <CreateBase record={draft} mutationOptions={{ onSuccess }}>
+    <CreateBase<ContentRecord> record={draft} mutationOptions={{ onSuccess }}>
       <Page title={`New ${type.noun}`}>
         <Form warnWhenUnsavedChanges noValidate>
           <Stack spacing={1.25}>

@@ -1,21 +1,12 @@
+import { EVENT_TYPE_LABELS } from '../../../../domain/src';
+
 export const en = {
   searchPlaceholder: 'Search events or creatures',
   mayChange: 'Event details may change at the game operator’s discretion.',
   sampleNote: 'Sample content: these events are invented.',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
-  types: {
-    community: 'Community Day',
-    raid_hour: 'Raid Hour',
-    spotlight: 'Spotlight Hour',
-    raid_day: 'Raid Day',
-    raid_rotation: 'Raid rotation',
-    max_battle: 'Max Battle',
-    league: 'Battle League',
-    research: 'Research',
-    season: 'Season',
-    other: 'Event',
-  },
+  types: EVENT_TYPE_LABELS,
   status: {
     live: 'Live',
     upcoming: 'Upcoming',

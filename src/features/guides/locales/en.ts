@@ -1,3 +1,5 @@
+import { RESEARCH_CATEGORY_LABELS, VILLAIN_RANK_LABELS } from '../../../../domain/src';
+
 export const en = {
   cpRange: 'CP {{min}}–{{max}}',
   endsOn: 'Ends {{date}}',
@@ -35,17 +37,7 @@ export const en = {
     search: 'Search a task or reward',
     empty: 'No tasks yet',
     note: 'Each task gives one of its rewards. CP is for an encounter at level 15.',
-    categories: {
-      event: 'Event tasks',
-      catch: 'Catching',
-      throw: 'Throwing',
-      battle: 'Battling',
-      explore: 'Exploring',
-      training: 'Training',
-      buddy: 'Buddy and friends',
-      rocket: 'Villains',
-      other: 'Other tasks',
-    },
+    categories: RESEARCH_CATEGORY_LABELS,
   },
   rocket: {
     title: 'Villain lineups',
@@ -59,11 +51,7 @@ export const en = {
       leader: 'Leaders',
       grunt: 'Grunts',
     },
-    ranks: {
-      boss: 'Boss',
-      leader: 'Leader',
-      grunt: 'Grunt',
-    },
+    ranks: VILLAIN_RANK_LABELS,
     quote: '“{{quote}}”',
     slot: 'Slot {{number}}',
     catchable: 'Can be caught',
