@@ -11,6 +11,7 @@ export * from './GroupedListItems';
 export * from './HeroBackground';
 export * from './HeroPill';
 export * from './HeroScreen';
+export * from './HeroTitle';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

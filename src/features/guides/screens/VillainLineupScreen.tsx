@@ -3,7 +3,7 @@ import type { VillainGuide } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { MissingRecordScreen, StaleNotice, useRefreshControl } from '../../../components/content';
 import { CreatureArtwork } from '../../../components/creature';
-import { HeroPill, HeroScreen, Text } from '../../../components/ui';
+import { HeroPill, HeroScreen, HeroTitle, Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
@@ -29,9 +29,7 @@ function VillainLineupView({ guide, content }: { guide: VillainGuide; content: C
       heroContent={
         <>
           <HeroPill icon={icon} label={t(`rocket.ranks.${rank}`)} />
-          <Text variant="title" role="heading" color="onHero">
-            {localize(name)}
-          </Text>
+          <HeroTitle>{localize(name)}</HeroTitle>
           {quote && (
             <Text variant="secondary" color="onHero">
               {t('rocket.quote', { quote: localize(quote) })}
