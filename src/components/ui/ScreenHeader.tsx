@@ -59,10 +59,12 @@ export function BackButton({ color }: { color?: TextColor }) {
 
 export function StackHeader({ title, actions, leading }: StackHeaderProps) {
   const styles = useStyles();
+  // Equal sides centre the title.
+  const sideWidth = (actions ? 2 : 1) * MIN_TOUCH_SIZE;
   return (
     <View style={[styles.header, { paddingTop: useSafeAreaInsets().top }]}>
       <View role="banner" style={[styles.bar, styles.stackBar]}>
-        <View style={[styles.side, Boolean(actions) && styles.sideOppositeActions]}>
+        <View style={[styles.startSide, { flexBasis: sideWidth }]}>
           {leading ?? <BackButton />}
         </View>
         <Text
@@ -74,8 +76,8 @@ export function StackHeader({ title, actions, leading }: StackHeaderProps) {
         >
           {title}
         </Text>
-        <View style={[styles.side, styles.endSide, Boolean(actions) && styles.actionSide]}>
-          {actions}
+        <View style={styles.endSide}>
+          <View style={[styles.actions, { minWidth: sideWidth }]}>{actions}</View>
         </View>
       </View>
     </View>
@@ -93,16 +95,9 @@ const useStyles = createStyles(({ colors, borderWidth }) => ({
   tabBar: { marginRight: -spacing.section },
   stackBar: { paddingHorizontal: 6 },
   fill: { flex: 1 },
-  side: {
-    flexGrow: 1,
-    flexShrink: 0,
-    minWidth: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  actionSide: { minWidth: 2 * MIN_TOUCH_SIZE },
-  // Equal sides centre the title. This side gives up its spare width before the title wraps.
-  sideOppositeActions: { flexBasis: 2 * MIN_TOUCH_SIZE, flexShrink: 1000 },
-  endSide: { justifyContent: 'flex-end' },
+  // This side gives up its spare width before the title wraps.
+  startSide: { flexGrow: 1, flexShrink: 1000, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
+  endSide: { flexGrow: 1, alignItems: 'flex-end' },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
   stackTitle: { flexShrink: 1, paddingVertical: spacing.xs },
 }));
