@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, spacing, type ToneName, useTheme } from '../../theme';
 import { Icon, type IconComponent } from './Icon';
@@ -9,10 +10,19 @@ interface NoticeProps {
   detail?: string;
   icon: IconComponent;
   tone?: ToneName;
+  /** Shows at the end of a notice that can be pressed. Defaults to a chevron. */
+  actionIcon?: IconComponent;
   onPress?(): void;
 }
 
-export function Notice({ message, detail, icon, tone = 'accent', onPress }: NoticeProps) {
+export function Notice({
+  message,
+  detail,
+  icon,
+  tone = 'accent',
+  actionIcon = ChevronRight,
+  onPress,
+}: NoticeProps) {
   const styles = useStyles();
   const style = [styles.notice, { backgroundColor: useTheme().tones[tone].tint }];
   const content = (
@@ -33,6 +43,7 @@ export function Notice({ message, detail, icon, tone = 'accent', onPress }: Noti
   return onPress ? (
     <Touchable onPress={onPress} style={style}>
       {content}
+      <Icon icon={actionIcon} size={16} color={tone} />
     </Touchable>
   ) : (
     <View aria-live="polite" style={style}>
