@@ -34,6 +34,8 @@ defineCapture('assistant', async ({ page, phone, server, capture, t }) => {
   await captureAnswer('Cliff counters', 'villain');
   await captureAnswer('Mega Charizard counters', 'choices');
   await captureAnswer('How tall is Snorlax?', 'unsure');
+  await captureSheet(t('assistant:remaining', { count: 13 }), 'quota-sheet');
+  await captureSheet(t('assistant:clear.action'), 'clear-sheet');
 
   await page.route(`${server.url}/assistant`, () => {});
   await askQuestion(page, t('assistant:examples.egg'), t('assistant:send'));

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { MINUTE_MS } from '../../domain/src';
@@ -12,6 +12,10 @@ const ACCOUNT_QUERY_KEY = 'account';
 /** Loads the account again, for example after a purchase. */
 export function refreshAccount(services: Services): Promise<void> {
   return getQueryClient(services).invalidateQueries({ queryKey: [ACCOUNT_QUERY_KEY] });
+}
+
+export function useIsAccountFetching(): boolean {
+  return useIsFetching({ queryKey: [ACCOUNT_QUERY_KEY] }) > 0;
 }
 
 /** Keeps the account store current while the player is signed in. */

@@ -9,7 +9,7 @@ import { Column, Icon, InputBox, Notice, Row, Text, Touchable } from '../../../c
 import { createStyles, MIN_TOUCH_SIZE, useTheme } from '../../../theme';
 import type { Chat } from '../hooks/useChat';
 
-const COUNTER_MIN_LENGTH = 400;
+const LENGTH_INDICATOR_THRESHOLD = 400;
 
 export function Composer({ chat }: { chat: Chat }) {
   const { t } = useTranslation(['assistant', 'common']);
@@ -74,7 +74,7 @@ export function Composer({ chat }: { chat: Chat }) {
           />
         </Touchable>
       </Row>
-      {draft.length >= COUNTER_MIN_LENGTH && (
+      {draft.length >= LENGTH_INDICATOR_THRESHOLD && (
         <Text
           variant="caption"
           color="secondary"

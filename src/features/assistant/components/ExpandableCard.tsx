@@ -16,7 +16,7 @@ export function ExpandableCard<Item>({
 }: ExpandableCardProps<Item>) {
   const { t } = useTranslation('assistant');
   const [isExpanded, setIsExpanded] = useState(false);
-  // The button takes as much room as one more row.
+  // The button is as tall as one more row.
   const canExpand = items.length > collapsedCount + 1;
   return (
     <Card style={styles.card}>

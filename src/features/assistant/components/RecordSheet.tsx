@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   calculateCp,
+  CREATURE_TYPES,
   type CreatureType,
   getSpeciesReference,
   MAX_POWER_UP_LEVEL,
@@ -8,7 +9,6 @@ import {
   PERFECT_IVS,
   SECOND_MS,
   type Species,
-  CREATURE_TYPES,
 } from '../../../../domain/src';
 import type { AnswerSource } from '../../../api/schema.generated';
 import { useCatalog, useGameNames } from '../../../catalog';
@@ -33,7 +33,7 @@ function SpeciesData({ species }: { species: Species }) {
   const { t } = useTranslation('assistant');
   const catalog = useCatalog();
   const { getMoveName } = useGameNames();
-  const cp = calculateCp(species, PERFECT_IVS, MAX_POWER_UP_LEVEL);
+  const cp = useFormat().formatNumber(calculateCp(species, PERFECT_IVS, MAX_POWER_UP_LEVEL));
   return (
     <>
       <Row gap="m">

@@ -24,7 +24,7 @@ export function useChat(accountId: string) {
   function askQuestion(question: string): void {
     const context = exchanges.filter(exchange => exchange.reply).pop()?.reply?.context;
     const requestId = services.randomIds.generateUuid();
-    sendQuestion(services, accountId, {
+    void sendQuestion(services, accountId, {
       question,
       language,
       timeZone,

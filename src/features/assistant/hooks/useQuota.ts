@@ -5,7 +5,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useFormat } from '../../../i18n';
 import { getQuotaQueryKey } from '../utils/sendQuestion';
 
-export interface Quota {
+interface Quota {
   limit: number;
   remaining: number;
   /** Undefined after the reset time has passed, until the next reply. */

@@ -5,7 +5,7 @@ export const es: Translation<typeof en> = {
   title: 'Asistente',
   remaining_one: 'Queda {{count}}',
   remaining_other: 'Quedan {{count}}',
-  placeholder: 'Eventos, incursiones…',
+  placeholder: 'Pregunta algo',
   question: 'Tu pregunta',
   send: 'Enviar',
   signIn: {

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ja: Translation<typeof en> = {
   title: 'アシスタント',
   remaining_other: '残り{{count}}回',
-  placeholder: 'イベントやレイドについて質問',
+  placeholder: '質問を入力',
   question: '質問',
   send: '送信',
   signIn: {

@@ -5,7 +5,7 @@ export const ptBr: Translation<typeof en> = {
   title: 'Assistente',
   remaining_one: 'Resta {{count}}',
   remaining_other: 'Restam {{count}}',
-  placeholder: 'Eventos, reides, ataques…',
+  placeholder: 'Pergunte algo',
   question: 'Sua pergunta',
   send: 'Enviar',
   signIn: {

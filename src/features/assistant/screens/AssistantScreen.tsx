@@ -1,10 +1,10 @@
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_QUESTION_LENGTH } from '../../../../domain/src';
-import { Button, EmptyState, Screen, StackHeader } from '../../../components/ui';
-import { refreshAccount } from '../../../api';
+import { refreshAccount, useIsAccountFetching } from '../../../api';
+import { LoadFailure } from '../../../components/content';
+import { Screen, Section, Skeleton, SkeletonRows, StackHeader } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services';
@@ -37,29 +37,35 @@ function ChatScreen({
   return <AssistantView chat={chat} />;
 }
 
-export function AssistantScreen(props: ScreenProps<'Assistant'>) {
-  const { t } = useTranslation(['assistant', 'common']);
+/** The history is stored per account, so the chat waits for the first GET /account. */
+function AccountPlaceholder() {
   const services = useServices();
+  const isOnline = useIsOnline();
+  return useIsAccountFetching() ? (
+    <Skeleton>
+      <Section>
+        <SkeletonRows rowCount={4} tileSize={36} />
+      </Section>
+    </Skeleton>
+  ) : (
+    <LoadFailure
+      failure={isOnline ? 'error' : 'offline'}
+      onRetry={() => refreshAccount(services)}
+    />
+  );
+}
+
+export function AssistantScreen(props: ScreenProps<'Assistant'>) {
+  const { t } = useTranslation('assistant');
   const account = useAccount();
   const isSignedIn = useIsSignedIn();
-  const isOnline = useIsOnline();
   if (account) {
     return <ChatScreen key={account.id} {...props} accountId={account.id} />;
   }
   return (
     <Screen isPlain header={<StackHeader title={t('title')} />}>
       {isSignedIn ? (
-        // The history is stored per account, so the chat waits for the first GET /account.
-        <EmptyState
-          icon={isOnline ? MessageCircleQuestionMark : WifiOff}
-          title={t(isOnline ? 'common:loading' : 'common:needsConnection.title')}
-        >
-          <Button
-            variant="secondary"
-            label={t('common:retry')}
-            onPress={() => refreshAccount(services)}
-          />
-        </EmptyState>
+        <AccountPlaceholder />
       ) : (
         <SignInPrompt
           icon={MessageCircleQuestionMark}

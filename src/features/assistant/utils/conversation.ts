@@ -32,11 +32,11 @@ function createConversation(services: Services, accountId: string) {
   );
   // The draft and the pending request outlive the screen, but not the process.
   const chat = createStore<ChatState>(() => ({ isLoaded: false, draft: '', pendingId: null }));
-  history.loaded.then(() => chat.setState({ isLoaded: true }));
+  void history.loaded.then(() => chat.setState({ isLoaded: true }));
   return { history, chat };
 }
 
-export type Conversation = ReturnType<typeof createConversation>;
+type Conversation = ReturnType<typeof createConversation>;
 
 const getConversations = memoizeByServices(() => new Map<string, Conversation>());
 

@@ -41,7 +41,7 @@ export async function sendQuestion(
     queryClient.setQueryData(queryKey, reply.quota);
   } catch (error) {
     saveResult({ errorCode: getErrorCode(error) });
-    queryClient.invalidateQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey });
   } finally {
     chat.setState({ pendingId: null });
   }

@@ -4,7 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Egg from 'lucide-react-native/icons/egg';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Swords from 'lucide-react-native/icons/swords';
-import Ticket from 'lucide-react-native/icons/ticket';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import VenetianMask from 'lucide-react-native/icons/venetian-mask';
 import Zap from 'lucide-react-native/icons/zap';
 import type { AnswerSource } from '../../../api/schema.generated';
@@ -19,5 +19,5 @@ export const SOURCE_ICONS: Record<AnswerSource['kind'], IconComponent> = {
   egg: Egg,
   research: Binoculars,
   rocket: VenetianMask,
-  promo: Ticket,
+  promo: TicketPercent,
 };
