@@ -10,6 +10,12 @@ test('Eggs finds a creature with its pool and hatch CP', async ({ page, phone })
   await expect(page.getByText('CP 339–375')).toBeVisible();
 });
 
+test('a link that repeats the query parameter opens the guide', async ({ page, phone }) => {
+  await phone.launch('/eggs?query=togepi&query=togepi');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('togepi,togepi');
+});
+
 test('Field Research finds the task that rewards a creature', async ({ page, phone }) => {
   await phone.launch('/research');
 

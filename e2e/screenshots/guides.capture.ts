@@ -16,6 +16,31 @@ defineCapture('guides', async ({ page, phone, capture, t }) => {
   await capture('guides-no-match');
 });
 
+defineCapture('guide states', async ({ page, phone, server, capture, t }) => {
+  const guidesUrl = `${server.url}/guides`;
+  await page.route(guidesUrl, () => {});
+  await phone.launch('/eggs');
+  await page.getByRole('progressbar').waitFor();
+  await capture('guides-loading');
+
+  await page.route(guidesUrl, route => route.abort());
+  await phone.launch('/guides');
+  await page.getByText(t('loadFailed.title')).waitFor();
+  await capture('guides-failed');
+
+  await page.unroute(guidesUrl);
+  await phone.launch('/villains/unknown');
+  await page.getByText(t('guides:rocket.gone')).waitFor();
+  await capture('guides-lineup-gone');
+
+  await phone.launch('/codes', { isOnline: false });
+  await page
+    .getByRole('button', { name: t('copy'), exact: true })
+    .first()
+    .click();
+  await capture('guides-offline-copied');
+});
+
 defineCapture('villain lineup', async ({ page, phone, server, capture, t }) => {
   await phone.launch('/villains/sample-rocket-02');
   await page.getByText(t('guides:rocket.catchable')).waitFor();

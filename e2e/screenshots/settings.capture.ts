@@ -1,6 +1,6 @@
 import { defineCapture } from '../support/capture';
 
-defineCapture('settings', async ({ page, phone, capture, t }) => {
+defineCapture('settings', async ({ page, phone, server, capture, t }) => {
   await phone.launch('/settings');
   await page.getByText(t('settings:preferences')).waitFor();
   await capture('settings');
@@ -15,4 +15,13 @@ defineCapture('settings', async ({ page, phone, capture, t }) => {
 
   await page.getByRole('button', { name: t('settings:language.title') }).click();
   await capture('settings-language');
+
+  await phone.launch('/credits');
+  await page.getByRole('button', { name: 'DotGothic16' }).click();
+  await capture('settings-licence');
+
+  const { token } = await server.call('createUser', { isSubscriber: true });
+  await phone.launch('/settings', { token });
+  await page.getByText(/@/).waitFor();
+  await capture('settings-signed-in');
 });

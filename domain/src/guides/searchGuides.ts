@@ -5,6 +5,9 @@ import type { LocalizedText } from '../text/language.ts';
 import { normalizeSearchText, parseSearchTerms } from '../text/normalizeSearchText.ts';
 import type { EggGuide, Encounter, Guide } from './guide.ts';
 
+/** Egg pools are searched by `searchEggPools`. */
+type TextGuide = Exclude<Guide, EggGuide>;
+
 /** Returns the creatures that a guide names, in the order that it shows them. */
 export function listGuideEncounters(guide: Guide): Encounter[] {
   switch (guide.kind) {
@@ -19,10 +22,8 @@ export function listGuideEncounters(guide: Guide): Encounter[] {
   }
 }
 
-function listOwnTexts(guide: Guide, catalog: Catalog): (LocalizedText | null)[] {
+function listOwnTexts(guide: TextGuide, catalog: Catalog): (LocalizedText | null)[] {
   switch (guide.kind) {
-    case 'egg':
-      return [{ en: `${guide.payload.distanceKm} km` }];
     case 'research':
       return [guide.payload.task, ...guide.payload.items.map(item => item.name)];
     case 'rocket': {
@@ -34,9 +35,9 @@ function listOwnTexts(guide: Guide, catalog: Catalog): (LocalizedText | null)[] 
   }
 }
 
-const ownSearchTexts = new WeakMap<Guide, string>();
+const ownSearchTexts = new WeakMap<TextGuide, string>();
 
-function getOwnSearchText(guide: Guide, catalog: Catalog): string {
+function getOwnSearchText(guide: TextGuide, catalog: Catalog): string {
   let searchText = ownSearchTexts.get(guide);
   if (searchText === undefined) {
     const texts = listOwnTexts(guide, catalog).flatMap(text => Object.values(text ?? {}));
@@ -52,7 +53,7 @@ function matchesSpecies(reference: SpeciesReference, term: string, catalog: Cata
 }
 
 /** Keeps the guides whose text or creatures match every term of `query`, in any language. */
-export function searchGuides<Match extends Guide>(
+export function searchGuides<Match extends TextGuide>(
   guides: readonly Match[],
   query: string,
   catalog: Catalog,
@@ -73,7 +74,7 @@ function matchesDistance({ payload }: EggGuide, term: string): boolean {
   return 'km'.startsWith(unit);
 }
 
-/** As `searchGuides`, and also drops the entries of each pool that do not match. */
+/** Keeps the entries of each pool that match every term of `query`, and drops empty pools. */
 export function searchEggPools(
   guides: readonly EggGuide[],
   query: string,

@@ -8,7 +8,11 @@ import { Icon } from '../ui';
 import { TYPE_ICONS } from './typeIcons';
 import { usePrimaryType } from './usePrimaryType';
 
-const MAX_SMALL_IMAGE_SIZE = 64;
+/** The two sizes that the server renders, in pixels. */
+const SMALL_IMAGE_SIZE = 192;
+const LARGE_IMAGE_SIZE = 512;
+/** The largest size in dp that the small image covers at 3 pixels per dp. */
+const MAX_SMALL_TILE_SIZE = SMALL_IMAGE_SIZE / 3;
 
 interface CreatureArtworkProps {
   species: SpeciesReference;
@@ -22,7 +26,8 @@ export function CreatureArtwork({ species, size, isOnHero }: CreatureArtworkProp
   const theme = useTheme();
   const type = usePrimaryType(species);
   const isOnline = useIsOnline();
-  const uri = `${apiUrl}/artwork/${species.speciesId}/${species.form}?size=${size > MAX_SMALL_IMAGE_SIZE ? 512 : 192}&style=${theme.artworkStyle}`;
+  const imageSize = size > MAX_SMALL_TILE_SIZE ? LARGE_IMAGE_SIZE : SMALL_IMAGE_SIZE;
+  const uri = `${apiUrl}/artwork/${species.speciesId}/${species.form}?size=${imageSize}&style=${theme.artworkStyle}`;
   // A list reuses this component for other creatures, so the state names the image that it is for.
   const [loadedUri, setLoadedUri] = useState<string>();
   const isLoaded = loadedUri === uri;

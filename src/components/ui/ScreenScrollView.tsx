@@ -2,7 +2,7 @@ import { type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { Keyboard, ScrollView, type ScrollViewProps, TextInput } from 'react-native';
 import { spacing } from '../../theme';
 
-/** Leaves room for the message below a field. */
+/** Leaves space for the message below a field. */
 const FIELD_MARGIN = spacing.xxl;
 
 /**

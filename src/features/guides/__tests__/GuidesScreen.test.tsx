@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorReply } from '../../../__tests__/support/accountApi';
-import { advanceTime } from '../../../__tests__/support/interactions';
+import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
 import { createFetch, renderApp } from '../../../__tests__/support/renderApp';
 
 const PROMO_GUIDE = {
@@ -25,6 +25,26 @@ test('the guides load without the token after the server has refused it', async 
 
   fireEvent.press(screen.getByRole('tab', { name: 'Guides' }));
   await advanceTime(100);
+
+  expect(await screen.findByText('WELCOME')).toBeOnTheScreen();
+});
+
+test('Guides says so when the guides fail to load and none are saved', async () => {
+  await renderApp({ fetch: createFetch({ '/guides': { unexpected: true } }) });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Guides' }));
+
+  expect(await screen.findByRole('button', { name: /Couldn’t load this/ })).toBeOnTheScreen();
+});
+
+test('pressing the failure notice loads the guides again', async () => {
+  const repliesByPath = {};
+  await renderApp({ fetch: createFetch(repliesByPath) });
+  fireEvent.press(screen.getByRole('tab', { name: 'Guides' }));
+  await screen.findByRole('button', { name: /Couldn’t load this/ });
+  repliesByPath['/guides'] = [PROMO_GUIDE];
+
+  await pressButton(/Couldn’t load this/);
 
   expect(await screen.findByText('WELCOME')).toBeOnTheScreen();
 });

@@ -85,6 +85,21 @@ function TeamSkeleton() {
   );
 }
 
+function MissingTeam({ content }: { content: ContentState }) {
+  const { t } = useTranslation();
+  if (content.failure === 'offline') {
+    return <Text color="secondary">{t('needsConnection.title')}</Text>;
+  }
+  return content.isFetching ? (
+    <TeamSkeleton />
+  ) : (
+    <>
+      <Text color="secondary">{t('loadFailed.title')}</Text>
+      <Button variant="secondary" label={t('retry')} onPress={content.refresh} />
+    </>
+  );
+}
+
 function OwnedTeam({ guide }: { guide: VillainGuide }) {
   const { t } = useTranslation('guides');
   const catalog = useCatalog();
@@ -98,14 +113,15 @@ function OwnedTeam({ guide }: { guide: VillainGuide }) {
 
   return (
     <Section title={t('rocket.ownedTeam')}>
-      {team ? <TeamRows team={team} /> : <TeamSkeleton />}
+      {!team && <TeamSkeleton />}
+      {team && team.length > 0 && <TeamRows team={team} />}
       {team?.length === 0 && <Text color="secondary">{t('rocket.noOwnedTeam')}</Text>}
     </Section>
   );
 }
 
 export function CounterTeams({ guide, content }: { guide: VillainGuide; content: ContentState }) {
-  const { t } = useTranslation(['guides', 'common']);
+  const { t } = useTranslation('guides');
   const isSubscriber = useIsSubscriber();
 
   // A copy saved before the purchase has no teams.
@@ -124,12 +140,7 @@ export function CounterTeams({ guide, content }: { guide: VillainGuide; content:
     <>
       <Section title={t('rocket.team')} detail={t('rocket.teamOrder')}>
         {guide.counterTeam && <TeamRows team={guide.counterTeam} />}
-        {isTeamMissing &&
-          (content.isFetching ? (
-            <TeamSkeleton />
-          ) : (
-            <Text color="secondary">{t('common:needsConnection.title')}</Text>
-          ))}
+        {isTeamMissing && <MissingTeam content={content} />}
       </Section>
       <OwnedTeam guide={guide} />
     </>

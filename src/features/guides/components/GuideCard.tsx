@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { type Guide, type GuideKind, listGuideEncounters } from '../../../../domain/src';
 import { CreatureArtwork } from '../../../components/creature';
 import { Card, Column, IconTile, Row, SkeletonBlock, Text } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useIsDetailOpen } from '../../../navigation/OpenDetailContext';
 import { useAppNavigation } from '../../../navigation/types';
 import { spacing, useTheme } from '../../../theme';
@@ -29,7 +30,7 @@ export function GuideCard({ kind, guides, isLoading }: GuideCardProps) {
     <Card
       isHighlighted={useIsDetailOpen(screenName)}
       onPress={() => navigation.navigate(screenName)}
-      style={styles.card}
+      style={[styles.card, useHasLargeText() && styles.fullWidthCard]}
     >
       <Row justify="space-between" gap="xs">
         <IconTile icon={icon} tone={useTheme().types[colorType]} />
@@ -52,4 +53,7 @@ export function GuideCard({ kind, guides, isLoading }: GuideCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: '46%', gap: spacing.m } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: '46%', gap: spacing.m },
+  fullWidthCard: { flexBasis: '100%' },
+});

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Catalog, GuideKind, GuideOfKind } from '../../../../domain/src';
@@ -55,9 +55,12 @@ export function GuideListScreen<Kind extends GuideKind, Row>({
   const content = useGuidesOfKind(kind);
   const refreshControl = useRefreshControl(content.refresh);
   const lastUpdatedText = useLastUpdatedText(content);
-  const [query, setQuery] = useState(initialQuery);
+  const listRef = useRef<FlashListRef<ListItem<Row>>>(null);
+  // A link that repeats the parameter gives an array.
+  const [query, setQuery] = useState(initialQuery.toString());
   const appliedQuery = useDeferredValue(query);
   const guides = content.value;
+  // The typed `t` needs the union, not the type parameter.
   const textKey: GuideKind = kind;
 
   const items = buildGroups(guides ?? [], appliedQuery, catalog)
@@ -66,6 +69,11 @@ export function GuideListScreen<Kind extends GuideKind, Row>({
       { title },
       ...rows.map((row, index) => ({ row, isLast: index === rows.length - 1 })),
     ]);
+
+  function changeQuery(text: string) {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function renderItem({ item, index }: { item: ListItem<Row>; index: number }) {
     return 'title' in item ? (
@@ -106,6 +114,7 @@ export function GuideListScreen<Kind extends GuideKind, Row>({
     }
     return (
       <FlashList
+        ref={listRef}
         data={items}
         renderItem={renderItem}
         getItemType={item => ('title' in item ? 'header' : 'row')}
@@ -127,7 +136,7 @@ export function GuideListScreen<Kind extends GuideKind, Row>({
   return (
     <Screen header={<StackHeader title={t(`${textKey}.title`)} />}>
       <View style={styles.search}>
-        <SearchField value={query} placeholder={t(`${textKey}.search`)} onChange={setQuery} />
+        <SearchField value={query} placeholder={t(`${textKey}.search`)} onChange={changeQuery} />
       </View>
       {renderBody()}
     </Screen>

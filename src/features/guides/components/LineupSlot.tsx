@@ -6,6 +6,9 @@ import { CreatureTile, TypeChip, TypeIcon } from '../../../components/creature';
 import { Badge, Column, Row, RowGroup, Section, Text } from '../../../components/ui';
 import { spacing } from '../../../theme';
 
+/** Only a double weakness exceeds this, and only it shows its multiplier. */
+const MAX_PLAIN_MULTIPLIER = 2;
+
 function SlotOption({ option }: { option: Encounter }) {
   const { t } = useTranslation('guides');
   const types = useCatalog().findSpecies(option)?.types ?? [];
@@ -24,7 +27,11 @@ function SlotOption({ option }: { option: Encounter }) {
             {t('rocket.weakTo')}
           </Text>
           {listWeaknesses(types).map(({ type, multiplier }) => (
-            <TypeChip key={type} type={type} multiplier={multiplier > 2 ? multiplier : undefined} />
+            <TypeChip
+              key={type}
+              type={type}
+              multiplier={multiplier > MAX_PLAIN_MULTIPLIER ? multiplier : undefined}
+            />
           ))}
         </Row>
       </Column>

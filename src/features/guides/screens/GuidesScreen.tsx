@@ -30,7 +30,7 @@ export function GuidesScreen() {
   return (
     <Screen header={<TabHeader title={t('common:tabs.guides')} />}>
       <ScreenScrollView refreshControl={useRefreshControl(content.refresh)}>
-        {guides && <StaleNotice content={content} />}
+        <StaleNotice content={content} />
         <Column gap="m" style={styles.content}>
           <AssistantCard />
           <Row wrap gap="section" align="stretch">
@@ -49,7 +49,7 @@ export function GuidesScreen() {
               <PromoCodeBox guide={latestPromo} />
             </Card>
           )}
-          {!content.failure && (
+          {guides && !content.failure && (
             <Text variant="caption" color="secondary" align="center">
               {lastUpdatedText}
             </Text>

@@ -7,6 +7,7 @@ import {
 } from '../../../../domain/src';
 import { CreatureTile, TypeIcon } from '../../../components/creature';
 import { ListRow, Row } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { GuideListScreen } from '../components/GuideListScreen';
@@ -14,6 +15,7 @@ import { GuideListScreen } from '../components/GuideListScreen';
 export function VillainGuideScreen({ navigation }: ScreenProps<'VillainGuide'>) {
   const { t } = useTranslation('guides');
   const { localize } = useFormat();
+  const hasLargeText = useHasLargeText();
 
   function buildGroups(guides: VillainGuide[], query: string, catalog: Catalog) {
     const matches = searchGuides(guides, query, catalog);
@@ -24,6 +26,7 @@ export function VillainGuideScreen({ navigation }: ScreenProps<'VillainGuide'>) 
   }
 
   function renderRow({ id, payload: { name, quote, type, slots } }: VillainGuide) {
+    const previewSlots = hasLargeText ? slots.slice(0, 1) : slots;
     return (
       <ListRow
         title={localize(name)}
@@ -31,7 +34,7 @@ export function VillainGuideScreen({ navigation }: ScreenProps<'VillainGuide'>) 
         subtitle={quote && t('rocket.quote', { quote: localize(quote) })}
         trailing={
           <Row gap="xs">
-            {slots.map(({ options }, index) => (
+            {previewSlots.map(({ options }, index) => (
               <CreatureTile key={index} species={options[0]!} size={42} />
             ))}
           </Row>

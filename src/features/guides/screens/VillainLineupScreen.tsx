@@ -3,7 +3,7 @@ import type { VillainGuide } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { MissingRecordScreen, StaleNotice, useRefreshControl } from '../../../components/content';
 import { CreatureArtwork } from '../../../components/creature';
-import { HeroPill, HeroScreen, HeroTitle, Text } from '../../../components/ui';
+import { HeroPill, HeroScreen, HeroTitle, Text, useHeroArtworkSize } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
 import { useTheme } from '../../../theme';
@@ -18,17 +18,19 @@ function VillainLineupView({ guide, content }: { guide: VillainGuide; content: C
   const { t } = useTranslation('guides');
   const { localize } = useFormat();
   const { name, quote, rank, type, slots } = guide.payload;
-  const prizeSlot = slots.find(slot => slot.isCatchable) ?? slots[0]!;
+  const featuredSlot = slots.find(slot => slot.isCatchable) ?? slots[0]!;
 
   return (
     <HeroScreen
       title={localize(name)}
       gradient={useTheme().types[type ?? 'dark'].gradient}
-      artwork={<CreatureArtwork species={prizeSlot.options[0]!} size={130} isOnHero />}
+      artwork={
+        <CreatureArtwork species={featuredSlot.options[0]!} size={useHeroArtworkSize()} isOnHero />
+      }
       refreshControl={useRefreshControl(content.refresh)}
+      pill={<HeroPill icon={icon} label={t(`rocket.ranks.${rank}`)} />}
       heroContent={
         <>
-          <HeroPill icon={icon} label={t(`rocket.ranks.${rank}`)} />
           <HeroTitle>{localize(name)}</HeroTitle>
           {quote && (
             <Text variant="secondary" color="onHero">
