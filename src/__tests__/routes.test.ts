@@ -48,3 +48,12 @@ test('a launching link that takes 400 ms to read opens its screen', async () => 
 
   expect(await screen.findByText('TESTCODE')).toBeOnTheScreen();
 });
+
+test('a link to a list closes the detail above that list', async () => {
+  const { device } = await renderAppWithData();
+  await openRoute(device, 'EventDetail');
+
+  await openRoute(device, 'Events');
+
+  expect(screen.UNSAFE_queryByType(ROUTES.EventDetail.component)).toBeNull();
+});
