@@ -20,14 +20,14 @@ async function setAppState(appState) {
 }
 
 async function suspendOnScreen(name) {
-  const { device } = await renderAppWithData(storage);
+  const { device } = await renderAppWithData({ storage });
   await openRoute(device, name);
   await setAppState('background');
 }
 
 async function restartApp() {
   screen.unmount();
-  await renderAppWithData(storage);
+  await renderAppWithData({ storage });
 }
 
 test.each(SCREEN_NAMES)('%s reopens without a warning after process death', async name => {

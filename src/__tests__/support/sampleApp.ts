@@ -34,9 +34,9 @@ afterEach(() => {
 
 export const listRenderProblems = () => [...consoleMessages, ...listNativeTreeProblems()];
 
-export async function renderAppWithData(storage) {
+export async function renderAppWithData({ storage, fetch = createFetch(SAMPLE_REPLIES) } = {}) {
   const app = await renderApp({
-    fetch: createFetch(SAMPLE_REPLIES),
+    fetch,
     deviceState: { token: 'token' },
     storage,
   });
