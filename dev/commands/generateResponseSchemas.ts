@@ -1,4 +1,5 @@
 // Extracts the JSON schema of each 200 reply from the OpenAPI file, for validation in the app.
+import { createHash } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 
 interface Operation {
@@ -27,12 +28,15 @@ function collectDefinitions(schema: object): void {
 }
 collectDefinitions(routes);
 
-/** An installed app must accept the fields that a later server adds. */
-function allowUnknownFields(key: string, value: unknown): unknown {
-  return key === 'additionalProperties' && value === false ? undefined : value;
+/** An installed app must accept a later server that adds fields or raises a size limit. */
+function omitLimits(key: string, value: unknown): unknown {
+  const isFieldLimit = key === 'additionalProperties' && value === false;
+  const isSizeLimit = (key === 'maxItems' || key === 'maxLength') && typeof value === 'number';
+  return isFieldLimit || isSizeLimit ? undefined : value;
 }
 
-const json = JSON.stringify({ routes, definitions }, allowUnknownFields, 1);
+const hash = createHash('sha256').update(JSON.stringify([routes, definitions], omitLimits));
+const json = JSON.stringify({ hash: hash.digest('hex'), routes, definitions }, omitLimits, 1);
 writeFileSync(
   'src/api/responseSchemas.generated.json',
   `${json.replaceAll('#/components/schemas/', '#/$defs/')}\n`,

@@ -3,6 +3,9 @@ import responseSchemas from './responseSchemas.generated.json';
 
 type JsonSchema = Parameters<typeof z.fromJSONSchema>[0];
 
+/** Changes with any schema. A value that was valid under this hash needs no second validation. */
+export const SCHEMA_HASH = responseSchemas.hash;
+
 const schemasByRoute: Record<string, object | undefined> = responseSchemas.routes;
 const definitions: Record<string, object> = responseSchemas.definitions;
 const validatorsByRoute = new Map<string, z.ZodType>();

@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '../services/storage';
 import { readCacheEntry, writeCacheEntry } from '../storage/contentCache';
 import { getErrorCode } from './ApiError';
 import { getQueryClient } from './queryClient';
-import { findResponseValidator } from './responseValidation';
+import { findResponseValidator, SCHEMA_HASH } from './responseValidation';
 
 const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -27,12 +27,13 @@ export interface CachedContent<Value> extends ContentState {
   value: Value | undefined;
 }
 
-/** Returns null for an entry that an earlier build stored with another schema. */
+/** Returns null for an entry of an earlier build that this build's schema refuses. */
 async function readValidEntry<Value>(storage: KeyValueStorage, name: ContentName) {
   const entry = await readCacheEntry<Value>(storage, name);
-  return entry && findResponseValidator(`GET /${name}`)!.safeParse(entry.value).success
-    ? entry
-    : null;
+  if (!entry || entry.schemaHash === SCHEMA_HASH) {
+    return entry;
+  }
+  return findResponseValidator(`GET /${name}`)!.safeParse(entry.value).success ? entry : null;
 }
 
 function createStoredQuery<Value>(storage: KeyValueStorage, name: ContentName) {
@@ -61,7 +62,11 @@ export function useCachedContent<Value>(
   const { data, isError, isFetching, refetch } = useQuery({
     queryKey: ['content', name],
     async queryFn() {
-      const entry = { value: await fetchValue(), updatedAtMs: clock.getNowMs() };
+      const entry = {
+        value: await fetchValue(),
+        updatedAtMs: clock.getNowMs(),
+        schemaHash: SCHEMA_HASH,
+      };
       // Awaited, so that content which has been on screen survives closing the app.
       await writeCacheEntry(storage, name, entry).catch(crashReporter.reportError);
       return entry;

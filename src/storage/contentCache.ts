@@ -3,6 +3,8 @@ import type { KeyValueStorage } from '../services/storage';
 export interface CacheEntry<Value> {
   value: Value;
   updatedAtMs: number;
+  /** Identifies the schemas against which `value` was validated. */
+  schemaHash?: string;
 }
 
 // A character takes up to three bytes, and Android limits a value to 2 MB.

@@ -1,5 +1,6 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createDevice } from '../../../dev/fakes/device';
+import { buildEvent } from '../../../domain/src/events/__tests__/buildEvent';
 import { getApi } from '../client';
 
 const MEDIA_OPTIONS = { params: { path: { id: 'media' } }, parseAs: 'blob' };
@@ -19,4 +20,12 @@ test('an HTML page is not accepted as an image', async () => {
   await expect(createApi(response).GET('/media/{id}', MEDIA_OPTIONS)).rejects.toMatchObject({
     code: 'unreachable',
   });
+});
+
+test('a list longer than the limit in the OpenAPI file is accepted', async () => {
+  const event = buildEvent({ links: Array(100).fill('https://example.com/news') });
+
+  const { data } = await createApi(Response.json([event])).GET('/events');
+
+  expect(data[0].links).toHaveLength(100);
 });
