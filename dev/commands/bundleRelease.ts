@@ -44,7 +44,9 @@ function buildBundle(platform: 'android' | 'ios'): void {
     throw new Error(`The ${platform} release bundle contains ${devSources.join(', ')}.`);
   }
 
-  runCommand(getHermescPath(), ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  // As in both native builds, a source map replaces the debug information in the bytecode.
+  const flags = ['-O', '-w', '-output-source-map', '-emit-binary'];
+  runCommand(getHermescPath(), [...flags, '-out', bytecodePath, bundlePath]);
   const sizeMb = (statSync(bytecodePath).size / 1e6).toFixed(1);
   console.log(`${platform}: ${sources.length} modules, none from dev/, ${sizeMb} MB of bytecode`);
 }
