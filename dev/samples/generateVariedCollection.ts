@@ -6,17 +6,11 @@ import {
   type Creature,
   type CreatureStatus,
 } from '../../domain/src/index.ts';
-
-const LEHMER_MULTIPLIER = 48_271;
-const LEHMER_MODULUS = 2_147_483_647;
+import { createIntegerGenerator } from './createIntegerGenerator';
 
 /** Returns the same `count` creatures on every call: all species, levels, statuses and unknowns. */
 export function generateVariedCollection(catalog: Catalog, count: number): Creature[] {
-  let state = 1;
-  function drawInteger(limit: number): number {
-    state = (state * LEHMER_MULTIPLIER) % LEHMER_MODULUS;
-    return state % limit;
-  }
+  const drawInteger = createIntegerGenerator(1);
   const drawItem = <Item>(items: Item[]) => items[drawInteger(items.length)];
   const drawPercent = (percent: number) => drawInteger(100) < percent;
   const releasedSpecies = catalog.species.filter(({ isReleased, mega }) => isReleased && !mega);
