@@ -20,6 +20,8 @@ export interface RoomMember {
 // Takes the time as $1.
 const END_ASSIGNMENTS = `state = 'ended', ended_at = $1,
   trainer_name = NULL, trainer_code = NULL, room_id = NULL, due_at = NULL`;
+// Takes the boss's id as $2.
+const IS_QUEUED = `boss_id = $2 AND state IN ('waiting', 'paused')`;
 const RELEASE_ASSIGNMENTS = 'room_id = NULL, is_admitted = false, matched_at = NULL, due_at = NULL';
 
 /** The statements on one boss's tickets, in a transaction that holds the boss's lock. */
@@ -79,15 +81,18 @@ export class TicketWrites {
   async endQueued(reason: TicketReason): Promise<void> {
     await this.transaction.query(
       `UPDATE tickets SET ${END_ASSIGNMENTS}, reason = $3
-       WHERE boss_id = $2 AND state IN ('waiting', 'paused')`,
+       WHERE ${IS_QUEUED}`,
       [this.now, this.bossId, reason],
     );
   }
 
   async endExpired(): Promise<void> {
+    // The lower bound makes the planner use `tickets_expiry`. The statistics include the ended
+    // tickets, so it would otherwise expect most of the queue to be expired and read all of it.
     await this.transaction.query(
       `UPDATE tickets SET ${END_ASSIGNMENTS}, reason = 'expired'
-       WHERE boss_id = $2 AND state IN ('waiting', 'paused') AND expires_at <= $1`,
+       WHERE ${IS_QUEUED}
+         AND expires_at BETWEEN (SELECT min(expires_at) FROM tickets WHERE ${IS_QUEUED}) AND $1`,
       [this.now, this.bossId],
     );
   }
