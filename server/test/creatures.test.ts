@@ -140,6 +140,21 @@ test('PUT names the invalid field', async () => {
   expect([status, body.fields]).toEqual([400, [{ path: 'ivAtk', message: 'out_of_range' }]]);
 });
 
+test('a batch of over 1,000 records is refused without validating them', async () => {
+  const { body } = await uploadBatch({ creatures: Array(1001).fill('invalid') });
+
+  expect(body.fields).toMatchObject([{ path: 'creatures' }]);
+});
+
+test.each(['charged', 'status', 'megaForms'])(
+  'too many items in %s are refused without validating them',
+  async path => {
+    const { body } = await putCreature(buildCreature({ [path]: Array(10).fill(0) }));
+
+    expect(body.fields).toMatchObject([{ path }]);
+  },
+);
+
 test('the newest version of an id that a batch repeats is stored', async () => {
   const creature = buildCreature();
   await uploadBatch({ creatures: [{ ...creature, cp: 600, updatedAt: LATER }, creature] });

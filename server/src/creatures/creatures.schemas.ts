@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  CREATURE_LIMITS,
   CREATURE_STATUSES,
   isMediaPath,
   MEDIA_PATH_PATTERN,
@@ -7,7 +8,9 @@ import {
   validateCreature,
 } from '../../../domain/src/index.ts';
 import { instantSchema } from '../content/content.schemas.ts';
+import { createBoundedArraySchema } from '../http/bounded-array.ts';
 
+const MAX_BATCH_LENGTH = 1000;
 /** PostgreSQL has no year 0, and its JSON cannot hold half of a surrogate pair. */
 const MIN_INSTANT = '1900';
 const LONE_SURROGATE = /\p{Surrogate}/u;
@@ -24,6 +27,7 @@ const timestampInputSchema = z.iso
   .overwrite(convertToUtc)
   .refine(instant => instant >= MIN_INSTANT);
 const statSchema = z.number().nullable();
+const statusSchema = z.enum(CREATURE_STATUSES);
 const optionalTextSchema = z.string().nullable().default(null);
 
 const megaFormSchema = z.object({
@@ -53,7 +57,7 @@ const creatureSchema = z.object({
   ivSta: statSchema,
   fast: optionalTextSchema,
   charged: z.array(z.string()),
-  status: z.array(z.enum(CREATURE_STATUSES)),
+  status: z.array(statusSchema),
   caughtDate: optionalTextSchema,
   isBuddy: z.boolean(),
   megaForms: z.array(megaFormSchema),
@@ -70,7 +74,9 @@ export const ownedCreatureSchema = creatureSchema
 
 export const creatureInputSchema = creatureSchema
   .extend({
-    megaForms: z.array(megaFormInputSchema),
+    charged: createBoundedArraySchema(z.string(), CREATURE_LIMITS.maxChargedMoveCount),
+    status: createBoundedArraySchema(statusSchema, CREATURE_STATUSES.length),
+    megaForms: createBoundedArraySchema(megaFormInputSchema, MEGA_KINDS.length),
     createdAt: timestampInputSchema,
     updatedAt: timestampInputSchema,
   })
@@ -91,6 +97,11 @@ const invalidRecordSchema = z
   .object({ id: z.string() })
   .describe('Any other record is reported in `rejections`, and the rest are stored.');
 
+function createBatchSchema<Item extends z.ZodType>(item: Item) {
+  const recordSchema = z.union([item, invalidRecordSchema]);
+  return createBoundedArraySchema(recordSchema, MAX_BATCH_LENGTH).default([]);
+}
+
 const ownerIdSchema = z
   .uuid()
   .optional()
@@ -99,8 +110,8 @@ const ownerIdSchema = z
 export const uploadSchema = z
   .object({
     ownerId: ownerIdSchema,
-    creatures: z.array(z.union([creatureInputSchema, invalidRecordSchema])).default([]),
-    deletions: z.array(z.union([deletionSchema, invalidRecordSchema])).default([]),
+    creatures: createBatchSchema(creatureInputSchema),
+    deletions: createBatchSchema(deletionSchema),
   })
   .meta({ id: 'CreatureUpload' });
 
