@@ -11,6 +11,10 @@ import { createTestUser, type TestUserOptions } from './users.ts';
 export function createRemoteCommands({ app, adapters }: DevelopmentServer) {
   return {
     createUser: (options: TestUserOptions) => createTestUser(app, options),
+    getCpuTimeMs() {
+      const { user, system } = process.cpuUsage();
+      return (user + system) / 1000;
+    },
     measureBareInsertMs: (creatures: Creature[]) => measureBareInsertMs(app, creatures),
     query: (text: string, values?: unknown[]) => app.get(Database).query(text, values),
     resetDatabase: () => resetDatabase(app),
