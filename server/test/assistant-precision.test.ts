@@ -17,6 +17,15 @@ async function getReply(question, language = 'en', context?) {
   return (await server.request('POST', '/assistant', { token, body })).body;
 }
 
+/** Asks the questions of `conversation`, which `>>` separates, and returns the last reply. */
+async function getLastReply(conversation, language = 'en') {
+  let reply;
+  for (const question of conversation.split(' >> ')) {
+    reply = await getReply(question, language, reply?.context);
+  }
+  return reply;
+}
+
 test.each([
   ['what were the raid bosses', 'en'],
   ['what was on monday', 'en'],
@@ -75,4 +84,89 @@ test('a question about current bonuses does not take the previous event', async 
   const reply = await getReply('what bonuses are active now', 'en', context);
 
   expect(reply.recordIds).toContain('sample-festival-winter');
+});
+
+test.each([
+  ['horses stats', 'en'],
+  ['how long is the rayquaza raid timer', 'en'],
+  ['stats de consola', 'es'],
+  ['status do chato', 'pt-BR'],
+])('the dictionary word in "%s" is not corrected', async (question, language) => {
+  expect((await getReply(question, language)).isUnsure).toBe(true);
+});
+
+test('a dictionary word is corrected inside a longer name', async () => {
+  expect((await getReply('hydro canon power')).recordIds).toEqual(['hydro_cannon']);
+});
+
+test.each([
+  ['events on monday and friday', 'en'],
+  ['what is on the weekend of the 23rd', 'en'],
+  ['eventos lunes y viernes', 'es'],
+  ['月曜と金曜のイベント', 'ja'],
+])('the separate days of "%s" are not read as a range', async (question, language) => {
+  expect((await getReply(question, language)).isUnsure).toBe(true);
+});
+
+test.each(['events between monday and friday', 'events monday to friday', 'events monday-friday'])(
+  '"%s" is a range',
+  async question => {
+    expect((await getReply(question)).answer).toContain('Mon, Jan 18 – Fri, Jan 22');
+  },
+);
+
+test.each([
+  ['can my friends beat kyogre', 'en'],
+  ['other counters for kyogre', 'en'],
+  ['a qué nivel evoluciona charmander', 'es'],
+  ['イワークの進化に必要なアイテム', 'ja'],
+])('an everyday word that is the point of "%s" is not ignored', async (question, language) => {
+  expect((await getReply(question, language)).isUnsure).toBe(true);
+});
+
+test('an everyday word before the question is ignored', async () => {
+  expect((await getReply('my friends ask what beats kyogre')).recordIds).toContain('sample-kyogre');
+});
+
+test.each([
+  'can i beat kyogre',
+  'how do i catch rayquaza',
+  'how do i mega evolve charizard',
+  'how do i get the move hydro cannon',
+  'what should i bring to raid hour',
+  'what time do raids end',
+  'what do i get from raids',
+  'what is the weather on community day',
+  'what are the celebi research tasks',
+  'best ice type against rayquaza',
+  'best shadow against kyogre',
+  'when does the next season start',
+  'when are community day and spotlight hour',
+])('"%s" is not answered with a neighbouring topic', async question => {
+  expect((await getReply(question)).isUnsure).toBe(true);
+});
+
+test('both topics of a question are answered although one rule accepts all of its words', async () => {
+  expect((await getReply('gengar weaknesses and moves')).answer).toMatch(/weak to.*can learn/);
+});
+
+test.each([
+  "rayquaza counters >> what's the weather",
+  'rayquaza counters >> what time is it',
+  'mewtwo stats >> what type are you',
+  'next community day >> where is it',
+  'dragonite vs salamence >> and their moves?',
+  'is machamp good against tyranitar >> and lucario?',
+])('"%s" does not continue with the wrong subject', async conversation => {
+  expect((await getLastReply(conversation)).isUnsure).toBe(true);
+});
+
+test.each([
+  ['mewtwo cp at level 40 >> and dragonite?', 'CP 3792 at level 40'],
+  ['is ice good against garchomp >> and dialga?', 'Ice attacks deal 1× damage to Dialga'],
+  ['does swampert get hydro cannon >> and blastoise?', 'Blastoise can learn Hydro Cannon'],
+  ['vulpix weakness >> and alolan?', 'Alolan Vulpix is weak to'],
+  ['when is community day >> and spotlight hour?', 'Eevee Spotlight Hour'],
+])('"%s" keeps the rest of the previous question', async (conversation, expectedText) => {
+  expect((await getLastReply(conversation)).answer).toContain(expectedText);
 });

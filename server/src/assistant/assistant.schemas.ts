@@ -19,6 +19,10 @@ const conversationContextSchema = z
     moveId: identifierSchema.optional(),
     eventId: identifierSchema.optional(),
     lineupId: identifierSchema.optional(),
+    type: creatureTypeSchema.optional(),
+    level: z.number().optional(),
+    distanceKm: z.number().optional(),
+    starCount: z.number().optional(),
   })
   .meta({ id: 'ConversationContext' });
 

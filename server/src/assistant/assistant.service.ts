@@ -20,7 +20,8 @@ import { parseQuestion } from './parser/parse-question.ts';
 import { getCanonicalTimeZone } from './time-zone.ts';
 
 const TEXTS_CACHE_SIZE = 200;
-const WARM_UP_QUESTION = 'Pikachu counters';
+/** The misspelling loads the dictionary. */
+const WARM_UP_QUESTION = 'Pikachuu counters';
 
 @Injectable()
 export class AssistantService {
@@ -64,7 +65,7 @@ export class AssistantService {
     });
   }
 
-  /** Builds the name indexes, boss counters and villain teams, so that no request waits for them. */
+  /** Builds the indexes, boss counters and villain teams, so that no request waits for them. */
   async warmCaches(): Promise<void> {
     for (const language of LANGUAGES) {
       const request = { question: WARM_UP_QUESTION, language, timeZone: 'UTC' };

@@ -1,45 +1,45 @@
 import { type Catalog, getSpeciesReference } from '../../../domain/src/index.ts';
+import type { Answer } from './answers/rule.ts';
 import {
-  BOSS_CATEGORIES,
   EVENT_ASPECTS,
   EVENT_KINDS,
-  IGNORED_TAGS,
-  LEAGUE_TAGS,
+  listContentTags,
   MATCHUP_TAGS,
+  SUBJECT_TAGS,
 } from './answers/tag-groups.ts';
-import type { Answer } from './answers/rule.ts';
 import type { ConversationContext } from './assistant.schemas.ts';
-import { CONCEPTS } from './lexicons/lexicon.ts';
+import { findForm } from './parser/forms.ts';
 import type { ParsedQuestion } from './parser/parse-question.ts';
-import { hasTag, type Question } from './parser/question.ts';
-import type { Tag } from './parser/token.ts';
+import { extendQuestion, FORM_TAGS, hasTag, type Question } from './parser/question.ts';
+import { repeatTopic } from './repeat-topic.ts';
 
-const SUBJECT_TAGS: Tag[] = ['species', 'speciesPair', 'move', 'eventName', 'villainName'];
-/** A follow-up replaces the previous question's member of each group. */
-const PARAMETER_GROUPS: Tag[][] = [
-  [...SUBJECT_TAGS, 'typeName', ...BOSS_CATEGORIES],
-  ['range', 'now', 'next', 'past'],
-  LEAGUE_TAGS,
-  EVENT_KINDS,
-  ['level', 'maximum'],
-];
-/** These have a value, which the context does not keep. */
-const VALUE_TAGS: Tag[] = ['level', 'distance', 'tier'];
-
-function listContentTags({ tags }: Question): Tag[] {
-  return [...tags].filter(tag => !IGNORED_TAGS.includes(tag));
-}
-
-function extendQuestion(question: Question, tags: Tag[], fields: Partial<Question> = {}): Question {
-  return { ...question, ...fields, tags: new Set([...question.tags, ...tags]) };
-}
-
-/** "Which Pokémon has the highest CP?" is complete, whereas "Who should I use?" lacks its subject. */
-function isAboutAllSpecies(question: Question): boolean {
+/** "Who should I use?" lacks its subject. These questions are complete without a species. */
+function isComplete(question: Question): boolean {
+  if (hasTag(question, 'possessive')) {
+    return false;
+  }
+  // "What is the weather?" and "What time is it?"
+  const contentTags = listContentTags(question);
+  const isAboutWorld =
+    !hasTag(question, 'boost', 'conjunction') &&
+    contentTags.every(tag => tag === 'weather' || tag === 'when');
+  // "Which Pokémon has the highest CP?" and "How do I evolve Pokémon?"
   const needsSubject = hasTag(question, ...MATCHUP_TAGS, 'use', 'choice', 'evolve', 'learn');
-  const asksForSpecies = hasTag(question, 'creature') && !needsSubject;
+  const isAboutAllSpecies =
+    hasTag(question, 'wholeGame', 'generic') ||
+    (hasTag(question, 'creature') && (!needsSubject || hasTag(question, 'how')));
   return (
-    !hasTag(question, 'pronoun', 'possessive') && (asksForSpecies || hasTag(question, 'wholeGame'))
+    (isAboutWorld && contentTags.length > 0) || (isAboutAllSpecies && !hasTag(question, 'pronoun'))
+  );
+}
+
+/** "Where is it?" and "What move does it get?" mean the event, not its featured species. */
+function isAboutEvent(question: Question): boolean {
+  const asksForExclusiveMove =
+    hasTag(question, 'elite') || (hasTag(question, 'moves') && hasTag(question, 'obtain'));
+  return (
+    asksForExclusiveMove ||
+    listContentTags(question).every(tag => tag === 'where' || EVENT_ASPECTS.includes(tag))
   );
 }
 
@@ -74,15 +74,15 @@ function addSubjects(
   if (hasTag(question, ...SUBJECT_TAGS)) {
     return [];
   }
-  const isAboutEvent = listContentTags(question).every(tag => EVENT_ASPECTS.includes(tag));
   return [
     context.eventId &&
-      isAboutEvent &&
+      isAboutEvent(question) &&
       extendQuestion(question, ['eventName'], { recordIds: [context.eventId] }),
     context.lineupId &&
       extendQuestion(question, ['villainName'], { recordIds: [context.lineupId] }),
     species &&
-      !isAboutAllSpecies(question) &&
+      !isComplete(question) &&
+      !(context.eventId && isAboutEvent(question)) &&
       extendQuestion(question, ['species'], {
         species: [species],
         hasForm: species.form !== 'normal',
@@ -91,20 +91,35 @@ function addSubjects(
   ].filter(reading => typeof reading === 'object');
 }
 
+/** Reads "and Alolan?" as that form of the previous species. */
+function resolveForm(question: Question, context: ConversationContext, catalog: Catalog): Question {
+  const species =
+    context.species &&
+    context.topic.includes('species') &&
+    question.formWords.length > 0 &&
+    !hasTag(question, ...SUBJECT_TAGS)
+      ? findForm(catalog, context.species.speciesId, question.formWords)
+      : undefined;
+  if (!species) {
+    return question;
+  }
+  const tags = new Set([...question.tags].filter(tag => !FORM_TAGS.includes(tag))).add('species');
+  return { ...question, tags, species: [species], hasForm: true };
+}
+
 /** Reads "and Dialga?" or "and tomorrow?" as the previous question with another parameter. */
-function repeatTopic(
+function listRepetitions(
   question: Question,
   context: ConversationContext,
   catalog: Catalog,
 ): Question[] {
-  const contentTags = listContentTags(question);
-  const replacedTags = PARAMETER_GROUPS.filter(group => hasTag(question, ...group)).flat();
-  if (contentTags.length === 0 || !contentTags.every(tag => replacedTags.includes(tag))) {
+  const repeated = repeatTopic(resolveForm(question, context, catalog), context, catalog);
+  if (!repeated) {
     return [];
   }
-  const topic = CONCEPTS.filter(tag => context.topic.includes(tag) && !replacedTags.includes(tag));
-  const repeated = extendQuestion(question, topic);
-  return [...addSubjects(repeated, { topic, species: context.species }, catalog), repeated];
+  // The species of an event's context is only what the event features.
+  const species = context.topic.includes('species') ? context.species : undefined;
+  return [...addSubjects(repeated, { topic: [], species }, catalog), repeated];
 }
 
 /** Lists the readings of a question in its conversation, the most likely first. */
@@ -122,28 +137,41 @@ export function listReadings(
     hasTag(question, 'possessive') ||
     (hasTag(question, 'pronoun') && !hasTag(question, ...EVENT_KINDS));
   const continuesEvent =
-    context.eventId &&
-    !hasTag(question, 'now') &&
-    contentTags.length > 0 &&
-    contentTags.every(tag => EVENT_ASPECTS.includes(tag));
+    context.eventId && !hasTag(question, 'now') && contentTags.length > 0 && isAboutEvent(question);
   const withSubject =
     hasPronoun || contentTags.length > 0 ? addSubjects(question, context, catalog) : [];
-  const repeated = isFollowUp ? repeatTopic(question, context, catalog) : [];
+  const repeated = listRepetitions(question, context, catalog);
+  if (isFollowUp) {
+    return hasPronoun || continuesEvent
+      ? [...withSubject, ...repeated, ...readings]
+      : [...repeated, ...readings, ...withSubject];
+  }
+  // "At level 40?" can only continue the topic, whereas a name can start another.
+  const lastReadings = hasTag(question, ...SUBJECT_TAGS) ? [] : repeated;
   return hasPronoun || continuesEvent
-    ? [...withSubject, ...repeated, ...readings]
-    : [...repeated, ...readings, ...withSubject];
+    ? [...withSubject, ...readings, ...lastReadings]
+    : [...readings, ...withSubject, ...lastReadings];
 }
 
 export function createContext(
   question: Question,
   answer: Pick<Answer, 'subject'>,
 ): ConversationContext {
-  const [species] = question.species;
+  const {
+    species: [species],
+    types: [type],
+    level,
+    distanceKm,
+    starCount,
+  } = question;
   return {
-    topic: CONCEPTS.filter(
-      tag => question.tags.has(tag) && ![...IGNORED_TAGS, ...VALUE_TAGS].includes(tag),
-    ),
-    species: species && getSpeciesReference(species),
+    topic: listContentTags(question),
+    type,
+    level,
+    distanceKm,
+    starCount,
+    // After two species, "it" is ambiguous.
+    species: species && !hasTag(question, 'speciesPair') ? getSpeciesReference(species) : undefined,
     moveId: question.moves[0]?.id,
     ...answer.subject,
   };

@@ -101,13 +101,21 @@ function answerBossSchedule(question: Question, facts: Facts): Answer | undefine
 
 const PRESENCE_TAGS: Tag[] = [...TIME_TAGS, 'now', 'next', 'range', 'obtain', 'featured', 'event'];
 const SCHEDULE_TAGS: Tag[] = [...BOSS_CATEGORIES, ...PRESENCE_TAGS, 'raid', 'gym'];
-const LIST_TAGS: Tag[] = [...SCHEDULE_TAGS, 'shiny', 'change'];
+const LIST_TAGS: Tag[] = [...SCHEDULE_TAGS, 'shiny', 'change', 'team'];
+const ROTATION_TAGS: Tag[] = [...BOSS_CATEGORIES, 'now', 'next', 'range', 'change', 'creature'];
+/** "When do raids start?" is about the hours of gyms, not about a rotation. */
+const LIST_CONDITIONS: Rule['conditions'] = {
+  when: ROTATION_TAGS,
+  start: ROTATION_TAGS,
+  end: ROTATION_TAGS,
+  team: ['tier'],
+};
 
 export const bossRules: Rule[] = [
   {
     requires: [['species'], ['raid', 'end'], PRESENCE_TAGS],
     accepts: SCHEDULE_TAGS,
-    rejects: ['choice', 'use'],
+    rejects: ['choice', 'use', 'advice', 'give'],
     answer: answerBossSchedule,
   },
   // With no word for time or presence, an everyday word could be the point of the question.
@@ -120,6 +128,7 @@ export const bossRules: Rule[] = [
   {
     requires: [['species'], BOSS_CATEGORIES, [...TIME_TAGS, 'next', 'range', 'now']],
     accepts: SCHEDULE_TAGS,
+    rejects: ['choice', 'use', 'advice'],
     answer: answerBossSchedule,
   },
   {
@@ -129,19 +138,26 @@ export const bossRules: Rule[] = [
     ],
     accepts: LIST_TAGS,
     // "How long does a raid last?" is about the battle timer.
-    rejects: ['choice', 'use', 'duration'],
+    rejects: ['choice', 'use', 'duration', 'advice', 'give'],
+    conditions: LIST_CONDITIONS,
     answer: answerBossList,
   },
   {
     requires: [['raid', 'tier']],
     accepts: LIST_TAGS,
-    rejects: ['choice', 'use', 'duration', 'incidental'],
+    rejects: ['choice', 'use', 'duration', 'incidental', 'advice', 'give'],
+    conditions: LIST_CONDITIONS,
     answer: answerBossList,
   },
   // "Legendary Pokémon" alone does not ask about raids.
   {
-    requires: [BOSS_CATEGORIES.filter(tag => tag !== 'shadow'), ['now', 'range', 'next', 'event']],
+    requires: [
+      BOSS_CATEGORIES.filter(tag => tag !== 'shadow'),
+      ['now', 'range', 'next', 'event', 'obtain'],
+    ],
     accepts: LIST_TAGS,
+    conditions: { ...LIST_CONDITIONS, obtain: ['what', 'now', 'range', 'next'] },
+    rejects: ['choice', 'use', 'advice'],
     answer: answerBossList,
   },
 ];

@@ -14,7 +14,7 @@ import { hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
 import { listBosses } from './bosses.ts';
 import type { Answer, Facts, Rule } from './rule.ts';
-import { selectBosses } from './selection.ts';
+import { selectBosses, selectEvents } from './selection.ts';
 import { citeBoss, citeSpecies, citeTypes, getVariantName } from './sources.ts';
 import { BOSS_CATEGORIES } from './tag-groups.ts';
 
@@ -115,9 +115,7 @@ function answerCounters(question: Question, facts: Facts) {
   if (boss) {
     return answerBoss(boss, question, facts);
   }
-  const isUnavailable =
-    (hasTag(question, 'mega', 'primal') && !species.mega) ||
-    (hasTag(question, 'gigantamax') && !species.canGigantamax);
+  const isUnavailable = hasTag(question, 'mega', 'primal') && !species.mega;
   const definition = {
     ...getSpeciesReference(species),
     tier: getDefaultTier(question, species),
@@ -145,6 +143,13 @@ async function answerCurrentBoss(question: Question, facts: Facts): Promise<Answ
   };
 }
 
+/** "Counters for tonight's Raid Hour" */
+function answerEventBoss(question: Question, facts: Facts) {
+  const featured = selectEvents(question, facts)[0]?.event.featured ?? [];
+  const species = featured.length === 1 ? facts.catalog.findSpecies(featured[0]!) : undefined;
+  return species && answerCounters({ ...question, species: [species], hasForm: true }, facts);
+}
+
 // prettier-ignore
 const COUNTER_TAGS: Tag[] = [
   ...BOSS_CATEGORIES, 'beats', 'best', 'top', 'team', 'raid', 'how', 'weakness', 'effective', 'type',
@@ -155,6 +160,8 @@ export const counterRules: Rule[] = [
   {
     requires: [['species'], ['counter']],
     accepts: [...COUNTER_TAGS, 'moves', 'attack', 'power', 'raidHour', 'raidDay', 'maxMonday'],
+    // "Can I beat Kyogre?" depends on the player's team.
+    conditions: { canWin: ['openQuestion', 'how', 'best'] },
     answer: answerCounters,
   },
   {
@@ -165,6 +172,7 @@ export const counterRules: Rule[] = [
   {
     requires: [['species'], ['team', 'use']],
     accepts: [...COUNTER_TAGS, 'mine'],
+    conditions: { mine: ['openQuestion', 'how', 'superlative'] },
     answer: answerCounters,
   },
   {
@@ -172,9 +180,15 @@ export const counterRules: Rule[] = [
     accepts: COUNTER_TAGS,
     answer: answerCounters,
   },
+  { requires: [['species'], ['raid'], ['help']], accepts: BOSS_CATEGORIES, answer: answerCounters },
   {
     requires: [['raid', 'tier', 'mega', 'primal', 'gigantamax', 'legendary'], ['counter']],
     accepts: COUNTER_TAGS,
     answer: answerCurrentBoss,
+  },
+  {
+    requires: [['raidHour', 'raidDay'], ['counter']],
+    accepts: ['beats', 'best', 'top', 'team', 'raid', 'how', 'range', 'next'],
+    answer: answerEventBoss,
   },
 ];

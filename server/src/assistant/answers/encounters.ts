@@ -162,6 +162,7 @@ function listAppearances(question: Question, facts: Facts): Appearance[] {
           isCatchable: true,
           isAsked:
             hasTag(question, 'event') ||
+            (hasTag(question, 'research') && resolved.event.type === 'research') ||
             (hasTag(question, 'wild') && WILD_EVENT_TYPES.includes(resolved.event.type)),
         }
       : [];
@@ -180,8 +181,13 @@ function answerEncounters(question: Question, facts: Facts): Answer | undefined 
   const asked = candidates.filter(appearance => appearance.isAsked);
   const shown = asked.length > 0 ? asked : candidates;
   const isAbsentFromSource = asked.length === 0 && hasTag(question, ...CHANNEL_TAGS);
+  // The records lack the steps and rewards of Special Research.
+  const asksForSteps =
+    hasTag(question, ...RESEARCH_TAGS) &&
+    !hasTag(question, 'obtain', 'shiny') &&
+    shown.every(({ row }) => row.source.kind === 'event');
   // Absence from today's guides proves nothing about other days.
-  if (shown.length === 0 || (isAbsentFromSource && !includesNow(question, facts))) {
+  if (shown.length === 0 || asksForSteps || (isAbsentFromSource && !includesNow(question, facts))) {
     return undefined;
   }
   const shinies = shown.filter(({ row }) => row.canBeShiny);
@@ -219,11 +225,15 @@ export const encounterRules: Rule[] = [
       ['obtain', 'where', 'shiny', 'featured', ...EGG_TAGS, ...RESEARCH_TAGS, ...VILLAIN_TAGS],
     ],
     accepts: [...CHANNEL_TAGS, 'range', 'team'],
+    // "Where is a Rayquaza raid?" asks for a location.
+    conditions: { raid: ['obtain', 'shiny', 'featured', ...EGG_TAGS, ...RESEARCH_TAGS] },
     answer: answerEncounters,
   },
   {
     requires: [['species'], ['obtain', 'egg']],
     accepts: [...CHANNEL_TAGS, 'how', 'where', 'shiny', 'best', 'when', 'featured', 'range'],
+    // "How do I catch it?" can ask for throws and berries.
+    rejects: ['capture'],
     answer: answerEncounters,
   },
 ];

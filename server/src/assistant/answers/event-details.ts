@@ -1,4 +1,5 @@
 import {
+  type EventStatus,
   type GameEvent,
   getEventStatus,
   type ResolvedEvent,
@@ -6,7 +7,7 @@ import {
   resolveTime,
 } from '../../../../domain/src/index.ts';
 import type { Texts } from '../messages/texts.ts';
-import { hasTag, type Question } from '../parser/question.ts';
+import { extendQuestion, hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
 import type { Answer, Facts, Rule } from './rule.ts';
 import { getInterval, selectEvents } from './selection.ts';
@@ -108,13 +109,29 @@ const ASPECTS: [Tag[], (event: GameEvent, texts: Texts) => string[]][] = [
   [['change'], describeChange],
 ];
 
+/** Picks the first event that fits the question's tense. "The next season" is never the live one. */
+function pickEvent(
+  matches: ResolvedEvent[],
+  question: Question,
+  nowMs: number,
+): ResolvedEvent | undefined {
+  const findEvent = (...statuses: EventStatus[]) =>
+    matches.find(match => statuses.includes(getEventStatus(match, nowMs)));
+  if (hasTag(question, 'past')) {
+    return matches[0];
+  }
+  if (hasTag(question, 'next') && !hasTag(question, 'eventName', 'end')) {
+    return findEvent('upcoming', 'unannounced');
+  }
+  return findEvent('live', 'upcoming', 'unannounced') ?? matches[0];
+}
+
 function answerEvent(question: Question, facts: Facts): Answer | undefined {
   const { texts, nowMs } = facts;
   const matches = selectEvents(question, facts);
-  const isLive = (candidate: ResolvedEvent) => getEventStatus(candidate, nowMs) === 'live';
-  const resolved =
-    (hasTag(question, 'next') ? matches.find(match => !isLive(match)) : undefined) ?? matches[0];
-  if (!resolved) {
+  const resolved = pickEvent(matches, question, nowMs);
+  // The answer describes one event, so it would omit the second kind.
+  if (!resolved || EVENT_KINDS.filter(kind => hasTag(question, kind)).length > 1) {
     return undefined;
   }
   const { event } = resolved;
@@ -124,8 +141,11 @@ function answerEvent(question: Question, facts: Facts): Answer | undefined {
   if (aspects.length === 0 && !hasTag(question, ...TIME_TAGS) && event.bonuses.length > 0) {
     aspects.push(describeBonuses);
   }
-  const skipped = matches[0] !== resolved && hasTag(question, ...EVENT_KINDS) ? [matches[0]!] : [];
   const others = matches.filter(match => match !== resolved);
+  const skipped =
+    hasTag(question, 'next') && hasTag(question, ...EVENT_KINDS)
+      ? others.filter(match => getEventStatus(match, nowMs) === 'live').slice(0, 1)
+      : [];
   const showsFeatured = hasTag(question, ...FEATURED_TAGS) || others.length === 0;
   return {
     sentences: [
@@ -186,6 +206,13 @@ export const eventDetailRules: Rule[] = [
   {
     requires: [['eventName', ...EVENT_KINDS]],
     accepts: [...DETAIL_TAGS, 'species'],
+    // "What should I bring to Raid Hour?" does not ask for the event's details.
+    conditions: {
+      weather: ['boost'],
+      choice: TIME_TAGS,
+      use: TIME_TAGS,
+      advice: [...TIME_TAGS, 'evolve'],
+    },
     answer: answerEventOrNext,
   },
   {
@@ -194,7 +221,15 @@ export const eventDetailRules: Rule[] = [
       [...TICKET_TAGS, ...TIME_TAGS, ...BONUS_TAGS],
     ],
     accepts: [...DETAIL_TAGS, 'species', 'amount'],
+    conditions: { weather: ['boost'], amount: [...TICKET_TAGS, ...TIME_TAGS, 'bonus', 'give'] },
     answer: answerEvent,
+  },
+  // "How much is the Explorer Pass?"
+  {
+    requires: [['eventName'], ['amount']],
+    accepts: [],
+    rejects: ['incidental', 'creature'],
+    answer: (question, facts) => answerEvent(extendQuestion(question, ['price']), facts),
   },
   {
     requires: [['species'], ['research'], [...TICKET_TAGS, ...TIME_TAGS]],
@@ -204,6 +239,7 @@ export const eventDetailRules: Rule[] = [
   {
     requires: [LEAGUE_TAGS, [...TIME_TAGS, ...BONUS_TAGS, 'now', 'next', 'range', 'event']],
     accepts: ['past', 'change', 'obtain', 'raid'],
+    rejects: ['creature', 'choice', 'use', 'advice'],
     answer: answerEvent,
   },
   {
@@ -221,6 +257,7 @@ export const eventDetailRules: Rule[] = [
       'range',
       'dynamax',
     ],
+    rejects: ['use', 'advice'],
     answer: answerEvent,
   },
 ];

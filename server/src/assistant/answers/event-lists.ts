@@ -8,7 +8,7 @@ import {
   type LocalizedText,
   type ResolvedEvent,
 } from '../../../../domain/src/index.ts';
-import { hasTag, type Question } from '../parser/question.ts';
+import { extendQuestion, hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
 import type { Answer, Facts, Rule } from './rule.ts';
 import { getInterval, selectEvents } from './selection.ts';
@@ -37,6 +37,10 @@ function selectByTime(
   const interval = getInterval(question, facts);
   if (interval) {
     const days = texts.formatDays(question.days!);
+    // Events that start on these days precede those that continue, and ended ones are last.
+    const getOrder = (event: ResolvedEvent) =>
+      getEventStatus(event, nowMs) === 'ended' ? 2 : Number(!isInInterval(event.startMs, interval));
+    events.sort((first, second) => getOrder(first) - getOrder(second));
     if (hasTag(question, 'start') !== hasTag(question, 'end')) {
       const [key, field] = hasTag(question, 'start')
         ? (['eventsStarting', 'startMs'] as const)
@@ -46,13 +50,7 @@ function selectByTime(
         events: events.filter(event => isInInterval(event[field], interval)),
       };
     }
-    // Events that start on these days precede those that continue, and ended ones are last.
-    const getOrder = (event: ResolvedEvent) =>
-      getEventStatus(event, nowMs) === 'ended' ? 2 : Number(!isInInterval(event.startMs, interval));
-    return {
-      label: texts.formatMessage('eventsOnDays', { days }),
-      events: events.sort((first, second) => getOrder(first) - getOrder(second)),
-    };
+    return { label: texts.formatMessage('eventsOnDays', { days }), events };
   }
   const live = events
     .filter(event => getEventStatus(event, nowMs) === 'live')
@@ -176,10 +174,18 @@ export const eventListRules: Rule[] = [
   {
     requires: [['change']],
     accepts: ['event', 'range', 'when', 'next', 'obtain'],
-    rejects: ['creature'],
+    rejects: ['creature', 'choice', 'use'],
+    // "When is the next update?" is about the game.
+    conditions: { next: ['event', 'range'] },
     answer: answerChanges,
   },
-  { requires: [['event']], accepts: EVENT_FILTERS, answer: answerEventList },
+  {
+    requires: [['event']],
+    accepts: EVENT_FILTERS,
+    rejects: ['use'],
+    conditions: { advice: ['range', 'now', 'next'] },
+    answer: answerEventList,
+  },
   {
     requires: [['bonus']],
     accepts: [...EVENT_FILTERS, ...BONUS_TAGS, 'event', 'candy'],
@@ -196,13 +202,18 @@ export const eventListRules: Rule[] = [
       ['range', 'now'],
     ],
     accepts: ['shiny'],
-    answer: (question, facts) =>
-      answerEventList({ ...question, tags: new Set([...question.tags, 'featured']) }, facts),
+    answer: (question, facts) => answerEventList(extendQuestion(question, ['featured']), facts),
   },
   {
     requires: [['range', 'now', 'next']],
-    accepts: LIST_TAGS,
-    rejects: ['creature', 'pronoun', 'use'],
+    accepts: [...LIST_TAGS, 'best'],
+    rejects: ['creature', 'pronoun', 'use', 'choice', 'superlative'],
+    // "I am playing today" is a statement, whereas "Anything good today?" is a question.
+    conditions: {
+      incidental: ['openQuestion', 'indefinite', 'about'],
+      best: ['indefinite'],
+      until: ['openQuestion', 'indefinite'],
+    },
     answer: answerEventList,
   },
 ];

@@ -151,11 +151,13 @@ export const guideRules: Rule[] = [
   {
     requires: [['egg', 'distance', 'adventureSync']],
     accepts: ['obtain', 'featured', 'shiny', 'range', 'season', 'reward', 'team'],
+    rejects: ['choice', 'use', 'advice'],
     answer: answerEggs,
   },
   {
     requires: [['research', 'taskName']],
     accepts: ['reward', 'obtain', 'featured', 'event', 'shiny', 'stardust', 'range'],
+    rejects: ['choice', 'use', 'advice'],
     answer: answerResearch,
   },
   {

@@ -31,8 +31,15 @@ const RULES: Rule[] = [
   ...eventListRules,
 ];
 
-function isTriggered({ requires, rejects = [] }: Rule, question: Question): boolean {
-  return requires.every(group => hasTag(question, ...group)) && !hasTag(question, ...rejects);
+function isTriggered(
+  { requires, rejects = [], conditions = {} }: Rule,
+  question: Question,
+): boolean {
+  return (
+    requires.every(group => hasTag(question, ...group)) &&
+    !hasTag(question, ...rejects) &&
+    [...question.tags].every(tag => !conditions[tag] || hasTag(question, ...conditions[tag]))
+  );
 }
 
 function accountsFor(rules: Rule[], question: Question): boolean {
@@ -43,18 +50,28 @@ function accountsFor(rules: Rule[], question: Question): boolean {
   return [...question.tags].every(tag => knownTags.includes(tag));
 }
 
+function listSingleRules(question: Question): Rule[] {
+  return RULES.filter(rule => isTriggered(rule, question) && accountsFor([rule], question));
+}
+
+/** Lists one rule per topic of a question such as "its weaknesses and best moves". */
+function listRulesOfParts(question: Question): Rule[] {
+  const rules = question.parts
+    .filter(part => part.some(tag => !IGNORED_TAGS.includes(tag) && tag !== 'species'))
+    .map(part => listSingleRules({ ...question, tags: new Set([...part, 'species']) })[0]);
+  return rules.every(rule => rule !== undefined)
+    ? [...new Map(rules.map(rule => [rule.answer, rule])).values()]
+    : [];
+}
+
 /**
- * Lists the ways to answer all of `question`: one rule, or two for "its counters and hundo CP".
+ * Lists the ways to answer all of `question`: one rule, or one for each topic of one species.
  * No rule accepts `unknown`, which is what keeps an answer from ignoring a part of the question.
  */
 export function selectRules(question: Question): Rule[][] {
-  const triggered = RULES.filter(rule => isTriggered(rule, question));
-  const singles = triggered.map(rule => [rule]).filter(rules => accountsFor(rules, question));
-  if (singles.length > 0 || !hasTag(question, 'conjunction') || hasTag(question, 'amount')) {
-    return singles;
-  }
-  const topics = triggered.filter(({ requires }) => requires[0]![0] === 'species');
-  return topics
-    .flatMap((first, index) => topics.slice(index + 1).map(second => [first, second]))
-    .filter(rules => accountsFor(rules, question));
+  const singles = listSingleRules(question).map(rule => [rule]);
+  const partRules = hasTag(question, 'species') ? listRulesOfParts(question) : [];
+  return partRules.length > 1 && accountsFor(partRules, question)
+    ? [partRules, ...singles]
+    : singles;
 }

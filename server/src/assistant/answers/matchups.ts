@@ -109,7 +109,9 @@ function answerOneSide(question: Question, { texts }: Facts): Answer {
   return {
     sentences: [
       ...(isTyping ? [] : [typing]),
-      ...(hasTag(question, 'offense') ? [...offense, weaknesses] : defense),
+      ...(hasTag(question, 'offense') && !hasTag(question, 'weakness')
+        ? [...offense, weaknesses]
+        : defense),
     ],
     sources,
   };
@@ -211,8 +213,17 @@ export const matchupRules: Rule[] = [
       ['beats', 'weakness', 'resistance', 'effective', 'compare', 'power', 'amount'],
     ],
     accepts: PAIR_TAGS,
-    rejects: ['creature'],
+    // "The best Ice type against Rayquaza" is a species.
+    rejects: ['creature', 'superlative'],
     answer: answerTwoSides,
+  },
+  // "Is Rayquaza weak to Ice or Rock?"
+  {
+    requires: [['species'], ['typePair'], ['alternative'], ['weakness', 'beats']],
+    accepts: ['counter', 'type', 'moves', 'best', 'compare', 'effective'],
+    rejects: ['creature'],
+    answer: (question, facts) =>
+      answerOneSide({ ...question, types: [], isDualType: false }, facts),
   },
   {
     requires: [['speciesPair'], ['beats', 'effective', 'weakness']],
@@ -227,8 +238,8 @@ export const matchupRules: Rule[] = [
     answer: answerMoveMatchup,
   },
   {
-    requires: [['weatherName'], ['weather', 'type']],
-    accepts: ['effective', 'bonus'],
+    requires: [['weatherName'], ['weather', 'type', 'boost']],
+    accepts: ['effective', 'bonus', 'power'],
     answer: answerWeather,
   },
 ];

@@ -161,13 +161,15 @@ const MOVE_TAGS: Tag[] = [...MOVE_WORDS, ...VARIANT_TAGS, 'attack', 'mine', 'rai
 export const moveRules: Rule[] = [
   { requires: [['species'], ['move']], accepts: [...MOVE_TAGS, 'obtain'], answer: answerCanLearn },
   {
-    requires: [['species'], ['best', 'use'], [...MOVE_WORDS, 'attack']],
+    requires: [['species'], ['best', 'use', 'advice'], [...MOVE_WORDS, 'attack']],
     accepts: [...MOVE_TAGS, 'power', 'effective'],
     answer: answerBestMoveset,
   },
   {
     requires: [['species'], MOVE_WORDS],
     accepts: [...MOVE_TAGS, 'obtain'],
+    // The player's own copy has moves that no record lists.
+    conditions: { mine: ['learn', 'obtain'] },
     answer: answerMovePool,
   },
   {
@@ -181,6 +183,8 @@ export const moveRules: Rule[] = [
       ['power', 'type', 'stats', 'moves', 'attack', 'fast', 'charged', 'compare'],
     ],
     accepts: ['amount', 'how', 'price', 'when', 'end', 'effective', 'raid', 'typeName', 'obtain'],
+    // "How do I get this move?" and "When can I get it?" do not ask for its figures.
+    conditions: { obtain: ['power'], how: ['power', 'stats', 'fast', 'compare'] },
     answer: answerMoveData,
   },
   {

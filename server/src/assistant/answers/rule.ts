@@ -49,6 +49,8 @@ export interface Rule {
   accepts: Tag[];
   /** Ignored tags that would change the meaning here. */
   rejects?: Tag[];
+  /** For a tag that fits only beside another, the tags of which the question needs one. */
+  conditions?: Partial<Record<Tag, Tag[]>>;
   /** Returns undefined when no record fits. */
   answer(question: Question, facts: Facts): Answer | undefined | Promise<Answer | undefined>;
 }

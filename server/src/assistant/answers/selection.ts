@@ -26,7 +26,7 @@ const EVENT_TYPES_BY_TAG: [Tag[], EventType[]][] = [
   [['raidDay'], ['raid_day']],
   [['maxMonday', 'dynamax', 'gigantamax'], ['max_battle']],
   [['season'], ['season']],
-  [['research'], ['research']],
+  [['research', 'specialResearch'], ['research']],
   [LEAGUE_TAGS, ['league']],
 ];
 const RAID_EVENT_TYPES: EventType[] = ['raid_rotation', 'raid_hour', 'raid_day', 'max_battle'];

@@ -79,7 +79,11 @@ function answerEvolutions(question: Question, { texts, catalog }: Facts): Answer
   const stages = listEvolutions(catalog, species).filter(
     stage => !target || stage.species === target,
   );
-  if (species.mega || (target && stages.length === 0)) {
+  // The records lack Mega Energy, and the items or tasks that select one of several evolutions.
+  const asksForMethod =
+    (hasTag(question, 'mega') && hasTag(question, 'how', 'amount', 'price')) ||
+    (target && hasTag(question, 'how') && species.evolutions.length > 1);
+  if (species.mega || asksForMethod || (target && stages.length === 0)) {
     return undefined;
   }
   const { name, source } = describeSpecies(species, texts);
@@ -91,6 +95,10 @@ function answerEvolutions(question: Question, { texts, catalog }: Facts): Answer
     ),
   );
   const origins = target ? [] : describeOrigin(species, catalog, texts);
+  // Candy for a species without evolutions has another purpose.
+  if (rows.length + origins.length === 0 && !hasTag(question, 'evolve')) {
+    return undefined;
+  }
   const megas = listMegaForms(catalog, species).filter(form => form.isReleased);
   const megaNames = megas.map(form => describeSpecies(form, texts).name);
   const names = texts.formatList(rows.map(row => texts.formatAnnotated(row.title, row.subtitle)));
@@ -115,11 +123,13 @@ export const speciesRules: Rule[] = [
   {
     requires: [['species', 'speciesPair'], ['evolve']],
     accepts: ['candy', 'amount', 'how', 'price', 'mine', 'obtain', 'mega', 'next'],
+    rejects: ['advice'],
     answer: answerEvolutions,
   },
   {
     requires: [['species', 'speciesPair'], ['candy'], ['amount', 'price']],
     accepts: ['mine'],
+    rejects: ['give'],
     answer: answerEvolutions,
   },
   {
@@ -140,7 +150,7 @@ export const speciesRules: Rule[] = [
   },
   // With no topic, any other word could be the point of the question.
   {
-    requires: [['species'], ['about', 'creature']],
+    requires: [['species'], ['about']],
     accepts: [],
     rejects: ['incidental', 'use', 'choice', 'now', 'alternative', 'possessive'],
     answer: answerProfile,

@@ -1,12 +1,19 @@
+import { HINTS } from '../lexicons/lexicon.ts';
+import type { Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
 
 /** Tags that fit any topic. */
 // prettier-ignore
 export const IGNORED_TAGS: Tag[] = [
   'incidental', 'about', 'creature', 'pronoun', 'possessive', 'conjunction', 'alternative', 'now', 'use',
-  'what', 'choice', 'duration', 'wholeGame',
+  'what', 'choice', 'duration', 'wholeGame', ...HINTS,
 ];
 
+export function listContentTags({ tags }: Question): Tag[] {
+  return [...tags].filter(tag => !IGNORED_TAGS.includes(tag));
+}
+
+export const SUBJECT_TAGS: Tag[] = ['species', 'speciesPair', 'move', 'eventName', 'villainName'];
 export const LEAGUE_TAGS: Tag[] = ['league', 'great', 'ultra', 'master'];
 export const EVENT_KINDS: Tag[] = [
   'community',
@@ -15,6 +22,7 @@ export const EVENT_KINDS: Tag[] = [
   'raidDay',
   'maxMonday',
   'season',
+  'specialResearch',
 ];
 export const TIME_TAGS: Tag[] = ['when', 'start', 'end', 'until'];
 export const TICKET_TAGS: Tag[] = ['ticket', 'price', 'free'];

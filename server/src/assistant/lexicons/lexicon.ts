@@ -26,7 +26,7 @@ export const CONCEPTS = [
   'definition', 'creature', 'pronoun', 'possessive', 'mine', 'conjunction', 'alternative',
   // Events
   'event', 'bonus', 'stardust', 'experience', 'ticket', 'price', 'free', 'featured', 'change',
-  'wild', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season',
+  'wild', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season', 'specialResearch',
   // Raids and match-ups. `beats`, `losesTo`, `use` and `agent` depend on word order.
   'raid', 'tier', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax', 'shadow', 'counter', 'top',
   'beats', 'losesTo', 'use', 'agent', 'weakness', 'resistance', 'offense', 'effective', 'team', 'type',
@@ -41,6 +41,23 @@ export const CONCEPTS = [
   ...DATE_CONCEPTS,
 ] as const;
 
+/** Shades of meaning that decide whether a rule applies. */
+export const HINTS = [
+  'openQuestion', // "what", "when", "how": not a yes-or-no question
+  'indefinite', // "anything", "is there"
+  'between', // "between Monday and Friday"
+  'span', // "Monday to Friday"
+  'superlative', // "best", as opposed to "good"
+  'advice', // "should", "recommend"
+  'help', // "help with"
+  'canWin', // "can I beat"
+  'capture', // "catch", as opposed to "get"
+  'give', // "what does it give"
+  'boost', // "boosted", as opposed to "weather"
+  'generic', // "a good CP", "are you": not about the previous subject
+] as const;
+
+export type Hint = (typeof HINTS)[number];
 export type Concept = (typeof CONCEPTS)[number];
 
 /**
@@ -54,11 +71,22 @@ export interface CommonWords {
   filler: Phrases;
   /** Everyday content words. They are ignored only when other words state a topic. */
   incidental: Phrases;
+  /** Words that can be the point of a question. They are ignored only outside the question. */
+  asides: Phrases;
+  /** Found anywhere in the text, also inside a longer phrase. A hint accounts for no word. */
+  hints: Record<Hint, Phrases>;
   /**
    * Any unlisted word makes an answer unsure. These phrases are listed because they consist of
-   * known words, or are close enough to one to be corrected to it.
+   * known words, or are a name or a term in another sense.
    */
   unsupported: Phrases;
+}
+
+export interface Dictionary {
+  /** A Hunspell word list. */
+  entries: Uint8Array;
+  /** Matches the endings by which the forms of a word differ. */
+  endingPattern: RegExp;
 }
 
 export interface Lexicon extends CommonWords {
@@ -66,10 +94,11 @@ export interface Lexicon extends CommonWords {
   /** Synonyms of the catalog's names. */
   types: Partial<Record<CreatureType, Phrases>>;
   weathers: Partial<Record<Weather, Phrases>>;
-  /** For a language in which chrono-node does not read a month on its own. */
-  monthNames?: string[];
+  /** One entry per month, with the spellings that chrono-node does not read on their own. */
+  monthNames?: Phrases[];
   /** An unknown word with such an ending is looked up with each of the base endings instead. */
   inflections?: { pattern: RegExp; baseEndings: string[] };
+  dictionary?: Dictionary;
   /** Matches a question that repeats the previous topic, such as "and Dialga?". */
   followUpPattern: RegExp;
   parseDates(text: string, reference: ParsingReference): ParsedResult[];

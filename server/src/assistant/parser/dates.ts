@@ -1,12 +1,13 @@
 import type { ParsedComponents, ParsedResult } from 'chrono-node';
 import { DAY_MS, getWeekStart, WEEK_MS } from '../../../../domain/src/index.ts';
 import { DATE_CONCEPTS, type Lexicon, WEEKDAYS } from '../lexicons/lexicon.ts';
-import { type DayRange, hasAnyTag, type Match, type Token } from './token.ts';
+import { type DayRange, hasAnyTag, type Match, startsClause, type Token } from './token.ts';
 import type { Unit } from './units.ts';
 
 const DEFAULT_NEXT_DAY_COUNT = 7;
 const MAX_DAY_COUNT = 366;
 const SATURDAY_OFFSET_MS = 5 * DAY_MS;
+const DASH = /[-–~〜]/;
 
 function createRange(firstDayMs: number, dayCount = 1): DayRange {
   return { firstDayMs, dayCount };
@@ -112,6 +113,29 @@ export function isDateToken(token: Token): boolean {
   return hasAnyTag(token, 'range', ...DATE_CONCEPTS);
 }
 
+/**
+ * Joins "Monday to Friday", and a list without a gap such as "today and tomorrow". One range would
+ * misstate "Monday and Friday" or "the weekend of the 23rd", so these give undefined.
+ */
+function joinDates(ranges: DayRange[], tokens: Token[]): DayRange | undefined {
+  const span = joinRanges(ranges);
+  const joiners = tokens.slice(
+    tokens.findIndex(isDateToken) + 1,
+    tokens.findLastIndex(isDateToken) + 1,
+  );
+  const isSpan =
+    tokens.some(({ hints }) => hints.includes('between')) ||
+    joiners.some(({ hints, separator }) => hints.includes('span') || DASH.test(separator));
+  const isList = joiners.some(
+    token => hasAnyTag(token, 'conjunction', 'alternative') || startsClause(token),
+  );
+  const dayCounts = ranges.map(range => range.dayCount);
+  const namedDayCount = isList
+    ? dayCounts.reduce((sum, count) => sum + count)
+    : Math.max(...dayCounts);
+  return isSpan || namedDayCount >= span.dayCount ? span : undefined;
+}
+
 function resolveSpan(tokens: Token[], todayMs: number): DayRange | undefined {
   const dateTokens = tokens.filter(isDateToken);
   const weekdays = dateTokens.filter(token => hasAnyTag(token, ...WEEKDAYS));
@@ -122,17 +146,17 @@ function resolveSpan(tokens: Token[], todayMs: number): DayRange | undefined {
     return undefined;
   }
   if (weekdays.length === 0) {
-    return joinRanges(ranges);
+    return joinDates(ranges, tokens);
   }
   // A weekday is counted from the other date: "Tuesday next week", "Saturday the 23rd".
   const isNext = tokens.some(token => hasAnyTag(token, 'next'));
   const fromMs = ranges[0]?.firstDayMs ?? (isNext ? todayMs + DAY_MS : todayMs);
   const first = resolveWeekday(weekdays[0]!, fromMs);
   const others = weekdays.slice(1).map(token => resolveWeekday(token, first.firstDayMs));
-  return joinRanges([first, ...others, ...ranges.filter(range => range.dayCount === 1)]);
+  return joinDates([first, ...others, ...ranges.filter(range => range.dayCount === 1)], tokens);
 }
 
-/** Returns the days that the date tokens span, or undefined if one of them is not a valid date. */
+/** Returns the days that the date tokens span, or undefined if they are not one valid range. */
 export function resolveDays(tokens: Token[], todayMs: number): DayRange | undefined {
   const days = resolveSpan(tokens, todayMs);
   const isDeadline = days?.dayCount === 1 && tokens.some(token => hasAnyTag(token, 'until'));

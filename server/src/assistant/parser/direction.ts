@@ -1,30 +1,20 @@
 import { hasAnyTag, type Tag, type Token } from './token.ts';
 
+const ATTACKER_TAGS: Tag[] = ['species', 'typeName', 'pronoun'];
+
 function isParticipant(token: Token): boolean {
-  return hasAnyTag(
-    token,
-    'species',
-    'typeName',
-    'pronoun',
-    'villainName',
-    'grunt',
-    'leader',
-    'raid',
-  );
+  return hasAnyTag(token, ...ATTACKER_TAGS, 'villainName', 'grunt', 'leader', 'raid');
 }
 
 function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
   const hasObject = after.some(isParticipant);
   switch (tag) {
     case 'beats': {
-      const isBattle = before.some(token =>
-        hasAnyTag(token, 'raid', 'villainName', 'grunt', 'leader'),
-      );
       // In "Rayquaza, what works against", the subject of the verb is the question word.
       const subject = before.findLast(
         token => isParticipant(token) || hasAnyTag(token, 'what', 'creature'),
       );
-      const isOffense = subject && isParticipant(subject) && !hasObject && !isBattle;
+      const isOffense = subject && hasAnyTag(subject, ...ATTACKER_TAGS) && !hasObject;
       return ['beats', isOffense ? 'offense' : 'counter'];
     }
     case 'losesTo':
@@ -32,10 +22,14 @@ function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
     case 'counter': {
       const [agent, subject] = before.slice(-2);
       const isVerb = agent && subject && hasAnyTag(agent, 'agent') && isParticipant(subject);
-      return [isVerb && !hasObject ? 'offense' : 'counter'];
+      return isVerb ? ['beats', hasObject ? 'counter' : 'offense'] : ['counter'];
     }
     case 'use':
-      return hasObject && !before.some(isParticipant) ? ['use'] : ['incidental'];
+      return [
+        hasObject && !before.some(token => hasAnyTag(token, 'species', 'typeName'))
+          ? 'use'
+          : 'choice',
+      ];
     case 'agent':
       return [];
     default:

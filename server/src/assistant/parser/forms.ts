@@ -35,6 +35,20 @@ function getNormalizedFormWords(species: Species): string[] {
   return formWordsBySpecies.get(species)!;
 }
 
+/** Returns the one form of a species that has all of `words`. */
+export function findForm(
+  catalog: Catalog,
+  speciesId: string,
+  words: string[],
+): Species | undefined {
+  const forms = catalog
+    .listForms(speciesId)
+    .filter(species =>
+      words.every(word => getNormalizedFormWords(species).includes(normalizeSearchText(word))),
+    );
+  return forms.length === 1 ? forms[0] : undefined;
+}
+
 /** Lists the tokens on both sides of `index` that `isFormWord` accepts, skipping filler. */
 function listNeighbors(tokens: Token[], index: number, isFormWord: (token: Token) => boolean) {
   return [tokens.slice(0, index).reverse(), tokens.slice(index + 1)].flatMap(side => {

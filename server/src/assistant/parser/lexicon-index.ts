@@ -1,17 +1,24 @@
 import { toHiragana } from 'wanakana';
 import type { CreatureType, Language, Weather } from '../../../../domain/src/index.ts';
 import { LEXICONS } from '../lexicons/index.ts';
-import { type Concept, expandPhrases, type Lexicon, type Phrases } from '../lexicons/lexicon.ts';
+import {
+  type Concept,
+  expandPhrases,
+  HINTS,
+  type Lexicon,
+  type Phrases,
+} from '../lexicons/lexicon.ts';
 import { PhraseIndex } from './phrase-index.ts';
 import type { Meaning } from './token.ts';
 
-const MIN_CORRECTION_LENGTH = 6;
+const MIN_CORRECTION_LENGTH = 5;
 const LONG_KATAKANA_WORD = /^[ァ-ヶー]{3,}$/;
 
 export interface LexiconIndex {
   concepts: PhraseIndex;
   commonWords: PhraseIndex;
   unsupported: PhraseIndex;
+  hints: PhraseIndex;
 }
 
 function addPhrases(index: PhraseIndex, phrases: Phrases, meaning: Meaning): void {
@@ -34,16 +41,19 @@ function createLexiconIndex(lexicon: Lexicon): LexiconIndex {
   for (const [weather, phrases] of Object.entries(lexicon.weathers)) {
     addPhrases(concepts, phrases, { tags: ['weatherName'], weather: weather as Weather });
   }
-  lexicon.monthNames?.forEach((name, index) =>
-    concepts.addPhrase(name, { tags: ['monthOfYear'], value: index + 1 }),
+  lexicon.monthNames?.forEach((names, index) =>
+    addPhrases(concepts, names, { tags: ['monthOfYear'], value: index + 1 }),
   );
   // These are never the target of a correction, which could hide a content word.
   const commonWords = new PhraseIndex();
   addPhrases(commonWords, lexicon.filler, { tags: [] });
   addPhrases(commonWords, lexicon.incidental, { tags: ['incidental'] });
+  addPhrases(commonWords, lexicon.asides, { tags: ['aside'] });
   const unsupported = new PhraseIndex();
   addPhrases(unsupported, lexicon.unsupported, { tags: ['unknown'] });
-  return { concepts, commonWords, unsupported };
+  const hints = new PhraseIndex();
+  HINTS.forEach(hint => addPhrases(hints, lexicon.hints[hint], { tags: [hint] }));
+  return { concepts, commonWords, unsupported, hints };
 }
 
 const indexesByLanguage: Partial<Record<Language, LexiconIndex>> = {};

@@ -1,13 +1,15 @@
 import { type Language, LANGUAGES } from '../../../../domain/src/index.ts';
 import { LEXICONS } from '../lexicons/index.ts';
+import { resolveAsides } from './asides.ts';
 import { listCalendarDates } from './dates.ts';
 import { attachForms } from './forms.ts';
 import { getNameIndex } from './name-index.ts';
 import { buildQuestion, hasTag, type Question } from './question.ts';
 import { getRecordIndex, type Records } from './record-index.ts';
-import { hasAnyTag, type Token } from './token.ts';
-import { countUnknown, tokenize, type Vocabulary } from './tokenize.ts';
+import { hasAnyTag, startsClause, type Token } from './token.ts';
+import { countUnknown, tokenize } from './tokenize.ts';
 import { splitUnits, type Unit } from './units.ts';
+import type { Vocabulary } from './vocabulary.ts';
 
 const LANGUAGE_SAMPLE_UNIT_COUNT = 60;
 
@@ -32,10 +34,10 @@ function detectLanguage(units: Unit[], vocabulary: Vocabulary): Language {
 }
 
 /** In "Great, and its moves?" the first word does not ask for the best of anything. */
-function removeInterjection(text: string, tokens: Token[]): Token[] {
+function removeInterjection(tokens: Token[]): Token[] {
   const [first, ...others] = tokens;
   const isInterjection =
-    first && hasAnyTag(first, 'best', 'perfect') && /^\s*[,.!、。]/.test(text.slice(first.end));
+    first && hasAnyTag(first, 'best', 'perfect') && others[0] && startsClause(others[0]);
   return isInterjection ? others : tokens;
 }
 
@@ -70,12 +72,12 @@ export function parseQuestion(
     { ...indexes, language },
     { dateMatches, correctsSpelling: true },
   );
-  const tokens = attachForms(records.catalog, removeInterjection(text, phrases));
+  const tokens = attachForms(records.catalog, resolveAsides(removeInterjection(phrases)));
   const question = buildQuestion(tokens, todayMs);
   return {
     text,
     readings: [question, ...listHomonymReadings(tokens, question, todayMs)],
     ambiguousName: tokens.find(({ species, moves }) => (species ?? moves ?? []).length > 1),
-    isFollowUp: lexicon.followUpPattern.test(text),
+    isFollowUp: lexicon.followUpPattern.test(text) || (tokens.length === 1 && text.endsWith('?')),
   };
 }

@@ -9,6 +9,7 @@ interface TrieNode {
 }
 
 export interface Correction {
+  spelling: string;
   meaning: Meaning;
   distance: number;
 }
@@ -123,6 +124,7 @@ export class PhraseIndex {
       !this.nodesBySpelling.has(target.slice(0, -1));
     const targets = nearest.length === 0 && isLong ? findWithin(2).filter(isSimilar) : nearest;
     return targets.map(target => ({
+      spelling: target,
       meaning: this.nodesBySpelling.get(target)!.meaning!,
       distance: target === spelling ? 0 : nearest.length > 0 ? 1 : 2,
     }));

@@ -12,20 +12,27 @@ const STAR_COUNT_WORDS = [
   /four/i,
   /five|cinco/i,
 ];
+export const FORM_TAGS: Tag[] = ['formWord', 'mega', 'primal'];
+const VARIANT_WORDS: Tag[] = ['shadow', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax'];
 /** "What is a raid?" asks for a definition, which no record holds. */
 // prettier-ignore
 const GAME_TERMS: Tag[] = [
   'raid', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season', 'mega', 'primal',
   'dynamax', 'gigantamax', 'shadow', 'legendary', 'tier', 'league', 'great', 'ultra', 'master', 'egg',
   'research', 'villain', 'grunt', 'leader', 'promo', 'perfect', 'iv', 'cp', 'shiny', 'incidental', 'what',
+  'specialResearch', 'openQuestion',
 ];
 
 /** Everything that a question says. An answer must account for each of its tags. */
 export interface Question {
   tags: Set<Tag>;
+  /** The tags of each part of a question that "and" divides. */
+  parts: Tag[][];
   species: Species[];
   /** The player named the form, so another form of the species is not a match. */
   hasForm: boolean;
+  /** Words for a form that no species of the question has, as in "and Alolan?". */
+  formWords: string[];
   moves: Move[];
   types: CreatureType[];
   /** The two types are one typing, as in "Fire/Flying". */
@@ -44,6 +51,14 @@ export interface Question {
 
 export function hasTag({ tags }: Question, ...candidates: Tag[]): boolean {
   return candidates.some(tag => tags.has(tag));
+}
+
+export function extendQuestion(
+  question: Question,
+  tags: Tag[],
+  fields: Partial<Question> = {},
+): Question {
+  return { ...question, ...fields, tags: new Set([...question.tags, ...tags]) };
 }
 
 function listUnique<Item>(items: (Item | undefined)[]): Item[] {
@@ -85,11 +100,37 @@ function hasRepeatedValue(tokens: Token[]): boolean {
   );
 }
 
+/** In "the best Shadow against Kyogre", the variant restricts the counters, which no answer does. */
+function hasDetachedVariant(tokens: Token[]): boolean {
+  const [first, second, third] = tokens.filter(token =>
+    hasAnyTag(token, ...VARIANT_WORDS, 'counter', 'use', 'species', 'raid'),
+  );
+  return (
+    third !== undefined &&
+    hasAnyTag(first!, ...VARIANT_WORDS) &&
+    hasAnyTag(second!, 'counter', 'use')
+  );
+}
+
+function listTags(token: Token): Tag[] {
+  return [...(isDateToken(token) ? ['range' as const] : token.tags), ...token.hints];
+}
+
+function listParts(tokens: Token[]): Tag[][] {
+  const parts: Tag[][] = [[]];
+  for (const token of tokens) {
+    if (hasAnyTag(token, 'conjunction')) {
+      parts.push([]);
+    } else {
+      parts.at(-1)!.push(...listTags(token));
+    }
+  }
+  return parts;
+}
+
 export function buildQuestion(allTokens: Token[], todayMs: number): Question {
   const tokens = resolveDirections(allTokens);
-  const tags = new Set(
-    tokens.flatMap(token => (isDateToken(token) ? ['range' as const] : token.tags)),
-  );
+  const tags = new Set(tokens.flatMap(listTags));
   const species = listUnique(tokens.map(token => token.species?.[0]));
   const moves = listUnique(tokens.map(token => token.moves?.[0]));
   const types = listUnique(tokens.map(token => token.type));
@@ -115,6 +156,8 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
     isHistory ||
     hasTooManySubjects ||
     hasRepeatedValue(tokens) ||
+    hasDetachedVariant(tokens) ||
+    (tags.has('gigantamax') && species.some(({ canGigantamax }) => !canGigantamax)) ||
     (tags.has('range') && !days)
   ) {
     tags.add('unknown');
@@ -123,8 +166,10 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
   const firstReference = tokens.find(token => hasAnyTag(token, 'pronoun', 'species'));
   return {
     tags,
+    parts: listParts(tokens),
     species,
     hasForm: tokens.some(token => token.hasForm),
+    formWords: tokens.filter(token => hasAnyTag(token, ...FORM_TAGS)).map(token => token.text),
     moves,
     types,
     isDualType: types.length > 1 && isList(tokens, 'typeName') && !tags.has('alternative'),

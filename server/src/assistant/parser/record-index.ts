@@ -15,6 +15,8 @@ const MIN_CORRECTION_LENGTH = 6;
 const MAX_PART_TOKEN_COUNT = 12;
 /** Four Latin letters, three katakana or a kanji identify a record. */
 const DISTINCTIVE_TEXT = /\p{Script=Latin}{4}|[ァ-ヶー]{3}|\p{Script=Han}.|.\p{Script=Han}/u;
+/** A count and at least two words, since "5 raids" does not identify a task. */
+const TASK_OBJECT = /\d+ \S+ .+/;
 
 export interface Records {
   catalog: Catalog;
@@ -67,6 +69,17 @@ function listNamePhrases(name: LocalizedText, nameIndex: NameIndex): string[] {
   });
 }
 
+/** Players shorten a task, but keep its count: "the reward for 5 Nice Throws", "ナイススロー5回". */
+function listTaskPhrases(task: LocalizedText, nameIndex: NameIndex): string[] {
+  return LANGUAGES.flatMap(language => {
+    const title = (task[language] ?? '').normalize('NFKC');
+    const tokens = tokenize(title, splitUnits(title), { ...nameIndex, language });
+    const parts = listDistinctiveParts(title, tokens).filter(part => /\d/.test(part));
+    const phrases = [title, ...parts, ...(TASK_OBJECT.exec(title) ?? [])];
+    return [...phrases, ...phrases.map(phrase => phrase.replace('を', ''))];
+  });
+}
+
 function createRecordIndex({ catalog, events, guides }: Records): PhraseIndex {
   const nameIndex = getNameIndex(catalog);
   const index = new PhraseIndex(MIN_CORRECTION_LENGTH);
@@ -80,10 +93,11 @@ function createRecordIndex({ catalog, events, guides }: Records): PhraseIndex {
       const { name, quote } = guide.payload;
       addRecord('villainName', guide.id, [
         ...listNamePhrases(name, nameIndex),
+        `${name.en}'s`,
         ...Object.values(quote ?? {}),
       ]);
     } else if (guide.kind === 'research') {
-      addRecord('taskName', guide.id, Object.values(guide.payload.task));
+      addRecord('taskName', guide.id, listTaskPhrases(guide.payload.task, nameIndex));
     }
   }
   events.forEach(event => addRecord('eventName', event.id, listNamePhrases(event.name, nameIndex)));

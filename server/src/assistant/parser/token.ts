@@ -1,10 +1,11 @@
 import type { CreatureType, Move, Species, Weather } from '../../../../domain/src/index.ts';
-import type { Concept } from '../lexicons/lexicon.ts';
+import type { Concept, Hint } from '../lexicons/lexicon.ts';
 
 export type RecordTag = 'eventName' | 'villainName' | 'taskName';
 
 export type Tag =
   | Concept
+  | Hint
   | RecordTag
   | 'species'
   | 'speciesPair'
@@ -16,6 +17,7 @@ export type Tag =
   | 'number'
   | 'formWord'
   | 'incidental'
+  | 'aside'
   | 'unknown';
 
 /** Local days, from the wall clock `firstDayMs`. */
@@ -47,6 +49,9 @@ export interface Span {
 
 export interface Token extends Meaning, Span {
   text: string;
+  /** The punctuation and spaces before the token. */
+  separator: string;
+  hints: Tag[];
   /** A name that is spelled the same, such as the move Counter or the species ゴースト. */
   homonym?: Meaning;
 }
@@ -61,4 +66,8 @@ export interface Match {
 
 export function hasAnyTag({ tags }: Meaning, ...candidates: Tag[]): boolean {
   return candidates.some(tag => tags.includes(tag));
+}
+
+export function startsClause({ separator }: Token): boolean {
+  return /[,.;!?¿、。]/.test(separator);
 }

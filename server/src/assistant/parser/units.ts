@@ -8,7 +8,7 @@ export interface Unit extends Span {
 
 const JAPANESE = String.raw`\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー`;
 const UNIT = new RegExp(
-  String.raw`[${JAPANESE}%*★☆♀♂#]|\d+(?:\.5)?|(?:(?![${JAPANESE}])[\p{L}\p{M}]|['’](?=\p{L}))+`,
+  String.raw`[${JAPANESE}%*★☆♀♂#]|\d{1,9}(?:\.5)?|(?:(?![${JAPANESE}])[\p{L}\p{M}]|['’](?=\p{L}))+`,
   'gu',
 );
 const LATIN_ACCENT_OR_APOSTROPHE = /[À-ɏ'’]/;
@@ -16,11 +16,13 @@ const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
 
 export const WILDCARD = '#';
 
+export function removeAccents(text: string): string {
+  return text.normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '');
+}
+
 function normalizeUnit(unit: string): string {
   const lowerCase = unit.toLowerCase();
-  return LATIN_ACCENT_OR_APOSTROPHE.test(lowerCase)
-    ? lowerCase.normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '')
-    : lowerCase;
+  return LATIN_ACCENT_OR_APOSTROPHE.test(lowerCase) ? removeAccents(lowerCase) : lowerCase;
 }
 
 export function isKatakana(key: string): boolean {
