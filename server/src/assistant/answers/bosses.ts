@@ -134,7 +134,7 @@ export const bossRules: Rule[] = [
   {
     requires: [
       ['raid', 'tier'],
-      [...PRESENCE_TAGS, 'what', 'creature'],
+      [...PRESENCE_TAGS, 'what', 'creature', 'tier'],
     ],
     accepts: LIST_TAGS,
     // "How long does a raid last?" is about the battle timer.

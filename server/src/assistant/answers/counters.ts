@@ -176,7 +176,7 @@ export const counterRules: Rule[] = [
     answer: answerCounters,
   },
   {
-    requires: [['species'], ['raid'], ['choice'], ['what', 'creature']],
+    requires: [['species'], ['raid'], ['choice'], ['what', 'creature', 'superlative']],
     accepts: COUNTER_TAGS,
     answer: answerCounters,
   },

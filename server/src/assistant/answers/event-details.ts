@@ -3,12 +3,19 @@ import {
   type GameEvent,
   getEventStatus,
   type ResolvedEvent,
-  resolveSchedule,
-  resolveTime,
 } from '../../../../domain/src/index.ts';
 import type { Texts } from '../messages/texts.ts';
 import { extendQuestion, hasTag, type Question } from '../parser/question.ts';
 import type { Tag } from '../parser/token.ts';
+import {
+  describeBonuses,
+  describeChange,
+  describeFeatured,
+  describeMoves,
+  describeShinies,
+  describeTicket,
+  describeTimes,
+} from './event-sentences.ts';
 import type { Answer, Facts, Rule } from './rule.ts';
 import { getInterval, selectEvents } from './selection.ts';
 import { citeEvent, createEventRow, createSpeciesRow } from './sources.ts';
@@ -16,89 +23,6 @@ import { BONUS_TAGS, EVENT_KINDS, LEAGUE_TAGS, TICKET_TAGS, TIME_TAGS } from './
 
 const FEATURED_TAGS: Tag[] = ['featured', 'wild', 'creature', 'shiny', 'obtain', 'raid', 'weather'];
 const MOVE_TAGS: Tag[] = ['moves', 'attack', 'elite', 'learn', 'evolve'];
-const STATUS_MESSAGES = {
-  live: 'eventLive',
-  upcoming: 'eventUpcoming',
-  unannounced: 'eventUpcoming',
-  ended: 'eventEnded',
-} as const;
-
-function describeTimes(resolved: ResolvedEvent, { texts, nowMs }: Facts): string[] {
-  const { name, localTime, keyTimes } = resolved.event;
-  const schedule = texts.formatSchedule(resolved, localTime);
-  return [
-    texts.formatMessage(STATUS_MESSAGES[getEventStatus(resolved, nowMs)], {
-      name: texts.localize(name),
-      schedule,
-    }),
-    ...keyTimes.map(({ label, timeUtc }) =>
-      texts.formatLabeled(texts.localize(label), [
-        texts.formatInstant(resolveTime(timeUtc, localTime, texts.timeZone)),
-      ]),
-    ),
-  ];
-}
-
-function describeBonuses({ bonuses }: GameEvent, texts: Texts): string[] {
-  return [
-    bonuses.length > 0
-      ? texts.formatLabeled(texts.formatMessage('bonuses'), bonuses.map(texts.localize))
-      : texts.formatMessage('noBonuses'),
-  ];
-}
-
-function describeTicket({ ticketed, ticketText }: GameEvent, texts: Texts): string[] {
-  const label = texts.formatMessage(ticketed ? 'ticket' : 'optionalTicket');
-  return [
-    texts.formatMessage(ticketed ? 'ticketRequired' : 'ticketFree'),
-    ...(ticketText ? [texts.formatLabeled(label, [texts.localize(ticketText)])] : []),
-  ];
-}
-
-function describeFeatured({ featured }: GameEvent, texts: Texts): string[] {
-  const names = featured.map(texts.getSpeciesName);
-  return [
-    names.length > 0
-      ? texts.formatLabeled(texts.formatMessage('featured'), names, 6)
-      : texts.formatMessage('noFeatured'),
-  ];
-}
-
-function describeShinies({ featured }: GameEvent, texts: Texts): string[] {
-  const names = featured.filter(entry => entry.shinyAvailable).map(texts.getSpeciesName);
-  return [
-    names.length > 0
-      ? texts.formatLabeled(texts.formatMessage('canBeShiny'), names, 6)
-      : texts.formatMessage('noneShiny'),
-  ];
-}
-
-function describeMoves({ featured }: GameEvent, texts: Texts): string[] {
-  const sentences = featured.flatMap(entry =>
-    entry.exclusiveMove
-      ? texts.formatMessage('exclusiveMove', {
-          name: texts.getSpeciesName(entry),
-          move: texts.getMoveName(entry.exclusiveMove),
-        })
-      : [],
-  );
-  return sentences.length > 0 ? sentences : [texts.formatMessage('noExclusiveMove')];
-}
-
-function describeChange({ previousSchedule, changeNote }: GameEvent, texts: Texts): string[] {
-  const previous =
-    previousSchedule &&
-    texts.formatSchedule(
-      resolveSchedule(previousSchedule, texts.timeZone),
-      previousSchedule.localTime,
-    );
-  return [
-    previous
-      ? texts.formatLabeled(texts.formatMessage('previousSchedule'), [previous])
-      : texts.formatMessage('noChange'),
-    ...(changeNote ? [texts.localize(changeNote)] : []),
-  ];
-}
 
 const ASPECTS: [Tag[], (event: GameEvent, texts: Texts) => string[]][] = [
   [FEATURED_TAGS, describeFeatured],
@@ -258,6 +182,7 @@ export const eventDetailRules: Rule[] = [
       'dynamax',
     ],
     rejects: ['use', 'advice'],
+    conditions: { start: ['when', 'now', 'next', 'range', 'event'] },
     answer: answerEvent,
   },
 ];

@@ -127,9 +127,8 @@ export const speciesRules: Rule[] = [
     answer: answerEvolutions,
   },
   {
-    requires: [['species', 'speciesPair'], ['candy'], ['amount', 'price']],
+    requires: [['species', 'speciesPair'], ['candy'], ['amount', 'price'], ['need', 'price']],
     accepts: ['mine'],
-    rejects: ['give'],
     answer: answerEvolutions,
   },
   {

@@ -128,11 +128,16 @@ function answerLineups(question: Question, facts: Facts): Answer | undefined {
 // prettier-ignore
 const LINEUP_TAGS: Tag[] = [
   'team', 'typeName', 'type', 'shadow', 'legendary', 'obtain', 'reward', 'shiny', 'featured', 'range',
-  'weakness', 'season', 'ordinal',
+  'weakness', 'season', 'ordinal', 'raid',
 ];
 
 export const villainRules: Rule[] = [
-  { requires: [VILLAIN_TAGS], accepts: LINEUP_TAGS, answer: answerLineups },
+  {
+    requires: [VILLAIN_TAGS],
+    accepts: LINEUP_TAGS,
+    conditions: { raid: ['villainName'] },
+    answer: answerLineups,
+  },
   {
     requires: [VILLAIN_TAGS, ['counter', 'use', 'team']],
     accepts: [...LINEUP_TAGS, 'beats', 'best', 'how', 'effective', 'top'],

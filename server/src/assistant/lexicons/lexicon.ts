@@ -27,10 +27,10 @@ export const CONCEPTS = [
   // Events
   'event', 'bonus', 'stardust', 'experience', 'ticket', 'price', 'free', 'featured', 'change',
   'wild', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season', 'specialResearch',
-  // Raids and match-ups. `beats`, `losesTo`, `use` and `agent` depend on word order.
+  // Raids and match-ups. `beats`, `losesTo`, `use`, `versus` and `agent` depend on word order.
   'raid', 'tier', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax', 'shadow', 'counter', 'top',
   'beats', 'losesTo', 'use', 'agent', 'weakness', 'resistance', 'offense', 'effective', 'team', 'type',
-  'gym',
+  'gym', 'versus',
   // Creatures and moves
   'cp', 'perfect', 'maximum', 'level', 'weather', 'stats', 'attack', 'moves', 'fast', 'charged',
   'elite', 'power', 'learn', 'evolve', 'candy', 'iv', 'league', 'great', 'ultra', 'master', 'compare',
@@ -53,6 +53,7 @@ export const HINTS = [
   'canWin', // "can I beat"
   'capture', // "catch", as opposed to "get"
   'give', // "what does it give"
+  'need', // "how many does it take"
   'boost', // "boosted", as opposed to "weather"
   'generic', // "a good CP", "are you": not about the previous subject
 ] as const;

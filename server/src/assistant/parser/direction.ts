@@ -30,6 +30,14 @@ function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
           ? 'use'
           : 'choice',
       ];
+    case 'versus': {
+      // "What to use vs Kyogre" has one participant, whereas "Groudon vs Kyogre" compares two.
+      const asksForCounter =
+        hasObject &&
+        !before.some(isParticipant) &&
+        before.some(token => hasAnyTag(token, 'choice', 'best', 'team'));
+      return asksForCounter ? ['beats', 'counter'] : ['compare'];
+    }
     case 'agent':
       return [];
     default:
@@ -40,7 +48,7 @@ function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
 /** Tells "what beats Machamp" (`counter`) from "what does Machamp beat" (`offense`). */
 export function resolveDirections(tokens: Token[]): Token[] {
   return tokens.map((token, index) => {
-    if (!hasAnyTag(token, 'beats', 'losesTo', 'counter', 'use', 'agent')) {
+    if (!hasAnyTag(token, 'beats', 'losesTo', 'counter', 'use', 'versus', 'agent')) {
       return token;
     }
     const [before, after] = [tokens.slice(0, index), tokens.slice(index + 1)];
