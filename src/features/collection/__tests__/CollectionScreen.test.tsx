@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
 import { renderApp } from '../../../__tests__/support/renderApp';
-import { pressControl, renderCollection } from './renderCollection';
+import { pressControl, renderCollection, typeText } from './renderCollection';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -17,6 +17,26 @@ test('quick filters combine', async () => {
   await pressControl('checkbox', 'Lucky');
 
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+});
+
+test('typing a search does not render the quick filters', async () => {
+  await renderCollection([{}]);
+  const getChipProps = () => screen.getByRole('checkbox', { name: 'Shiny' }).props;
+  const chipProps = getChipProps();
+
+  typeText('Search 1 creature', 'char');
+
+  expect(getChipProps()).toBe(chipProps);
+});
+
+test('Select all takes only the creatures that match the filters', async () => {
+  await renderCollection([{ status: ['shiny'] }, {}]);
+  await pressControl('checkbox', 'Shiny');
+  await pressControl('button', 'Select');
+
+  await pressControl('button', 'Select all');
+
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
 });
 
 test('sorting by date caught shows the dates', async () => {

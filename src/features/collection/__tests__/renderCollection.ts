@@ -9,10 +9,12 @@ export async function pressControl(role, name) {
   await act(async () => void fireEvent.press(controls.at(-1)));
 }
 
+export const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
 /** Opens My Collection. Each item overrides the defaults of `buildCreature`. */
 export async function renderCollection(items = [], deviceState = {}) {
   const { services, device } = await renderApp({ deviceState });
-  await getCollectionActions(services).saveCreatures(items.map(buildCreature));
+  await act(() => getCollectionActions(services).saveCreatures(items.map(buildCreature)));
   await pressControl('tab', 'My Collection');
   const listCreatures = () => getCollectionStore(services).getState().index.listCreatures();
   return { services, device, listCreatures };

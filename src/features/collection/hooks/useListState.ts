@@ -2,7 +2,7 @@ import { createStore, useStore } from 'zustand';
 import type { CollectionFilter, CollectionSort } from '../../../../domain/src';
 import { memoizeByServices, useServices } from '../../../services';
 
-export interface ListState {
+interface ListState {
   filter: CollectionFilter;
   sort: CollectionSort;
   /** Null outside selection mode. */
@@ -20,7 +20,10 @@ const getListStore = memoizeByServices(() =>
   })),
 );
 
-export function useListState() {
-  const store = getListStore(useServices());
-  return [useStore(store), store.setState] as const;
+export function useListStore() {
+  return getListStore(useServices());
+}
+
+export function useListState<Value>(select: (state: ListState) => Value): Value {
+  return useStore(useListStore(), select);
 }

@@ -1,5 +1,7 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import {
+  type CollectionFilter,
+  type CollectionSort,
   type Creature,
   filterCollection,
   indexCollection,
@@ -7,23 +9,19 @@ import {
 } from '../../../../domain/src';
 import { useCatalog } from '../../../catalog';
 import { useLanguage } from '../../../i18n';
-import type { ListState } from './useListState';
 
 /** Each step is memoized on its own, so a keystroke only filters. */
 export function useVisibleEntries(
-  creatures: readonly Creature[] | undefined,
-  { sort, filter }: ListState,
+  creatures: readonly Creature[],
+  sort: CollectionSort,
+  filter: CollectionFilter,
 ) {
   const catalog = useCatalog();
   const language = useLanguage();
-  const appliedFilter = useDeferredValue(filter);
-  const entries = useMemo(() => indexCollection(catalog, creatures ?? []), [catalog, creatures]);
+  const entries = useMemo(() => indexCollection(catalog, creatures), [catalog, creatures]);
   const sortedEntries = useMemo(
     () => sortCollection(entries, sort, language),
     [entries, sort, language],
   );
-  return useMemo(
-    () => filterCollection(sortedEntries, appliedFilter),
-    [sortedEntries, appliedFilter],
-  );
+  return useMemo(() => filterCollection(sortedEntries, filter), [sortedEntries, filter]);
 }

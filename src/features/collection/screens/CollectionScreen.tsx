@@ -1,4 +1,6 @@
 import { useCallback, useMemo } from 'react';
+import { filterCollection, indexCollection } from '../../../../domain/src';
+import { useCatalog } from '../../../catalog';
 import { Screen, SkeletonRows } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCreatures } from '../../../store/collection';
@@ -8,15 +10,14 @@ import { CollectionHeader } from '../components/list/CollectionHeader';
 import { CreatureList } from '../components/list/CreatureList';
 import { EmptyCollection } from '../components/list/EmptyCollection';
 import { SelectionActions } from '../components/list/SelectionActions';
-import { useListState } from '../hooks/useListState';
-import { useVisibleEntries } from '../hooks/useVisibleEntries';
+import { useListState, useListStore } from '../hooks/useListState';
 
 export function CollectionScreen({ navigation }: ScreenProps<'Collection'>) {
   const creatures = useCreatures();
-  const [listState, setListState] = useListState();
-  const entries = useVisibleEntries(creatures, listState);
+  const catalog = useCatalog();
+  const listStore = useListStore();
   const totalCount = creatures?.length ?? 0;
-  const selectedIds = totalCount > 0 ? listState.selectedIds : null;
+  const selectedIds = useListState(state => (totalCount > 0 ? state.selectedIds : null));
   const selectedCreatures = useMemo(
     () => (selectedIds ? creatures?.filter(({ id }) => selectedIds.has(id)) : undefined),
     [creatures, selectedIds],
@@ -26,6 +27,12 @@ export function CollectionScreen({ navigation }: ScreenProps<'Collection'>) {
     (creatureId: string) => navigation.navigate('CreatureDetail', { creatureId }),
     [navigation],
   );
+
+  function selectMatches() {
+    const { filter } = listStore.getState();
+    const matches = filterCollection(indexCollection(catalog, creatures ?? []), filter);
+    listStore.setState({ selectedIds: new Set(matches.map(({ creature }) => creature.id)) });
+  }
 
   const addActions: AddActions = {
     onImportScreenshots: () => navigation.navigate('ScreenshotImport'),
@@ -40,16 +47,14 @@ export function CollectionScreen({ navigation }: ScreenProps<'Collection'>) {
         <CollectionHeader
           totalCount={totalCount}
           selectedCount={selectedCreatures?.length}
-          onSelectAll={() =>
-            setListState({ selectedIds: new Set(entries.map(({ creature }) => creature.id)) })
-          }
+          onSelectAll={selectMatches}
         />
       }
       actions={
         selectedCreatures && (
           <SelectionActions
             creatures={selectedCreatures}
-            onFinish={() => setListState({ selectedIds: null })}
+            onFinish={() => listStore.setState({ selectedIds: null })}
           />
         )
       }
@@ -60,10 +65,13 @@ export function CollectionScreen({ navigation }: ScreenProps<'Collection'>) {
         </CollectionPlaceholder>
       )}
       {creatures?.length === 0 && <EmptyCollection {...addActions} />}
-      {totalCount > 0 && (
-        <CreatureList entries={entries} totalCount={totalCount} onOpenCreature={openCreature} />
+      {creatures && totalCount > 0 && (
+        <CreatureList
+          creatures={creatures}
+          floatingButton={!selectedCreatures && <AddMenu {...addActions} />}
+          onOpenCreature={openCreature}
+        />
       )}
-      {entries.length > 0 && !selectedCreatures && <AddMenu {...addActions} />}
     </Screen>
   );
 }

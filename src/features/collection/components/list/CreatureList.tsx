@@ -1,28 +1,39 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { CollectionEntry } from '../../../../../domain/src';
+import type { CollectionEntry, CollectionFilter, Creature } from '../../../../../domain/src';
 import { Button, Divider, EmptyState, Text, toggleValue } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
-import { NO_FILTER, useListState } from '../../hooks/useListState';
+import { NO_FILTER, useListState, useListStore } from '../../hooks/useListState';
+import { useVisibleEntries } from '../../hooks/useVisibleEntries';
+import { MeasuredContainer } from '../MeasuredContainer';
 import { CreatureRow } from './CreatureRow';
-import { MeasuredContainer } from './MeasuredContainer';
 
 /** Lets the last row scroll clear of the floating button. */
 const BOTTOM_PADDING = 88;
 
 interface CreatureListProps {
-  entries: readonly CollectionEntry[];
-  totalCount: number;
+  creatures: readonly Creature[];
+  /** Shown while any creature matches. */
+  floatingButton: ReactNode;
   onOpenCreature(creatureId: string): void;
 }
 
-export function CreatureList({ entries, totalCount, onOpenCreature }: CreatureListProps) {
+function FilteredList({
+  creatures,
+  filter,
+  floatingButton,
+  onOpenCreature,
+}: CreatureListProps & { filter: CollectionFilter }) {
   const { t } = useTranslation('collection');
-  const [{ filter, sort, selectedIds }, setListState] = useListState();
+  const setListState = useListStore().setState;
+  const sort = useListState(state => state.sort);
+  const selectedIds = useListState(state => state.selectedIds);
+  const entries = useVisibleEntries(creatures, sort, filter);
+  const totalCount = creatures.length;
   const listRef = useRef<FlashListRef<CollectionEntry>>(null);
   const scrollOffsetRef = useRef(0);
 
@@ -85,7 +96,20 @@ export function CreatureList({ entries, totalCount, onOpenCreature }: CreatureLi
     />
   );
 
-  return <MeasuredContainer>{list}</MeasuredContainer>;
+  return (
+    <>
+      <MeasuredContainer>{list}</MeasuredContainer>
+      {floatingButton}
+    </>
+  );
+}
+
+const MemoizedList = memo(FilteredList);
+
+/** The search field shows a keystroke first, and the rows follow in an interruptible render. */
+export function CreatureList(props: CreatureListProps) {
+  const filter = useDeferredValue(useListState(state => state.filter));
+  return <MemoizedList {...props} filter={filter} />;
 }
 
 function getEntryKey({ creature }: CollectionEntry): string {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type CollectionSort, SORT_FIELDS, type SortField } from '../../../../../domain/src';
 import { Button, OptionList, Sheet, UnderlineTabs } from '../../../../components/ui';
-import { useListState } from '../../hooks/useListState';
+import { useListState, useListStore } from '../../hooks/useListState';
 
 /** The label of each direction, with the field's default direction first. */
 const DIRECTIONS = {
@@ -25,7 +25,8 @@ const DIRECTIONS = {
 
 export function SortSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }) {
   const { t } = useTranslation(['collection', 'common']);
-  const [{ sort }, setListState] = useListState();
+  const sort = useListState(state => state.sort);
+  const setListState = useListStore().setState;
   return (
     <Sheet
       title={t('sort.title')}
