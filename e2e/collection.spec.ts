@@ -113,6 +113,28 @@ test('in two panes, opening another creature asks about a changed form', async (
   await expect(page.getByRole('heading', { name: 'Mewtwo' })).toBeVisible();
 });
 
+test('in two panes, the species picker leaves the list usable', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 900, height: 800 });
+  await openEditForm(phone);
+  await getButton(page, /^Species/).click();
+
+  await page.getByRole('checkbox', { name: 'Shiny' }).click();
+
+  await expect(page.getByText('No creatures match')).toBeVisible();
+  await expect(page.getByRole('searchbox', { name: 'Name or number' })).toBeVisible();
+});
+
+test('an unsaved new creature is back after a restart', async ({ page, phone }) => {
+  await phone.launch('/creature-form');
+  await chooseSpecies(page, 'mewtwo', 'Mewtwo');
+  await page.getByLabel('Nickname').fill('Blaze');
+
+  await phone.launch('/creature-form');
+
+  await expect(getButton(page, 'Species: Mewtwo')).toBeVisible();
+  await expect(page.getByLabel('Nickname')).toHaveValue('Blaze');
+});
+
 test('undo restores the creatures of a multiple deletion', async ({ page, phone }) => {
   await phone.launch('/collection');
   await seedCollection(phone, [{}, { speciesId: 'mewtwo' }]);

@@ -5,6 +5,7 @@ import type { Services } from '../services';
 export interface PersistedStore<State> extends StoreApi<State> {
   /** Resolves when the stored state has been read, also if reading failed. */
   loaded: Promise<void>;
+  isLoaded(): boolean;
   /** Writes `state` to storage without changing the store. `setState` does not wait for its write. */
   writeState(state: State): Promise<void>;
 }
@@ -82,5 +83,5 @@ export function createPersistedStore<State extends object>(
     await jsonStorage.setItem(key, { state, version: FORMAT_VERSION });
   }
 
-  return { ...store, setState, loaded, writeState };
+  return { ...store, setState, loaded, isLoaded: () => isLoaded, writeState };
 }

@@ -1,5 +1,5 @@
 import type { Creature } from '../collection/creature.ts';
-import type { Ivs } from '../stats/combatStats.ts';
+import { IV_FIELDS, type Ivs } from '../stats/combatStats.ts';
 import type { Appraisal } from './types.ts';
 
 /** One reviewed screenshot. A scan without a species cannot be saved, so it is not an item. */
@@ -27,7 +27,6 @@ export type MatchDecisions = Record<string, MatchDecision>;
 /** From the best match to the worst. */
 const IV_RELATIONS = ['equal', 'unknown', 'different'] as const;
 type IvRelation = (typeof IV_RELATIONS)[number];
-const IV_FIELDS = ['ivAtk', 'ivDef', 'ivSta'] as const;
 
 export function compareIvs(saved: Pick<Creature, keyof Ivs>, scanned: Ivs | null): IvRelation {
   if (!scanned) {

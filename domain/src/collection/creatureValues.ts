@@ -1,5 +1,5 @@
 import type { BaseStats, SpeciesReference } from '../catalog/types.ts';
-import { calculateCp, calculateHp, MAX_IV, type Ivs } from '../stats/combatStats.ts';
+import { calculateCp, calculateHp, IV_FIELDS, MAX_IV, type Ivs } from '../stats/combatStats.ts';
 import { findLevels, listLevels } from '../stats/findLevels.ts';
 import type { Creature } from './creature.ts';
 
@@ -7,7 +7,7 @@ import type { Creature } from './creature.ts';
 export type CreatureValues = Omit<Creature, 'id' | 'needsDetails' | 'createdAt' | 'updatedAt'>;
 export type PartialCreatureValues = SpeciesReference & Partial<CreatureValues>;
 
-export const STAT_FIELDS = ['cp', 'hp', 'level', 'ivAtk', 'ivDef', 'ivSta'] as const;
+export const STAT_FIELDS = ['cp', 'hp', 'level', ...IV_FIELDS] as const;
 export type StatValues = Pick<Creature, (typeof STAT_FIELDS)[number]>;
 
 const CP_TOLERANCE = 1;

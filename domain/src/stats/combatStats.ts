@@ -11,6 +11,9 @@ export interface Ivs {
   ivSta: number;
 }
 
+export const IV_FIELDS = ['ivAtk', 'ivDef', 'ivSta'] as const;
+export type IvFieldName = (typeof IV_FIELDS)[number];
+
 export interface CpRange {
   min: number;
   max: number;

@@ -1,14 +1,17 @@
 import type { Routes } from '../../navigation/types';
+import type { SpeciesPickerCaller, SpeciesPickerResult } from './hooks/useSpeciesPicker';
 import { CollectionScreen } from './screens/CollectionScreen';
 import { CreatureDetailScreen } from './screens/CreatureDetailScreen';
 import { CreatureFormScreen } from './screens/CreatureFormScreen';
+import { SpeciesPickerScreen } from './screens/SpeciesPickerScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
     Collection: undefined;
     CreatureDetail: { creatureId: string };
     /** Adds a creature unless `creatureId` is given. */
-    CreatureForm: { creatureId?: string } | undefined;
+    CreatureForm: ({ creatureId?: string } & SpeciesPickerResult) | undefined;
+    SpeciesPicker: { returnScreen: SpeciesPickerCaller };
   }
 }
 
@@ -27,4 +30,5 @@ export const collectionRoutes = {
     component: CreatureFormScreen,
     link: { tab: 'collection', path: 'creature-form' },
   },
+  SpeciesPicker: { component: SpeciesPickerScreen },
 } satisfies Routes;

@@ -1,9 +1,10 @@
 import type { Routes } from '../../navigation/types';
+import type { SpeciesPickerResult } from '../collection';
 import { ScreenshotImportScreen } from './screens/ScreenshotImportScreen';
 
 declare module '../../navigation/types' {
   interface ScreenParams {
-    ScreenshotImport: undefined;
+    ScreenshotImport: SpeciesPickerResult | undefined;
   }
 }
 

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getCollectionActions } from '../../../store/collection';
-import { pressControl, renderCollection, renderDetail } from './renderCollection';
+import { pressControl, renderCollection, renderDetail, typeText } from './renderCollection';
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-16T12:00:00Z') }));
 afterEach(() => jest.useRealTimers());
@@ -10,8 +10,6 @@ async function renderEditForm(deviceState = {}) {
   await pressControl('button', 'Edit');
   return result;
 }
-
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 test('a creature without a species is not saved', async () => {
   await renderCollection();
@@ -78,4 +76,13 @@ test('saving keeps a field that changed elsewhere while the form was open', asyn
   await pressControl('button', 'Save');
 
   expect(listCreatures()).toMatchObject([{ nickname: 'Blaze', status: ['lucky'] }]);
+});
+
+test('typing a nickname does not render the CP field', async () => {
+  await renderEditForm();
+  const cpProps = screen.getByLabelText('CP').props;
+
+  typeText('Nickname', 'Blaze');
+
+  expect(screen.getByLabelText('CP').props).toBe(cpProps);
 });

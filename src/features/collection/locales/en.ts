@@ -105,6 +105,7 @@ export const en = {
     optional: 'Optional',
     invalid: 'Fix the marked fields to save.',
     saved: 'Saved',
+    restored: 'Your unsaved changes are back.',
   },
   errors: {
     required: 'Choose a species',

@@ -108,6 +108,7 @@ export const es: Translation<typeof en> = {
     optional: 'Opcional',
     invalid: 'Corrige los campos marcados para guardar.',
     saved: 'Guardado',
+    restored: 'Recuperamos tus cambios sin guardar.',
   },
   errors: {
     required: 'Elige una especie',

@@ -104,6 +104,7 @@ export const ja: Translation<typeof en> = {
     optional: '任意',
     invalid: 'エラーのある項目を直すと保存できます。',
     saved: '保存しました',
+    restored: '未保存の変更を復元しました。',
   },
   errors: {
     required: '種類を選んでください',

@@ -108,6 +108,7 @@ export const ptBr: Translation<typeof en> = {
     optional: 'Opcional',
     invalid: 'Corrija os campos marcados para salvar.',
     saved: 'Salvo',
+    restored: 'Recuperamos suas alterações não salvas.',
   },
   errors: {
     required: 'Escolha uma espécie',

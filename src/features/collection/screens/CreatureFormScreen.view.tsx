@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import { type RefObject, useRef } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
@@ -6,42 +7,42 @@ import {
   Button,
   Column,
   FieldMessage,
+  Notice,
   Screen,
   ScreenScrollView,
+  Section,
   StackHeader,
 } from '../../../components/ui';
 import { UnsavedChangesPrompt } from '../../../components/UnsavedChangesPrompt';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { CreatureFormFields } from '../components/form/CreatureFormFields';
-import { useCreatureForm } from '../hooks/useCreatureForm';
-import { type CreatureFormValues, findChanges } from '../utils/formValues';
+import { type FormEditor, type FormSource, useFormEditor } from '../hooks/useFormEditor';
+import { useFormSelector } from '../hooks/useFormSelector';
+import { findChanges } from '../utils/formValues';
 
-interface CreatureFormViewProps {
-  title: string;
-  initialValues: CreatureFormValues;
+interface SaveBarProps {
+  scrollRef: RefObject<ScrollView | null>;
   isSaved: boolean;
 }
 
-export function CreatureFormView({ title, initialValues, isSaved }: CreatureFormViewProps) {
+function SaveBar({ scrollRef, isSaved }: SaveBarProps) {
   const { t } = useTranslation(['collection', 'common']);
-  const { submit } = useForm();
-  const form = useCreatureForm(initialValues);
-  const scrollRef = useRef<ScrollView>(null);
-  const hasErrors = Object.values(form.errorTexts).some(Boolean);
-  const hasChanges = Object.keys(findChanges(initialValues, form.values)).length > 0;
+  const form = useForm();
+  const isBlocked = useFormSelector(state => state.submitFailed && state.hasValidationErrors);
 
   const saving = useExclusiveAction(async () => {
-    if (form.errorTexts.caughtDate || form.errorTexts.nickname) {
+    const { errors, hasValidationErrors } = form.getState();
+    if (errors?.caughtDate || errors?.nickname) {
       scrollRef.current?.scrollToEnd();
-    } else if (hasErrors) {
+    } else if (hasValidationErrors) {
       scrollRef.current?.scrollTo({ y: 0 });
     }
-    await submit();
+    await form.submit();
   });
 
-  const actions = (
+  return (
     <Column gap="s">
-      <FieldMessage error={form.hasSubmitFailed && hasErrors ? t('form.invalid') : undefined} />
+      <FieldMessage error={isBlocked ? t('form.invalid') : undefined} />
       <Button
         label={t('common:save')}
         isLoading={saving.isRunning || isSaved}
@@ -49,13 +50,42 @@ export function CreatureFormView({ title, initialValues, isSaved }: CreatureForm
       />
     </Column>
   );
+}
+
+function DiscardPrompt({ editor, isSaved }: { editor: FormEditor; isSaved: boolean }) {
+  const hasChanges = useFormSelector(
+    ({ values }) => Object.keys(findChanges(editor.savedValues, values)).length > 0,
+  );
+  return (
+    <UnsavedChangesPrompt hasChanges={hasChanges && !isSaved} onDiscard={editor.discardDraft} />
+  );
+}
+
+interface CreatureFormViewProps {
+  title: string;
+  source: FormSource;
+  isSaved: boolean;
+}
+
+export function CreatureFormView({ title, source, isSaved }: CreatureFormViewProps) {
+  const { t } = useTranslation('collection');
+  const editor = useFormEditor(source);
+  const scrollRef = useRef<ScrollView>(null);
 
   return (
-    <Screen header={<StackHeader title={title} />} actions={actions}>
+    <Screen
+      header={<StackHeader title={title} />}
+      actions={<SaveBar scrollRef={scrollRef} isSaved={isSaved} />}
+    >
       <ScreenScrollView ref={scrollRef}>
-        <CreatureFormFields form={form} />
+        {source.draft && (
+          <Section>
+            <Notice icon={RotateCcwClock} message={t('form.restored')} />
+          </Section>
+        )}
+        <CreatureFormFields editor={editor} />
       </ScreenScrollView>
-      <UnsavedChangesPrompt hasChanges={hasChanges && !isSaved} />
+      <DiscardPrompt editor={editor} isSaved={isSaved} />
     </Screen>
   );
 }

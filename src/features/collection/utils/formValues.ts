@@ -1,3 +1,4 @@
+import type { FormApi } from 'final-form';
 import {
   createCreatureValues,
   type CreatureErrors,
@@ -7,13 +8,13 @@ import {
   validateCreature,
 } from '../../../../domain/src';
 
-export type StatField = (typeof STAT_FIELDS)[number];
+type StatField = (typeof STAT_FIELDS)[number];
 
 /** Numbers stay text while they are typed. Empty text means unknown. */
 export interface CreatureFormValues
   extends Record<StatField | 'nickname', string>, Omit<CreatureValues, StatField | 'nickname'> {}
 
-export const NO_SPECIES: SpeciesReference = { speciesId: '', form: '' };
+const NO_SPECIES: SpeciesReference = { speciesId: '', form: '' };
 
 const DECIMAL_NUMBER = /^\d+(\.\d*)?$/;
 
@@ -53,10 +54,21 @@ export function validateFormValues(values: CreatureFormValues, today?: string): 
   return validateCreature(parseFormValues(values), today);
 }
 
+export function setFormValues(
+  form: FormApi<CreatureFormValues>,
+  values: Partial<CreatureFormValues>,
+): void {
+  form.batch(() => {
+    for (const [name, value] of Object.entries(values)) {
+      form.change(name as keyof CreatureFormValues, value);
+    }
+  });
+}
+
 /** Returns the properties of `values` that differ from `initialValues`. */
 export function findChanges<Values extends object>(
   initialValues: Values,
-  values: Values,
+  values: Partial<Values>,
 ): Partial<Values> {
   const changedEntries = Object.entries(values).filter(
     ([name, value]) =>

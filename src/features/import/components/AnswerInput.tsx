@@ -7,6 +7,7 @@ import {
   findLevels,
   getKnownIvs,
   getSpeciesReference,
+  IV_FIELDS,
 } from '../../../../domain/src';
 import { useCatalog, useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
@@ -16,7 +17,6 @@ import {
   CaughtDateField,
   type CreatureFormValues,
   type FieldErrorTexts,
-  IV_FIELDS,
   IvField,
   NumberField,
   parseFormValues,

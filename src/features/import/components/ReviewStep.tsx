@@ -15,7 +15,12 @@ import {
 } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import { useServices } from '../../../services';
-import { type CreatureFormValues, useFieldErrorTexts, useToday } from '../../collection';
+import {
+  type CreatureFormValues,
+  setFormValues,
+  useFieldErrorTexts,
+  useToday,
+} from '../../collection';
 import type { ImportBatchState } from '../hooks/useImportBatch';
 import { useImportPlan } from '../hooks/useImportPlan';
 import { updateDraft } from '../store/batchStore';
@@ -55,14 +60,6 @@ function ReviewForm({
   const position = { number: reviewedDrafts.indexOf(resolved) + 1, total: reviewedDrafts.length };
   const completeCount = batch.resolvedDrafts.length - reviewedDrafts.length;
   const canSubmit = isAnswered(field, values) && Object.keys(errors).length === 0;
-
-  function changeValues(changes: Partial<CreatureFormValues>) {
-    form.batch(() =>
-      Object.entries(changes).forEach(([name, value]) =>
-        form.change(name as keyof CreatureFormValues, value),
-      ),
-    );
-  }
 
   const actions = (
     <ActionButtons
@@ -111,7 +108,7 @@ function ReviewForm({
             appraisal={appraisal}
             values={values}
             errorTexts={errorTexts}
-            onChange={changeValues}
+            onChange={changes => setFormValues(form, changes)}
           />
           {canSubmit && STAT_QUESTIONS.includes(field) && <FormulaCheck values={values} />}
         </Section>

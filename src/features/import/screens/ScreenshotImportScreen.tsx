@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, Section, SkeletonRows, StackHeader } from '../../../components/ui';
+import { Screen, SkeletonRows, StackHeader } from '../../../components/ui';
+import { useIsStoreLoaded } from '../../../hooks/useIsStoreLoaded';
+import { useServices } from '../../../services';
 import { useCreatures } from '../../../store/collection';
 import { CollectionPlaceholder } from '../../collection';
 import { ImportIntro } from '../components/ImportIntro';
@@ -7,20 +9,20 @@ import { ImportSummary } from '../components/ImportSummary';
 import { ReviewStep } from '../components/ReviewStep';
 import { ScanProgress } from '../components/ScanProgress';
 import { useImportBatch } from '../hooks/useImportBatch';
+import { getBatchStore } from '../store/batchStore';
 
 /** The stored batch alone decides the step, so the import resumes wherever it stopped. */
 export function ScreenshotImportScreen() {
   const { t } = useTranslation('import');
   const batch = useImportBatch();
   const creatures = useCreatures();
+  const isBatchLoaded = useIsStoreLoaded(getBatchStore(useServices()));
 
-  if (!creatures) {
+  if (!creatures || !isBatchLoaded) {
     return (
-      <Screen header={<StackHeader title={t('title')} />}>
+      <Screen isPlain header={<StackHeader title={t('title')} />}>
         <CollectionPlaceholder>
-          <Section>
-            <SkeletonRows rowCount={5} />
-          </Section>
+          <SkeletonRows rowCount={5} />
         </CollectionPlaceholder>
       </Screen>
     );

@@ -4,6 +4,7 @@ import {
   type AppraisalField,
   type CreatureErrors,
   getKnownIvs,
+  IV_FIELDS,
 } from '../../../../domain/src';
 import {
   convertToFormValues,
@@ -18,9 +19,9 @@ const INPUT_NAMES = {
   form: ['form'],
   cp: ['cp'],
   hp: ['hp'],
-  ivs: ['ivAtk', 'ivDef', 'ivSta'],
+  ivs: IV_FIELDS,
   caughtDate: ['caughtDate'],
-} as const satisfies Record<AppraisalField, (keyof CreatureFormValues)[]>;
+} as const satisfies Record<AppraisalField, readonly (keyof CreatureFormValues)[]>;
 
 export function createReviewValues({
   speciesId,

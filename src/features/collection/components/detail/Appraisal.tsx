@@ -1,10 +1,15 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { calculateIvPercent, type Creature, getKnownIvs } from '../../../../../domain/src';
+import {
+  calculateIvPercent,
+  type Creature,
+  getKnownIvs,
+  IV_FIELDS,
+} from '../../../../../domain/src';
 import { Badge, Column, Row, SectionHeader, Text } from '../../../../components/ui';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme';
-import { IV_FIELDS, IV_LABEL_KEYS } from '../../utils/ivFields';
+import { IV_LABEL_KEYS } from '../../utils/ivLabelKeys';
 import { IvBar } from '../IvBar';
 import { UNKNOWN_FIGURE } from './CreatureSummary';
 

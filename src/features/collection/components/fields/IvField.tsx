@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { MAX_IV } from '../../../../../domain/src';
+import { type IvFieldName, MAX_IV } from '../../../../../domain/src';
 import { Column, FieldMessage, InputBox, Row, Text } from '../../../../components/ui';
 import { MIN_TOUCH_SIZE, spacing } from '../../../../theme';
 import { parseNumberText } from '../../utils/formValues';
-import { IV_LABEL_KEYS, type IvFieldName } from '../../utils/ivFields';
+import { IV_LABEL_KEYS } from '../../utils/ivLabelKeys';
 import { IV_THUMB_SIZE, IvBar } from '../IvBar';
 import { MAX_NUMBER_TEXT_LENGTH, type NumberFieldProps } from './NumberField';
 
@@ -28,7 +28,11 @@ export function IvField({
 
   function selectIv({ x }: { x: number }) {
     const fraction = (x - IV_THUMB_SIZE / 2) / (width - IV_THUMB_SIZE);
-    onChange(String(Math.round(Math.min(1, Math.max(0, fraction)) * MAX_IV)));
+    const selectedIv = Math.round(Math.min(1, Math.max(0, fraction)) * MAX_IV);
+    // A drag reports every frame.
+    if (selectedIv !== iv) {
+      onChange(String(selectedIv));
+    }
   }
   const gesture = Gesture.Race(
     Gesture.Pan()

@@ -3,8 +3,6 @@ export * from './IvField';
 export * from './LevelField';
 export * from './MoveFields';
 export * from './NumberField';
-export * from './OptionField';
 export * from './SpeciesField';
 export * from './SpeciesFormField';
-export * from './SpeciesPicker';
 export * from './StatusField';

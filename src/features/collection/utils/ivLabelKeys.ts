@@ -1,0 +1,1 @@
+export const IV_LABEL_KEYS = { ivAtk: 'attack', ivDef: 'defense', ivSta: 'hp' } as const;
