@@ -120,6 +120,25 @@ describe('exchanging changes', () => {
   });
 });
 
+describe('a faulty server', () => {
+  test.each([
+    ['a web page', () => new Response('<html>Log in to the network</html>')],
+    ['JSON of another shape', () => Response.json({ creatures: 7 })],
+  ])('a reply that is %s leaves the change in the outbox', async (_, createReply) => {
+    await phone.engine.sync();
+    phone.transport.fetch = async () => createReply();
+    const [creature] = await saveAndSync(buildCreatures(1));
+    expect([...phone.index.pendingIds]).toEqual([creature.id]);
+  });
+
+  test('a page that promises more without advancing the cursor ends the run', async () => {
+    const page = { creatures: [], deletions: [], cursor: 0, hasMore: true };
+    phone.transport.fetch = async (request, init) =>
+      request.url.includes('/creatures') ? Response.json(page) : fetch(request, init);
+    expect(await phone.engine.sync()).toBe('unreachable');
+  });
+});
+
 describe('changing accounts', () => {
   async function switchAccount() {
     const otherToken = await server.createToken();

@@ -11,7 +11,7 @@ export function SyncStatusSheet({ isOpen, onClose }: Omit<SheetProps, 'title'>) 
   const { t } = useTranslation(['sync', 'common']);
   const navigation = useAppNavigation();
   const engine = getSyncEngine(useServices());
-  const { status, syncedAtMs, pendingCount, rejectedCount, refusedScreenshotCount } =
+  const { status, isSyncing, syncedAtMs, pendingCount, rejectedCount, refusedScreenshotCount } =
     useSyncStatus();
   const lastUpdatedText = useLastUpdatedText({ updatedAtMs: syncedAtMs });
   const isSignedIn = status !== 'signedOut';
@@ -37,7 +37,7 @@ export function SyncStatusSheet({ isOpen, onClose }: Omit<SheetProps, 'title'>) 
       {isSignedIn ? (
         <Button
           label={t('syncNow')}
-          isLoading={status === 'syncing'}
+          isLoading={isSyncing || status === 'syncing'}
           onPress={() => void engine.retryAll()}
         />
       ) : (

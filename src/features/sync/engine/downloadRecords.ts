@@ -1,3 +1,4 @@
+import { ApiError } from '../../../api/ApiError';
 import { readData } from '../../../api/client';
 import { hasNewerLocalEdit, listRemoteRecords } from './remoteRecords';
 import type { SyncSession } from './syncSession';
@@ -11,6 +12,9 @@ export async function downloadRecords(session: SyncSession): Promise<void> {
     const page = await readData(
       api.GET('/creatures', { headers, params: { query: { ownerId, cursor } } }),
     );
+    if (page.hasMore && page.cursor === cursor) {
+      throw new ApiError('unreachable', `The page after cursor ${cursor} does not advance it.`);
+    }
     await session.commit(() =>
       page.cursor === cursor
         ? undefined

@@ -25,10 +25,14 @@ export function useSyncStatus() {
     if (!isOnline) {
       return 'unreachable';
     }
+    // Retries start within seconds, so a failure stays in view until one of them ends.
+    if (outcome === 'failed') {
+      return outcome;
+    }
     if (isSyncing || outcome === 'signedOut') {
       return 'syncing';
     }
-    if (outcome !== 'synced') {
+    if (outcome === 'unreachable') {
       return outcome;
     }
     if (pendingCount > 0) {
@@ -37,5 +41,12 @@ export function useSyncStatus() {
     return rejectedCount + refusedScreenshotCount > 0 ? 'refused' : 'synced';
   }
 
-  return { status: getStatus(), syncedAtMs, pendingCount, rejectedCount, refusedScreenshotCount };
+  return {
+    status: getStatus(),
+    isSyncing,
+    syncedAtMs,
+    pendingCount,
+    rejectedCount,
+    refusedScreenshotCount,
+  };
 }
