@@ -27,16 +27,16 @@ const DRAFT = {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** Opens the card of a scan whose IVs differ from those of SAVED_SNORLAX. */
-async function renderExpandedCard() {
+/** Opens the card of `draft`, by default a scan whose IVs differ from those of SAVED_SNORLAX. */
+async function renderExpandedCard(saved = SAVED_SNORLAX, draft = DRAFT) {
   const { device, services } = await renderApp();
   await act(async () => {
-    await getCollectionActions(services).saveCreatures([SAVED_SNORLAX]);
-    getBatchStore(services).setState({ drafts: [DRAFT] });
+    await getCollectionActions(services).saveCreatures([saved]);
+    getBatchStore(services).setState({ drafts: [draft] });
     device.setState({ tappedNotificationPath: '/import' });
   });
   await advanceTime(100);
-  await pressButton(/^Snorlax/);
+  await pressButton(new RegExp(`^${saved.speciesId}`, 'i'));
   return services;
 }
 
@@ -58,4 +58,22 @@ test('edits made for Keep both do not replace the tags and moves of an updated r
   expect(getCollectionStore(services).getState().index.listCreatures()).toMatchObject([
     { id: 'saved', ivAtk: 12, status: ['shadow'], charged: ['body_slam'] },
   ]);
+});
+
+test('confirming the form keeps the moves of an updated record', async () => {
+  const moves = { fast: 'scratch', charged: ['night_slash'] };
+  const services = await renderExpandedCard(
+    createSaved('saved', { speciesId: 'meowth', ...moves }),
+    {
+      ...DRAFT,
+      result: { status: 'scanned', evidence: createEvidence({ speciesId: 'meowth' }) },
+    },
+  );
+  await pressButton(/^Form/);
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'Normal' }));
+  await pressButton(/^Save 1/);
+  await advanceTime(100);
+
+  expect(getCollectionStore(services).getState().index.listCreatures()).toMatchObject([moves]);
 });

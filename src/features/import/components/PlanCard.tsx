@@ -4,12 +4,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Species } from '../../../../domain/src';
-import { useGameNames } from '../../../catalog';
+import { useCatalog, useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
 import { Badge, Button, Card, Column, Icon, ListRow } from '../../../components/ui';
 import { useServices } from '../../../services';
 import { spacing } from '../../../theme';
-import { CreatureBadges, MoveFields, SpeciesFormField, StatusField } from '../../collection';
+import {
+  changeSpecies,
+  CreatureBadges,
+  MoveFields,
+  SpeciesFormField,
+  StatusField,
+} from '../../collection';
 import type { PlanEntry } from '../hooks/useImportPlan';
 import { useStatsText } from '../hooks/useStatsText';
 import { type DraftEdits, updateDraft } from '../store/batchStore';
@@ -18,17 +24,20 @@ import { MatchOptions } from './MatchOptions';
 function PlanFields({ entry: { draft, appraisal, creature, needsReview } }: { entry: PlanEntry }) {
   const { t } = useTranslation('import');
   const services = useServices();
+  const catalog = useCatalog();
   const addEdits = (edits: DraftEdits) =>
     updateDraft(services, draft.id, { edits: { ...draft.edits, ...edits } });
 
-  function selectForm({ form }: Species) {
+  function selectForm(species: Species) {
+    const { form } = species;
+    const { fast, charged } = { ...creature, ...changeSpecies(catalog, creature, species) };
     // A form that fits the scan also settles the level. Any other keeps the scanned values.
     const answers = appraisal.formCandidates.includes(form)
       ? { ...draft.answers, form }
       : draft.answers;
     updateDraft(services, draft.id, {
       answers,
-      edits: { ...draft.edits, form, fast: null, charged: [] },
+      edits: { ...draft.edits, form, fast, charged },
     });
   }
 
