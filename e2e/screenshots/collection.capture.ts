@@ -5,6 +5,7 @@ import {
 } from '../../src/features/csv/utils/__tests__/csvFixtures';
 import { defineCapture } from '../support/capture';
 import { chooseFiles, createCsvFile, seedCollection } from '../support/collection';
+import { writeStoredValue } from '../support/storage';
 
 const UNKNOWN_STATS = { ivAtk: null, ivDef: null, ivSta: null, level: null };
 const CREATURES = [
@@ -74,6 +75,28 @@ defineCapture('collection list', async ({ page, phone, capture, t }) => {
   await capture('collection-no-match');
 });
 
+defineCapture('collection storage', async ({ page, phone, capture, t }) => {
+  await phone.launch('/collection');
+  await page.getByText(t('collection:empty.title')).waitFor();
+  await writeStoredValue(phone, 'collection:v99:sync', '{}');
+  await phone.launch('/collection');
+  await page.getByText(t('collection:loadFailed.title')).waitFor();
+  await capture('collection-load-failed');
+
+  // Loading starts by listing the keys, which then never ends.
+  await page.addInitScript(() => {
+    IDBObjectStore.prototype.getAllKeys = () => new Promise(() => {});
+  });
+  for (const [name, path] of [
+    ['collection', '/collection'],
+    ['creature', '/collection/charizard'],
+  ]) {
+    await phone.launch(path);
+    await page.getByRole('progressbar').last().waitFor();
+    await capture(`${name}-loading`);
+  }
+});
+
 defineCapture('creature detail', async ({ page, phone, capture, t }) => {
   await phone.launch('/collection/charizard');
   await page.getByText(t('collection:notFound.title')).waitFor();
@@ -132,6 +155,12 @@ defineCapture('creature form', async ({ page, phone, capture, t }) => {
   await capture('creature-form-error');
   await pressButton(page, t('back'));
   await capture('creature-form-discard');
+
+  await phone.launch('/creature-form');
+  await page.getByText(t('collection:form.restored')).waitFor();
+  await capture('creature-form-restored');
+  await pressButton(page, t('collection:form.caughtDate'), false);
+  await capture('creature-form-date');
 });
 
 defineCapture('csv import', async ({ page, phone, capture, t }) => {
@@ -154,4 +183,13 @@ defineCapture('csv import', async ({ page, phone, capture, t }) => {
   await capture('csv-summary');
   await pressButton(page, t('csv:summary.save', { count: 2 }));
   await capture('csv-saved');
+
+  await phone.launch('/import-csv');
+  // Reading the file never ends.
+  await page.evaluate(() => {
+    Blob.prototype.text = () => new Promise(() => {});
+  });
+  await chooseFiles(phone, t('csv:start.choose'), createCsvFile(text));
+  await page.getByRole('progressbar').waitFor();
+  await capture('csv-reading');
 });

@@ -33,7 +33,7 @@ export function useCollectionStatus() {
   const store = getCollectionStore(useServices());
   return {
     status: useCollectionState(({ status }) => status),
-    retry: () => void store.load().catch(() => {}),
+    retry: () => store.load().catch(() => {}),
   };
 }
 

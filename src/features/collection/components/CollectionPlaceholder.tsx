@@ -12,15 +12,22 @@ import {
   SkeletonRows,
   StackHeader,
 } from '../../../components/ui';
+import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useCollectionStatus } from '../../../store/collection';
 
 /** Shown until the collection has loaded: the skeleton in `children`, or the failure. */
 export function CollectionPlaceholder({ children }: PropsWithChildren) {
   const { t } = useTranslation(['collection', 'common']);
   const { status, retry } = useCollectionStatus();
+  const retrying = useExclusiveAction(retry);
   return status === 'failed' ? (
     <EmptyState icon={DatabaseZap} title={t('loadFailed.title')} message={t('loadFailed.message')}>
-      <Button variant="secondary" label={t('common:retry')} onPress={retry} />
+      <Button
+        variant="secondary"
+        label={t('common:retry')}
+        isLoading={retrying.isRunning}
+        onPress={() => retrying.run()}
+      />
     </EmptyState>
   ) : (
     <Skeleton>
