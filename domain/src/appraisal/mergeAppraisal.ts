@@ -6,6 +6,7 @@ import {
   type CreatureValues,
   type StatValues,
 } from '../collection/creatureValues.ts';
+import { SCANNED_MEGA_LEVEL } from '../stats/boostedStats.ts';
 import { BEST_BUDDY_LEVEL_BONUS } from '../stats/findLevels.ts';
 import { compareIvs, type ImportItem } from './proposeMatches.ts';
 import type { Appraisal } from './types.ts';
@@ -14,8 +15,6 @@ type BaseValues = Pick<StatValues, 'cp' | 'hp' | 'level'>;
 
 const BASE_FIELDS = ['cp', 'hp', 'level'] as const;
 const UNKNOWN_VALUES: BaseValues = { cp: null, hp: null, level: null };
-/** The first Mega Evolution reaches this level, and the screen does not show a higher one. */
-const INITIAL_MEGA_LEVEL = 1;
 
 /** Returns what `appraisal` proves about the creature without its Mega or Best Buddy boost. */
 function getUnboostedValues(
@@ -59,7 +58,7 @@ function mergeBaseValues(saved: CreatureValues, appraisal: Appraisal, scanned: B
 function attachMegaForm(megaForms: MegaForm[], kind: MegaKind, uri?: string): MegaForm[] {
   const allForms = megaForms.some(megaForm => megaForm.kind === kind)
     ? megaForms
-    : [...megaForms, { kind, megaLevel: INITIAL_MEGA_LEVEL, screenshotUri: null }];
+    : [...megaForms, { kind, megaLevel: SCANNED_MEGA_LEVEL, screenshotUri: null }];
   return allForms.map(megaForm =>
     megaForm.kind === kind && uri ? { ...megaForm, screenshotUri: uri } : megaForm,
   );

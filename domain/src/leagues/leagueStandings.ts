@@ -35,6 +35,11 @@ export interface SpeciesStandings {
   standings: LeagueStanding[];
 }
 
+/** Only the buddy can battle above the power-up limit. */
+export function getLevelCap({ isBuddy }: Pick<CreatureValues, 'isBuddy'>): number {
+  return isBuddy ? MAX_BUDDY_LEVEL : MAX_POWER_UP_LEVEL;
+}
+
 function calculateCost(
   creature: CreatureValues,
   fromLevel: number,
@@ -55,7 +60,7 @@ function getStanding(
   league: League,
 ): LeagueStanding {
   const cpCap = LEAGUE_CP_CAPS[league];
-  const levelCap = creature.isBuddy ? MAX_BUDDY_LEVEL : MAX_POWER_UP_LEVEL;
+  const levelCap = getLevelCap(creature);
   const rank = getLeagueRank({ baseStats: species, ivs, cpCap, levelCap });
   const { level } = creature;
   const savedCp = species.id === creature.speciesId ? creature.cp : null;

@@ -3,6 +3,8 @@ import { calculateCp, calculateHp, type Ivs } from './combatStats.ts';
 import { getCpMultiplier } from './cpMultiplier.ts';
 import { BEST_BUDDY_LEVEL_BONUS, MAX_BUDDY_LEVEL } from './findLevels.ts';
 
+/** A scan of a Mega form proves one Mega Evolution, and shows no Mega Level. */
+export const SCANNED_MEGA_LEVEL = 1;
 export const SUPER_MAX_MEGA_LEVEL = 4;
 const DEFAULT_SUPER_MAX_LEVEL_BONUS = 2;
 

@@ -2,11 +2,10 @@ import {
   type CollectionEntry,
   getKnownIvs,
   getLeagueRank,
+  getLevelCap,
   type League,
   LEAGUE_CP_CAPS,
   LEAGUES,
-  MAX_BUDDY_LEVEL,
-  MAX_POWER_UP_LEVEL,
 } from '../../../../domain/src';
 
 const MIN_SHARE_OF_CAP = 0.98;
@@ -16,7 +15,7 @@ export function findLeagueFit({
   creature,
   species,
 }: CollectionEntry): { league: League; rank: number } | undefined {
-  const { cp, isBuddy } = creature;
+  const { cp } = creature;
   const ivs = getKnownIvs(creature);
   const league = LEAGUES.find(candidate => {
     const cpCap = LEAGUE_CP_CAPS[candidate];
@@ -25,12 +24,11 @@ export function findLeagueFit({
   if (!league || !species || !ivs) {
     return undefined;
   }
-  const levelCap = isBuddy ? MAX_BUDDY_LEVEL : MAX_POWER_UP_LEVEL;
   const { rank } = getLeagueRank({
     baseStats: species,
     ivs,
     cpCap: LEAGUE_CP_CAPS[league],
-    levelCap,
+    levelCap: getLevelCap(creature),
   });
   return { league, rank };
 }

@@ -2,6 +2,7 @@ import {
   createCreatureValues,
   fillDerivedStats,
   hasCpMismatch,
+  SCANNED_MEGA_LEVEL,
   type CreatureValues,
   type MegaData,
   type Move,
@@ -16,9 +17,6 @@ import {
   type ImportedCreature,
   type RowContext,
 } from './csvFormat';
-
-/** A scan of a Mega form proves one Mega Evolution; the exports do not hold the Mega Level. */
-const SCANNED_MEGA_LEVEL = 1;
 
 /** The export of a scanner app, which names species and moves and has no record ids. */
 export interface ScannerFormat extends CsvFormat {
