@@ -16,7 +16,11 @@ const APP_PROJECT = {
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest.setup.js'],
+  setupFiles: [
+    '@shopify/flash-list/jestSetup',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/jest.setup.js',
+  ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
