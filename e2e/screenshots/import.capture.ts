@@ -27,7 +27,7 @@ defineCapture('screenshot import', async ({ page, phone, capture, t }) => {
   await getButton('review.next').click();
   await capture('import-summary');
 
-  await page.getByRole('button', { name: t('import:summary.needsDetails') }).click();
+  await page.getByRole('button', { name: t('collection:needsDetails') }).click();
   await page.getByText(t('import:summary.reviewAgain')).scrollIntoViewIfNeeded();
   await capture('import-summary-edit');
 });

@@ -7,8 +7,6 @@ export interface SpeciesMatch {
   isExact: boolean;
 }
 
-export const NO_SPECIES_MATCH: SpeciesMatch = { speciesIds: [], isExact: false };
-
 const LONG_NAME_LENGTH = 8;
 const nameIndexes = new WeakMap<Catalog, Map<string, Set<string>>>();
 

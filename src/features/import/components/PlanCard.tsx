@@ -64,7 +64,7 @@ function PlanFields({ entry: { draft, appraisal, creature, needsReview } }: { en
 
 /** One creature that the import will save. It opens to set what a screenshot cannot show. */
 export function PlanCard({ entry }: { entry: PlanEntry }) {
-  const { t } = useTranslation('import');
+  const { t } = useTranslation(['import', 'collection']);
   const { getSpeciesName } = useGameNames();
   const getStatsText = useStatsText();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -84,7 +84,7 @@ export function PlanCard({ entry }: { entry: PlanEntry }) {
               />
             )}
             {appraisal.megaKind && <Badge tone="shadow" label={t('summary.mega')} />}
-            {creature.needsDetails && <Badge tone="warning" label={t('summary.needsDetails')} />}
+            {creature.needsDetails && <Badge tone="warning" label={t('collection:needsDetails')} />}
             <CreatureBadges creature={creature} />
           </>
         }

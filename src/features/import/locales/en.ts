@@ -1,8 +1,6 @@
 export const en = {
   title: 'Import',
   screenshot: 'Screenshot {{number}}',
-  unknownCp: 'CP unknown',
-  unknownIvs: 'IVs unknown',
   fields: {
     cp: 'CP',
     hp: 'HP',
@@ -96,7 +94,6 @@ export const en = {
     update: 'Updated',
     updates: 'Updates the one caught {{date}}',
     mega: 'Mega',
-    needsDetails: 'Needs details',
     reviewAgain: 'Review the unread values again',
     omitted: 'Not imported',
     chooseOthers: 'Choose other screenshots',

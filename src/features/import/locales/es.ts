@@ -4,8 +4,6 @@ import type { en } from './en';
 export const es: Translation<typeof en> = {
   title: 'Importar',
   screenshot: 'Captura {{number}}',
-  unknownCp: 'PC desconocidos',
-  unknownIvs: 'IV desconocidos',
   fields: {
     cp: 'PC',
     hp: 'PS',
@@ -100,7 +98,6 @@ export const es: Translation<typeof en> = {
     update: 'Actualizado',
     updates: 'Actualiza el capturado el {{date}}',
     mega: 'Mega',
-    needsDetails: 'Faltan datos',
     reviewAgain: 'Revisar de nuevo los datos no leídos',
     omitted: 'No importadas',
     chooseOthers: 'Elegir otras capturas',

@@ -4,8 +4,6 @@ import type { en } from './en';
 export const ja: Translation<typeof en> = {
   title: '読み込み',
   screenshot: 'スクリーンショット{{number}}',
-  unknownCp: 'CP不明',
-  unknownIvs: '個体値不明',
   fields: {
     cp: 'CP',
     hp: 'HP',
@@ -98,7 +96,6 @@ export const ja: Translation<typeof en> = {
     update: '更新',
     updates: '{{date}}に捕まえた個体を更新します',
     mega: 'メガ',
-    needsDetails: '要入力',
     reviewAgain: '読み取れなかった項目を再確認',
     omitted: '読み込めなかった画像',
     chooseOthers: '別の画像を選ぶ',

@@ -4,8 +4,6 @@ import type { en } from './en';
 export const ptBr: Translation<typeof en> = {
   title: 'Importar',
   screenshot: 'Captura {{number}}',
-  unknownCp: 'PC desconhecido',
-  unknownIvs: 'IVs desconhecidos',
   fields: {
     cp: 'PC',
     hp: 'PS',
@@ -100,7 +98,6 @@ export const ptBr: Translation<typeof en> = {
     update: 'Atualizado',
     updates: 'Atualiza o capturado em {{date}}',
     mega: 'Mega',
-    needsDetails: 'Faltam dados',
     reviewAgain: 'Revisar de novo os dados não lidos',
     omitted: 'Não importadas',
     chooseOthers: 'Escolher outras capturas',

@@ -25,7 +25,7 @@ export interface ImportBatch {
   decisions: MatchDecisions;
 }
 
-export const EMPTY_BATCH: ImportBatch = { drafts: [], decisions: {} };
+const EMPTY_BATCH: ImportBatch = { drafts: [], decisions: {} };
 
 /** The import in progress. It is stored after each step, so it survives the app being killed. */
 export const getBatchStore = memoizeByServices(services =>
