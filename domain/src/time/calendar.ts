@@ -14,6 +14,10 @@ export function getDayStart(wallClockMs: number): number {
   return Math.floor(wallClockMs / DAY_MS) * DAY_MS;
 }
 
+export function getDayOfMonth(wallClockMs: number): number {
+  return new Date(wallClockMs).getUTCDate();
+}
+
 /** Returns the wall clock of Monday 00:00 in the ISO week of `wallClockMs`. */
 export function getWeekStart(wallClockMs: number): number {
   const dayStartMs = getDayStart(wallClockMs);

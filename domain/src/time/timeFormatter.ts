@@ -1,5 +1,6 @@
 import type { Language } from '../text/language.ts';
 import { getDayStart } from './calendar.ts';
+import { DAY_MS } from './durations.ts';
 import { convertToWallClock } from './timeZone.ts';
 
 export interface TimeFormatOptions {
@@ -15,6 +16,8 @@ const DATE_STYLES = {
   longDay: { weekday: 'long', month: 'long', day: 'numeric' },
   /** Sat, Jan 16 */
   day: { weekday: 'short', month: 'short', day: 'numeric' },
+  /** Jan */
+  month: { month: 'short' },
   /** Jan 16 */
   monthDay: { month: 'short', day: 'numeric' },
   /** Jan 16, 2027 */
@@ -57,6 +60,13 @@ export function createTimeFormatter({ language, timeZone, uses24HourClock }: Tim
 
     /** Formats a `YYYY-MM-DD` date, which has no time zone. */
     formatIsoDate: (isoDate: string) => formatWallClock(Date.parse(isoDate), 'fullDate'),
+
+    /** Returns "Jan 11 – Jan 17" for `dayCount` days from the wall clock `firstDayMs`. */
+    formatDayRange(firstDayMs: number, dayCount: number): string {
+      const firstDay = formatWallClock(firstDayMs, 'monthDay');
+      const lastDay = formatWallClock(firstDayMs + (dayCount - 1) * DAY_MS, 'monthDay');
+      return dayCount === 1 ? firstDay : `${firstDay} – ${lastDay}`;
+    },
 
     /** Returns "2:00 – 5:00 PM": a day period that both times share is written once. */
     formatTimeRange(startMs: number, endMs: number): string {

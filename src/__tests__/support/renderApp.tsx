@@ -25,6 +25,11 @@ export function createFetch(repliesByPath) {
   };
 }
 
+/** A `fetch` to a server that never replies. */
+export function fetchUntilAborted(_request, { signal }) {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+}
+
 /** Renders the whole app with the fakes, and waits for its first screen. */
 export async function renderApp({ deviceState = {}, fetch = createFetch({}), storage } = {}) {
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });

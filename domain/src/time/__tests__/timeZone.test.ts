@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import {
   convertToInstant,
   convertToWallClock,
-  createTimeFormatter,
   getDaysInterval,
   getWeekStart,
   HOUR_MS,
@@ -55,24 +54,3 @@ test('a day on which daylight saving time starts has 23 hours', () => {
 test.each(['2027-01-11T00:00', '2027-01-17T23:59'])('the week of %s starts on Monday', text => {
   expect(getWeekStart(parseWallClock(text))).toBe(parseWallClock('2027-01-11T00:00'));
 });
-
-test.each([
-  ['en', false, '14:00', '2:00 – 5:00 PM'],
-  ['en', false, '10:00', '10:00 AM – 5:00 PM'],
-  ['en', true, '14:00', '14:00 – 17:00'],
-  ['es', false, '14:00', '2:00 – 5:00 p. m.'],
-  ['ja', false, '14:00', '午後2:00 – 5:00'],
-  ['ja', false, '10:00', '午前10:00 – 午後5:00'],
-])(
-  'a range in %s (24-hour: %s) from %s reads "%s"',
-  (language, uses24HourClock, start, expected) => {
-    const formatter = createTimeFormatter({ language, uses24HourClock, timeZone: 'UTC' });
-
-    const text = formatter.formatTimeRange(
-      parseWallClock(`2027-01-16T${start}`),
-      parseWallClock('2027-01-16T17:00'),
-    );
-
-    expect(text.replace(/\s/g, ' ')).toBe(expected);
-  },
-);

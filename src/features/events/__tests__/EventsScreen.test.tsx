@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
 import { buildEvent } from '../../../../domain/src/events/__tests__/buildEvent';
-import { createFetch, renderApp } from '../../../__tests__/support/renderApp';
+import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
+import { createFetch, fetchUntilAborted, renderApp } from '../../../__tests__/support/renderApp';
 import { readCacheEntry, writeCacheEntry } from '../../../storage/contentCache';
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-16T13:58:30Z') }));
@@ -16,15 +17,11 @@ async function createStorageWithCache() {
   return storage;
 }
 
-function fetchUntilAborted(_request, { signal }) {
-  return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
-}
-
 test('the badge changes to Live at the start without a refresh', async () => {
   await renderApp({ fetch: createFetch({ '/events': [buildEvent()] }) });
   await screen.findByText('Upcoming');
 
-  await act(() => jest.advanceTimersByTimeAsync(90_000));
+  await advanceTime(90_000);
 
   expect(screen.getByText('Live')).toBeOnTheScreen();
 });
@@ -44,7 +41,7 @@ test.each([
   const storage = await createStorageWithCache();
   await renderApp({ storage, fetch });
 
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await advanceTime(10_000);
 
   expect(await screen.findByText(/Couldn’t refresh/)).toBeOnTheScreen();
   expect(screen.getByText('Cached Event')).toBeOnTheScreen();
@@ -64,4 +61,22 @@ test('a cache with the schema of an earlier build is ignored', async () => {
   await renderApp({ storage, deviceState: { isOnline: false } });
 
   expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('an empty cache says that it could not be refreshed', async () => {
+  const storage = createMemoryStorage();
+  await writeCacheEntry(storage, 'events', { value: [], updatedAtMs: Date.now() });
+
+  await renderApp({ storage, deviceState: { isOnline: false } });
+
+  expect(await screen.findByText(/Last updated/)).toBeOnTheScreen();
+});
+
+test('Clear filters restores the list after a search without a match', async () => {
+  await renderApp({ storage: await createStorageWithCache(), deviceState: { isOnline: false } });
+  fireEvent.changeText(screen.getByLabelText('Search events or creatures'), 'zzz');
+
+  await pressButton('Clear filters');
+
+  expect(screen.getByText('Cached Event')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { BriefEntry, BriefEntryKind } from '../../../../domain/src';
+import { type BriefEntry, type BriefEntryKind, getDayOfMonth } from '../../../../domain/src';
 import { Badge, Column, ListRow, RowGroup, Text } from '../../../components/ui';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
@@ -42,7 +42,7 @@ export function BriefDay({ dayStartMs, entries, nowMs, onOpen }: BriefDayProps) 
           {formatWallClock(dayStartMs, 'weekday')}
         </Text>
         <Text variant="figure" isTabular color={isToday ? 'accent' : 'primary'}>
-          {new Date(dayStartMs).getUTCDate()}
+          {getDayOfMonth(dayStartMs)}
         </Text>
       </View>
       <Column fill>

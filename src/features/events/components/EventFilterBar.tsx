@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DAY_MS, EVENT_TYPES } from '../../../../domain/src';
+import { useStore } from 'zustand';
+import { EVENT_TYPES } from '../../../../domain/src';
 import {
   Button,
   Chip,
@@ -14,28 +15,27 @@ import {
 } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import { useTheme } from '../../../theme';
+import { useEventFiltersStore } from '../hooks/useEventFiltersStore';
 import {
   DATE_PRESETS,
   DEFAULT_FILTERS,
-  type EventFilters,
   hasActiveFilter,
   TICKET_OPTIONS,
 } from '../utils/eventFilters';
 import { EVENT_TYPE_STYLES } from '../utils/eventTypeStyles';
 import { DayRangePicker } from './DayRangePicker';
 
-interface EventFilterBarProps {
-  filters: EventFilters;
-  onChange(changes: Partial<EventFilters>): void;
-}
-
-export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
+export function EventFilterBar() {
   const { t } = useTranslation(['events', 'common']);
   const theme = useTheme();
-  const { formatWallClock } = useFormat();
+  const { formatDayRange } = useFormat();
   const [openSheet, setOpenSheet] = useState<'type' | 'ticket' | 'dates' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const { types, ticket, dates } = filters;
+  const store = useEventFiltersStore();
+  const types = useStore(store, filters => filters.types);
+  const ticket = useStore(store, filters => filters.ticket);
+  const dates = useStore(store, filters => filters.dates);
+  const isFiltered = useStore(store, hasActiveFilter);
 
   function getTypeLabel(): string {
     if (types.length === 0) {
@@ -50,8 +50,7 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
     if (typeof dates === 'string') {
       return dates === 'any' ? t('filters.dates') : t(`filters.dateOptions.${dates}`);
     }
-    const days = new Set([dates.firstDayMs, dates.firstDayMs + (dates.dayCount - 1) * DAY_MS]);
-    return [...days].map(dayMs => formatWallClock(dayMs, 'monthDay')).join(' – ');
+    return formatDayRange(dates.firstDayMs, dates.dayCount);
   }
 
   const typeOptions = EVENT_TYPES.map(type => {
@@ -72,8 +71,8 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
       <ChipRow>
         <Chip
           label={t('filters.all')}
-          isSelected={!hasActiveFilter(filters)}
-          onPress={() => onChange(DEFAULT_FILTERS)}
+          isSelected={!isFiltered}
+          onPress={() => store.setState(DEFAULT_FILTERS)}
         />
         <Chip
           isMenu
@@ -105,7 +104,7 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
           isMultiple
           options={typeOptions}
           selectedValues={types}
-          onSelect={type => onChange({ types: toggleValue(types, type) })}
+          onSelect={type => store.setState({ types: toggleValue(types, type) })}
         />
       </Sheet>
       <OptionSheet
@@ -113,7 +112,7 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
         title={t('filters.ticket')}
         options={ticketOptions}
         value={ticket}
-        onChange={value => onChange({ ticket: value })}
+        onChange={value => store.setState({ ticket: value })}
         onClose={closeSheet}
       />
       <Sheet
@@ -128,13 +127,13 @@ export function EventFilterBar({ filters, onChange }: EventFilterBarProps) {
               key={preset}
               label={t(`filters.dateOptions.${preset}`)}
               isSelected={dates === preset}
-              onPress={() => onChange({ dates: preset })}
+              onPress={() => store.setState({ dates: preset })}
             />
           ))}
         </Row>
         <DayRangePicker
           range={typeof dates === 'string' ? null : dates}
-          onChange={range => onChange({ dates: range })}
+          onChange={range => store.setState({ dates: range })}
         />
       </Sheet>
     </>

@@ -1,65 +1,46 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ResolvedEvent } from '../../../../domain/src';
-import type { CachedContent } from '../../../api';
+import type { ContentState } from '../../../api';
 import { StaleNotice, useLastUpdatedText, useRefreshControl } from '../../../components/content';
-import { Button, EmptyState, Footnote, GroupHeader, GroupItem } from '../../../components/ui';
-import { DEFAULT_FILTERS, type EventFilters, hasActiveFilter } from '../utils/eventFilters';
+import { Footnote, GroupHeader, GroupItem } from '../../../components/ui';
+import { useEventFiltersStore } from '../hooks/useEventFiltersStore';
+import { type EventResults, useEventResults } from '../hooks/useEventResults';
 import type { EventListItem } from '../utils/eventListItems';
+import { EmptyEventList } from './EmptyEventList';
 import { EventRow } from './EventRow';
 import { EventsOverview } from './EventsOverview';
 
-export interface EventListProps {
-  content: CachedContent<ResolvedEvent[]>;
-  items: EventListItem[];
-  filters: EventFilters;
+interface EventListProps {
+  content: ContentState;
+  /** Every event, before filtering. */
+  events: ResolvedEvent[];
   nowMs: number;
-  onChangeFilters(changes: Partial<EventFilters>): void;
   onOpenEvent(eventId: string): void;
 }
 
-export function EventList({
+const ResultList = memo(function ResultListContent({
   content,
+  events,
   items,
-  filters,
+  isFiltered,
   nowMs,
-  onChangeFilters,
   onOpenEvent,
-}: EventListProps) {
-  const { t } = useTranslation(['events', 'common']);
+}: EventListProps & EventResults) {
+  const { t } = useTranslation('events');
   const listRef = useRef<FlashListRef<EventListItem>>(null);
   const refreshControl = useRefreshControl(content.refresh);
   const lastUpdatedText = useLastUpdatedText(content);
-  const events = content.value ?? [];
-  const isFiltered = hasActiveFilter(filters);
+  const filtersStore = useEventFiltersStore();
 
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filters]);
-
-  if (items.length === 0) {
-    return isFiltered ? (
-      <EmptyState icon={SearchX} title={t('noMatch.title')} message={t('noMatch.message')}>
-        <Button
-          variant="secondary"
-          label={t('noMatch.clear')}
-          onPress={() => onChangeFilters(DEFAULT_FILTERS)}
-        />
-      </EmptyState>
-    ) : (
-      <EmptyState icon={CalendarDays} title={t('none.title')} message={t('none.message')}>
-        <Button
-          variant="secondary"
-          label={t('none.refresh')}
-          isLoading={content.isFetching}
-          onPress={content.refresh}
-        />
-      </EmptyState>
-    );
-  }
+  useEffect(
+    () =>
+      filtersStore.subscribe(() => listRef.current?.scrollToOffset({ offset: 0, animated: false })),
+    [filtersStore],
+  );
 
   function renderItem({ item, index }: ListRenderItemInfo<EventListItem>) {
     return item.kind === 'header' ? (
@@ -97,5 +78,14 @@ export function EventList({
         </Footnote>
       }
     />
+  );
+});
+
+export function EventList(props: EventListProps) {
+  const results = useEventResults(props.events, props.nowMs);
+  return results.items.length > 0 ? (
+    <ResultList {...props} {...results} />
+  ) : (
+    <EmptyEventList content={props.content} isFiltered={results.isFiltered} />
   );
 }

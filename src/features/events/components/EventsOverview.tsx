@@ -10,7 +10,8 @@ import {
   type ResolvedEvent,
   selectHighlights,
 } from '../../../../domain/src';
-import { Card, Column, type IconComponent, IconTile, Row, Text } from '../../../components/ui';
+import { Card, Column, Icon, type IconComponent, Row, Text } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/types';
 import { spacing } from '../../../theme';
@@ -25,14 +26,16 @@ interface ShortcutProps {
 
 function Shortcut({ icon, title, summary, onPress }: ShortcutProps) {
   return (
-    <Card onPress={onPress} style={styles.shortcut}>
-      <IconTile icon={icon} size={36} />
-      <Column style={styles.shortcutTexts}>
-        <Text variant="label">{title}</Text>
-        <Text variant="caption" color="secondary">
-          {summary}
+    <Card onPress={onPress} style={[styles.shortcut, useHasLargeText() && styles.fullWidth]}>
+      <Row>
+        <Icon icon={icon} size={18} color="accent" />
+        <Text variant="label" style={styles.shortcutTitle}>
+          {title}
         </Text>
-      </Column>
+      </Row>
+      <Text variant="caption" color="secondary">
+        {summary}
+      </Text>
     </Card>
   );
 }
@@ -58,6 +61,10 @@ export function EventsOverview({ events, nowMs, onOpen }: EventsOverviewProps) {
     [events, weekStartMs, timeZone],
   );
   const highlights = selectHighlights(events, nowMs);
+  const briefSummary = [
+    t('brief.newCount', { count: counts.new }),
+    ...(counts.changed > 0 ? [t('brief.changedCount', { count: counts.changed })] : []),
+  ].join(' · ');
 
   return (
     <Column gap="m" style={styles.overview}>
@@ -67,8 +74,8 @@ export function EventsOverview({ events, nowMs, onOpen }: EventsOverviewProps) {
       <Row wrap gap="section" align="stretch" style={styles.shortcuts}>
         <Shortcut
           icon={Newspaper}
-          title={t('brief.title')}
-          summary={t('brief.summary', { newCount: counts.new, changedCount: counts.changed })}
+          title={t('brief.shortTitle')}
+          summary={briefSummary}
           onPress={() => navigation.navigate('WeeklyBrief')}
         />
         <Shortcut
@@ -85,13 +92,7 @@ export function EventsOverview({ events, nowMs, onOpen }: EventsOverviewProps) {
 const styles = StyleSheet.create({
   overview: { paddingVertical: spacing.m },
   shortcuts: { paddingHorizontal: spacing.l },
-  shortcut: {
-    flexGrow: 1,
-    minWidth: '46%',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.section,
-  },
-  shortcutTexts: { flexShrink: 1 },
+  shortcut: { flexGrow: 1, flexBasis: '40%', gap: spacing.xs, paddingRight: spacing.xs },
+  fullWidth: { flexBasis: '100%' },
+  shortcutTitle: { flex: 1 },
 });

@@ -1,25 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import type { FeaturedEntry } from '../../../../domain/src';
-import { useGameNames } from '../../../catalog';
+import { useCatalog, useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
 import { Card, Column, Section, Text } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { OwnedCopiesText } from '../../raids';
 
-const CARD_WIDTH = 140;
+const CARD_WIDTH = 148;
 
-function FeaturedCard({ entry }: { entry: FeaturedEntry }) {
+/** A wide card fills its row, with the artwork beside the text. */
+function FeaturedCard({ entry, isWide }: { entry: FeaturedEntry; isWide?: boolean }) {
   const { t } = useTranslation('events');
   const { localize } = useFormat();
-  const { getSpeciesName, getMoveName } = useGameNames();
-  const { fontScale } = useWindowDimensions();
+  const { getSpeciesName, getMoveName, getTypeName } = useGameNames();
+  const types = useCatalog().findSpecies(entry)?.types;
+  const width = CARD_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   return (
-    <Card style={[styles.card, { width: CARD_WIDTH * Math.max(1, fontScale) }]}>
-      <CreatureTile species={entry} size={88} isFullWidth canBeShiny={entry.shinyAvailable} />
-      <Column style={styles.texts}>
+    <Card style={[styles.card, isWide ? styles.wideCard : { width }]}>
+      <CreatureTile
+        species={entry}
+        size={88}
+        isFullWidth={!isWide}
+        canBeShiny={entry.shinyAvailable}
+      />
+      <Column fill={isWide} style={styles.texts}>
         <Text variant="item">{getSpeciesName(entry)}</Text>
+        {types && (
+          <Text variant="caption" color="secondary">
+            {types.map(getTypeName).join(' · ')}
+          </Text>
+        )}
         {entry.exclusiveMove && (
           <Text variant="caption" color="accent">
             {t('detail.learns', { move: getMoveName(entry.exclusiveMove) })}
@@ -40,14 +52,18 @@ export function FeaturedCreatures({ entries }: { entries: FeaturedEntry[] }) {
   const { t } = useTranslation('events');
   return (
     <Section title={t('detail.featured')}>
-      <FlatList
-        horizontal
-        data={entries}
-        renderItem={({ item }) => <FeaturedCard entry={item} />}
-        showsHorizontalScrollIndicator={false}
-        style={styles.row}
-        contentContainerStyle={styles.rowContent}
-      />
+      {entries.length === 1 ? (
+        <FeaturedCard entry={entries[0]!} isWide />
+      ) : (
+        <FlatList
+          horizontal
+          data={entries}
+          renderItem={({ item }) => <FeaturedCard entry={item} />}
+          showsHorizontalScrollIndicator={false}
+          style={styles.row}
+          contentContainerStyle={styles.rowContent}
+        />
+      )}
     </Section>
   );
 }
@@ -56,5 +72,6 @@ const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.l },
   rowContent: { gap: spacing.section, paddingHorizontal: spacing.l },
   card: { flexGrow: 1, padding: spacing.section },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
   texts: { gap: 2 },
 });

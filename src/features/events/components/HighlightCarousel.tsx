@@ -1,13 +1,13 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { getEventStatus, type ResolvedEvent } from '../../../../domain/src';
-import { Column, HeroBackground, HeroPill, Row, Text, Touchable } from '../../../components/ui';
+import type { ResolvedEvent } from '../../../../domain/src';
+import { Column, HeroBackground, Row, Text, Touchable } from '../../../components/ui';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import { createStyles, spacing } from '../../../theme';
 import { useEventTexts } from '../hooks/useEventTexts';
 import { useEventTone } from '../hooks/useEventTone';
+import { CountdownPill } from './CountdownPill';
 import { EventArtwork } from './EventArtwork';
 
 /** How much of the next card shows, as a hint that the row scrolls. */
@@ -28,7 +28,7 @@ function HighlightCard({
 }: HighlightProps & { resolved: ResolvedEvent; width: number }) {
   const styles = useStyles();
   const { localize } = useFormat();
-  const { describeCountdown, describeSchedule } = useEventTexts();
+  const { describeSchedule } = useEventTexts();
   const hasLargeText = useHasLargeText();
   const { event } = resolved;
   const artworkSize = Math.min(MAX_ARTWORK_SIZE, width * ARTWORK_WIDTH_SHARE);
@@ -39,11 +39,7 @@ function HighlightCard({
         gradient={useEventTone(event).gradient}
         ringInset={spacing.l + artworkSize / 2}
       />
-      <HeroPill
-        icon={Clock}
-        isLive={getEventStatus(resolved, nowMs) === 'live'}
-        label={describeCountdown(resolved, nowMs)}
-      />
+      <CountdownPill resolved={resolved} nowMs={nowMs} />
       <Row align="flex-end">
         <Column fill gap="xs">
           <Text variant="figure" color="onHero" numberOfLines={3}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type ResolvedEvent, resolveSchedule, resolveTime } from '../../../../domain/src';
 import { Notice, Section, Text } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import { createStyles, spacing } from '../../../theme';
 import { useEventTexts } from '../hooks/useEventTexts';
@@ -12,6 +13,7 @@ export function KeyTimes({ resolved, nowMs }: { resolved: ResolvedEvent; nowMs: 
   const styles = useStyles();
   const { localize, timeZone } = useFormat();
   const { formatDateTime, markLocal, describeFullSchedule } = useEventTexts();
+  const hasLargeText = useHasLargeText();
   const { event } = resolved;
   const { previousSchedule, changeNote } = event;
 
@@ -46,8 +48,8 @@ export function KeyTimes({ resolved, nowMs }: { resolved: ResolvedEvent; nowMs: 
               <View style={[styles.dot, timeMs !== null && timeMs <= nowMs && styles.passedDot]} />
               <View style={[styles.line, index === rows.length - 1 && styles.hidden]} />
             </View>
-            <View style={styles.texts}>
-              <Text variant="secondary" color="secondary" style={styles.label}>
+            <View style={[styles.texts, !hasLargeText && styles.columns]}>
+              <Text variant="secondary" color="secondary" style={!hasLargeText && styles.label}>
                 {label}
               </Text>
               <Text variant="item" style={styles.time}>
@@ -84,14 +86,8 @@ const useStyles = createStyles(({ colors, tones, radius }) => ({
     borderColor: tones.accent.strong,
   },
   passedDot: { backgroundColor: tones.accent.strong },
-  texts: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.s,
-    paddingVertical: 6,
-  },
-  label: { minWidth: 70 },
+  texts: { flex: 1, paddingVertical: 6 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.s },
+  label: { width: '28%', maxWidth: 160 },
   time: { flexShrink: 1 },
 }));

@@ -13,7 +13,6 @@ export function useSelectedWeek(nowMs: number) {
   return {
     /** The wall clock of Monday 00:00. */
     startMs: getWeekStart(useFormat().getLocalDay(nowMs)) + offset * WEEK_MS,
-    isCurrent: offset === 0,
     hasPrevious: offset > MIN_WEEK_OFFSET,
     hasNext: offset < MAX_WEEK_OFFSET,
     selectPrevious: () => setOffset(offset - 1),

@@ -40,7 +40,7 @@ export const en = {
     typeCount: '{{count}} types',
     ticket: 'Ticket',
     dates: 'Dates',
-    pickDays: 'Or pick a first and last day, {{from}} – {{to}}',
+    pickDays: 'Or pick a first and last day',
     ticketOptions: {
       any: 'Free and ticketed',
       free: 'Free',
@@ -95,7 +95,11 @@ export const en = {
   },
   brief: {
     title: 'Weekly Brief',
-    summary: '{{newCount}} new · {{changedCount}} moved',
+    shortTitle: 'Weekly Brief',
+    newCount_one: '{{count}} new',
+    newCount_other: '{{count}} new',
+    changedCount_one: '{{count}} moved',
+    changedCount_other: '{{count}} moved',
     counts: {
       new: 'New',
       changed: 'Changed',

@@ -52,7 +52,7 @@ export const es: Translation<typeof en> = {
     typeCount: '{{count}} tipos',
     ticket: 'Entrada',
     dates: 'Fechas',
-    pickDays: 'O elige el primer y el último día, {{from}} – {{to}}',
+    pickDays: 'O elige el primer y el último día',
     ticketOptions: {
       any: 'Gratis y con entrada',
       free: 'Gratis',
@@ -107,7 +107,11 @@ export const es: Translation<typeof en> = {
   },
   brief: {
     title: 'Tu semana',
-    summary: 'Nuevos: {{newCount}} · Cambios: {{changedCount}}',
+    shortTitle: 'Tu semana',
+    newCount_one: '{{count}} nuevo',
+    newCount_other: '{{count}} nuevos',
+    changedCount_one: '{{count}} cambio',
+    changedCount_other: '{{count}} cambios',
     counts: {
       new: 'Nuevos',
       changed: 'Cambios',

@@ -52,7 +52,7 @@ export const ja: Translation<typeof en> = {
     typeCount: '{{count}}種類',
     ticket: 'チケット',
     dates: '期間',
-    pickDays: '開始日と終了日を選ぶ（{{from}}〜{{to}}）',
+    pickDays: 'または開始日と終了日を選択',
     ticketOptions: {
       any: 'すべて',
       free: '無料',
@@ -107,7 +107,9 @@ export const ja: Translation<typeof en> = {
   },
   brief: {
     title: '週間まとめ',
-    summary: '新規{{newCount}}・変更{{changedCount}}',
+    shortTitle: '週間まとめ',
+    newCount_other: '新規{{count}}件',
+    changedCount_other: '変更{{count}}件',
     counts: {
       new: '新規',
       changed: '変更',

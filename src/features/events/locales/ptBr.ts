@@ -52,7 +52,7 @@ export const ptBr: Translation<typeof en> = {
     typeCount: '{{count}} tipos',
     ticket: 'Ingresso',
     dates: 'Datas',
-    pickDays: 'Ou escolha o primeiro e o último dia, {{from}} – {{to}}',
+    pickDays: 'Ou escolha o primeiro e o último dia',
     ticketOptions: {
       any: 'Grátis e com ingresso',
       free: 'Grátis',
@@ -107,7 +107,11 @@ export const ptBr: Translation<typeof en> = {
   },
   brief: {
     title: 'Resumo semanal',
-    summary: 'Novos: {{newCount}} · Mudanças: {{changedCount}}',
+    shortTitle: 'Sua semana',
+    newCount_one: '{{count}} novo',
+    newCount_other: '{{count}} novos',
+    changedCount_one: '{{count}} mudou',
+    changedCount_other: '{{count}} mudaram',
     counts: {
       new: 'Novos',
       changed: 'Mudanças',

@@ -1,17 +1,16 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Clock from 'lucide-react-native/icons/clock';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share from 'lucide-react-native/icons/share-2';
 import Star from 'lucide-react-native/icons/star';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
-import { getEventStatus, type ResolvedEvent } from '../../../../domain/src';
+import { StyleSheet } from 'react-native';
+import type { ResolvedEvent } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { StaleNotice, useRefreshControl } from '../../../components/content';
 import {
   ActionButtons,
   Footnote,
-  HeroPill,
   HeroScreen,
   Icon,
   IconTile,
@@ -20,20 +19,21 @@ import {
   RowGroup,
   Section,
   Text,
+  useHeroArtworkSize,
 } from '../../../components/ui';
 import { isWebLink, useOpenLink } from '../../../hooks/useOpenLink';
 import { useFormat } from '../../../i18n';
 import { ReminderButton } from '../../reminders';
+import { CountdownPill } from '../components/CountdownPill';
 import { EventArtwork } from '../components/EventArtwork';
 import { FeaturedCreatures } from '../components/FeaturedCreatures';
 import { KeyTimes } from '../components/KeyTimes';
 import { canAddToCalendar } from '../hooks/useAddToCalendar';
-import { useEventTexts } from '../hooks/useEventTexts';
 import { useEventTone } from '../hooks/useEventTone';
-import { styles } from './EventDetailScreen.styles';
 
-/** A longer name is set smaller, so that it does not fill the screen. */
+/** A longer name gets smaller type and artwork, so that it does not fill the screen. */
 const MAX_LARGE_TITLE_LENGTH = 40;
+const LONG_NAME_ARTWORK_SIZE = 72;
 
 interface EventDetailViewProps {
   resolved: ResolvedEvent;
@@ -54,10 +54,11 @@ export function EventDetailView({
 }: EventDetailViewProps) {
   const { t } = useTranslation(['events', 'common']);
   const { localize } = useFormat();
-  const { describeCountdown } = useEventTexts();
+  const artworkSize = useHeroArtworkSize();
   const openLink = useOpenLink();
   const { event } = resolved;
   const name = localize(event.name);
+  const isLongName = name.length > MAX_LARGE_TITLE_LENGTH;
   const links = event.links.filter(isWebLink);
   const kindLabels = [t(`types.${event.type}`), ...(event.isSample ? [t('common:sample')] : [])];
 
@@ -65,21 +66,15 @@ export function EventDetailView({
     <HeroScreen
       title={name}
       gradient={useEventTone(event).gradient}
-      artwork={<EventArtwork event={event} size={140} />}
+      artwork={
+        <EventArtwork event={event} size={isLongName ? LONG_NAME_ARTWORK_SIZE : artworkSize} />
+      }
       refreshControl={useRefreshControl(content.refresh)}
       renderHeaderActions={color => <ReminderButton resolved={resolved} color={color} />}
+      pill={<CountdownPill resolved={resolved} nowMs={nowMs} />}
       heroContent={
         <>
-          <HeroPill
-            icon={Clock}
-            isLive={getEventStatus(resolved, nowMs) === 'live'}
-            label={describeCountdown(resolved, nowMs)}
-          />
-          <Text
-            variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title'}
-            role="heading"
-            color="onHero"
-          >
+          <Text variant={isLongName ? 'section' : 'title'} role="heading" color="onHero">
             {name}
           </Text>
           <Text variant="secondary" color="onHero">
@@ -136,3 +131,5 @@ export function EventDetailView({
     </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({ bonus: { flex: 1 } });

@@ -1,45 +1,71 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
-import { filterEvents, groupEvents } from '../../../../domain/src';
-import { useCatalog } from '../../../catalog';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ContentPlaceholder } from '../../../components/content';
+import {
+  IconButton,
+  Screen,
+  Section,
+  SkeletonBlock,
+  SkeletonRows,
+  TabHeader,
+} from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
-import { useFormat } from '../../../i18n';
 import type { ScreenProps } from '../../../navigation/types';
-import { useEventFilters } from '../hooks/useEventFilters';
+import { EventFilterBar } from '../components/EventFilterBar';
+import { EventList } from '../components/EventList';
+import { EventSearchField } from '../components/EventSearchField';
 import { useEvents } from '../hooks/useEvents';
-import { getDatesInterval } from '../utils/eventFilters';
-import { buildEventListItems } from '../utils/eventListItems';
-import { EventsView } from './EventsScreen.view';
 
 export function EventsScreen({ navigation }: ScreenProps<'Events'>) {
+  const { t } = useTranslation(['events', 'common']);
   const content = useEvents();
-  const catalog = useCatalog();
   const nowMs = useNow();
-  const { timeZone } = useFormat();
-  const [filters, setFilters] = useEventFilters();
-  const appliedFilters = useDeferredValue(filters);
-
-  const items = useMemo(() => {
-    const interval = getDatesInterval(appliedFilters.dates, nowMs, timeZone);
-    const matches = filterEvents(content.value ?? [], { ...appliedFilters, interval }, catalog);
-    // Ended events show only to a player who asks for particular dates.
-    return buildEventListItems(groupEvents(matches, nowMs, timeZone), interval !== null);
-  }, [content.value, appliedFilters, catalog, nowMs, timeZone]);
-
   const openEvent = useCallback(
     (eventId: string) => navigation.navigate('EventDetail', { eventId }),
     [navigation],
   );
 
+  const header = (
+    <TabHeader
+      title={t('common:tabs.events')}
+      actions={
+        <>
+          <IconButton
+            icon={Newspaper}
+            label={t('brief.title')}
+            onPress={() => navigation.navigate('WeeklyBrief')}
+          />
+          <IconButton
+            icon={CalendarRange}
+            label={t('planner.title')}
+            onPress={() => navigation.navigate('WeekendPlanner')}
+          />
+        </>
+      }
+    >
+      <EventSearchField />
+      <EventFilterBar />
+    </TabHeader>
+  );
+
   return (
-    <EventsView
-      content={content}
-      items={items}
-      filters={filters}
-      nowMs={nowMs}
-      onChangeFilters={setFilters}
-      onOpenEvent={openEvent}
-      onOpenBrief={() => navigation.navigate('WeeklyBrief')}
-      onOpenPlanner={() => navigation.navigate('WeekendPlanner')}
-    />
+    <Screen header={header}>
+      {content.value ? (
+        <EventList content={content} events={content.value} nowMs={nowMs} onOpenEvent={openEvent} />
+      ) : (
+        <ContentPlaceholder content={content}>
+          <Section>
+            <SkeletonBlock height={176} radius="hero" />
+            <SkeletonBlock height={60} radius="card" />
+          </Section>
+          <Section>
+            <SkeletonBlock width={110} height={18} />
+            <SkeletonRows rowCount={6} tileSize={60} />
+          </Section>
+        </ContentPlaceholder>
+      )}
+    </Screen>
   );
 }

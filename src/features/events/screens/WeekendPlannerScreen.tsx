@@ -14,13 +14,10 @@ import { WeekendPlannerView } from './WeekendPlannerScreen.view';
 
 /** Returns the first day with a timed event still to come, else the first day that is not over. */
 function findInitialDayIndex({ days }: WeekendPlan, nowMs: number): number {
-  const index = days.findIndex(day => day.blocks.some(block => block.endMs > nowMs));
-  return index === -1
-    ? Math.max(
-        0,
-        days.findIndex(day => day.endMs > nowMs),
-      )
-    : index;
+  const initialDay =
+    days.find(day => day.blocks.some(block => block.endMs > nowMs)) ??
+    days.find(day => day.endMs > nowMs);
+  return initialDay ? days.indexOf(initialDay) : 0;
 }
 
 export function WeekendPlannerScreen({ navigation }: ScreenProps<'WeekendPlanner'>) {

@@ -2,11 +2,12 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { WeekendPlan } from '../../../../domain/src';
+import { getDayOfMonth, type WeekendPlan } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { StaleNotice, useRefreshControl } from '../../../components/content';
 import { Notice, RowGroup, ScreenScrollView, Section, UnderlineTabs } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
+import { spacing } from '../../../theme';
 import { AllWeekendEvents } from '../components/AllWeekendEvents';
 import { EventRow } from '../components/EventRow';
 import { Timeline } from '../components/Timeline';
@@ -33,16 +34,14 @@ export function WeekendPlannerView({
   onOpenEvent,
 }: WeekendPlannerViewProps) {
   const { t } = useTranslation('events');
-  const { localize, formatWallClock, formatTimeRange } = useFormat();
+  const { localize, formatWallClock, formatDayRange, formatTimeRange } = useFormat();
   const day = plan.days[dayIndex]!;
-  const weekendLabel = [plan.days[0]!, plan.days[2]!]
-    .map(({ dayStartMs }) => formatWallClock(dayStartMs, 'monthDay'))
-    .join(' – ');
+  const weekendLabel = formatDayRange(plan.days[0]!.dayStartMs, plan.days.length);
   const dayOptions = plan.days.map(({ dayStartMs }, index) => ({
     value: index,
     label: t('planner.day', {
       weekday: formatWallClock(dayStartMs, 'weekday'),
-      day: new Date(dayStartMs).getUTCDate(),
+      day: getDayOfMonth(dayStartMs),
     }),
   }));
 
@@ -98,4 +97,4 @@ export function WeekendPlannerView({
   );
 }
 
-const styles = StyleSheet.create({ switcher: { marginBottom: 0, paddingBottom: 10 } });
+const styles = StyleSheet.create({ switcher: { marginBottom: 0, paddingBottom: spacing.section } });

@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildWeeklyBrief, DAY_MS } from '../../../../domain/src';
+import { buildWeeklyBrief } from '../../../../domain/src';
 import { ContentPlaceholder, StaleNotice, useRefreshControl } from '../../../components/content';
 import {
   IconButton,
@@ -30,7 +30,7 @@ const COUNTED_KINDS = ['new', 'changed', 'ended'] as const;
 
 export function WeeklyBriefScreen({ navigation }: ScreenProps<'WeeklyBrief'>) {
   const { t } = useTranslation(['events', 'common']);
-  const { timeZone, localize, formatWallClock, formatNumber } = useFormat();
+  const { timeZone, localize, formatWallClock, formatDayRange, formatNumber } = useFormat();
   const content = useEvents();
   const refreshControl = useRefreshControl(content.refresh);
   const shareText = useShareText();
@@ -41,9 +41,7 @@ export function WeeklyBriefScreen({ navigation }: ScreenProps<'WeeklyBrief'>) {
     () => buildWeeklyBrief(content.value ?? [], week.startMs, timeZone),
     [content.value, week.startMs, timeZone],
   );
-  const weekLabel = [0, 6]
-    .map(dayIndex => formatWallClock(week.startMs + dayIndex * DAY_MS, 'monthDay'))
-    .join(' – ');
+  const weekLabel = formatDayRange(week.startMs, 7);
 
   function shareBrief() {
     const paragraphs = brief.days.map(({ dayStartMs, entries }) => {
