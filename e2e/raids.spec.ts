@@ -5,13 +5,17 @@ import { RAID_COLLECTION } from './support/raids';
 const RAYQUAZA_PATH = '/raids/sample-rayquaza';
 const getShareBars = page => page.getByLabel(/of the best counter/);
 
+async function openBossAsFreeUser(phone, server) {
+  const { token } = await server.call('createUser', {});
+  await phone.launch(RAYQUAZA_PATH, { token });
+}
+
 test('acceptance check 8: a free user sees six counters and the rest are locked', async ({
   page,
   phone,
   server,
 }) => {
-  const { token } = await server.call('createUser', {});
-  await phone.launch(RAYQUAZA_PATH, { token });
+  await openBossAsFreeUser(phone, server);
 
   await page.getByRole('button', { name: 'See all 30 with Dexday Plus' }).scrollIntoViewIfNeeded();
 
@@ -24,8 +28,7 @@ test('subscribing from a locked row unlocks the list without a restart', async (
   phone,
   server,
 }) => {
-  const { token } = await server.call('createUser', {});
-  await phone.launch(RAYQUAZA_PATH, { token });
+  await openBossAsFreeUser(phone, server);
 
   await page.getByRole('button', { name: 'Counter 7, locked' }).click();
   await page.getByRole('button', { name: 'Subscribe', exact: true }).click();

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCreature } from '../../../../domain/src/raids/__tests__/fixtures';
+import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
 import { refreshAccount } from '../../../api';
 import { endSession } from '../../../store/session';
 import { buildRankedBoss, NOW_MS, openBoss, renderRaids } from './renderRaids';
 
 const UNLOCK_LABEL = 'See all 30 with Dexday Plus';
-const countShareBars = () => screen.getAllByLabelText(/of the best counter/).length;
-const advanceTime = (durationMs = 100) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+const listShareLabels = () =>
+  screen.getAllByLabelText(/of the best counter/).map(bar => bar.props['aria-label']);
+const countShareBars = () => listShareLabels().length;
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.useRealTimers());
@@ -17,7 +19,7 @@ test('a new entitlement unlocks the open list', async () => {
 
   server.plusExpiresAt = '2028-01-01T00:00:00.000Z';
   await act(() => refreshAccount(services));
-  await advanceTime();
+  await advanceTime(100);
 
   expect(countShareBars()).toBe(30);
 });
@@ -89,4 +91,17 @@ test('a boss that the catalog lacks opens with a notice', async () => {
   fireEvent.press(await screen.findByText('Missingno'));
 
   expect(await screen.findByText(/doesn’t have this boss’s stats/)).toBeOnTheScreen();
+});
+
+test('the phone ranks the counters for another weather when the server takes 2 s', async () => {
+  const { server } = await renderRaids();
+  await openBoss('Rayquaza');
+  const defaultShares = listShareLabels();
+  server.isHanging = true;
+
+  await pressButton('No weather');
+  fireEvent.press(await screen.findByRole('radio', { name: /Windy/ }));
+  await advanceTime(2100);
+
+  expect(listShareLabels()).not.toEqual(defaultShares);
 });

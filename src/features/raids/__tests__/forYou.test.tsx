@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../../../domain/src/events/__tests__/buildEvent';
 import { buildCopies, buildCreature } from '../../../../domain/src/raids/__tests__/fixtures';
+import { advanceTime } from '../../../__tests__/support/interactions';
 import { NOW_MS, renderRaids } from './renderRaids';
 
 const EVOLUTION_TEXT = 'Evolve your 91% Treecko to get Frenzy Plant';
@@ -22,8 +23,9 @@ const treeckoDay = buildEvent({
 
 async function openBrief() {
   fireEvent.press(screen.getAllByRole('button', { name: /Weekly Brief/ })[0]);
-  await act(() => jest.advanceTimersByTimeAsync(100));
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  // The bosses load in the first interval, and the suggestions are computed in the second.
+  await advanceTime(100);
+  await advanceTime(100);
 }
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { limitCounters, rankCounters } from '../../../../domain/src';
 import { buildBoss, catalog } from '../../../../domain/src/raids/__tests__/fixtures';
-import { createFetch, renderApp } from '../../../__tests__/support/renderApp';
+import { createFetch, fetchUntilAborted, renderApp } from '../../../__tests__/support/renderApp';
 import { getCollectionActions } from '../../../store/collection';
 
 export const NOW_MS = Date.parse('2027-01-16T12:00:00Z');
@@ -12,15 +12,18 @@ export function buildRankedBoss(speciesId, tier, overrides = {}) {
   return { ...boss, counters, counterCount: counters.length };
 }
 
-/** Renders the app against a server whose `plusExpiresAt` a test can change. */
+/** Renders the app against a server whose `plusExpiresAt` and `isHanging` a test can change. */
 export async function renderRaids({
   bosses = [buildRankedBoss('rayquaza', '5')],
   events = [],
   creatures = [],
   plusExpiresAt = null,
 } = {}) {
-  const server = { plusExpiresAt };
-  function fetch(request) {
+  const server = { plusExpiresAt, isHanging: false };
+  function fetch(request, options) {
+    if (server.isHanging) {
+      return fetchUntilAborted(request, options);
+    }
     const isSubscriber =
       request.headers.has('authorization') && Date.parse(server.plusExpiresAt) > Date.now();
     return createFetch({

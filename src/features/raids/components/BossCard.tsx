@@ -1,12 +1,51 @@
 import { useTranslation } from 'react-i18next';
-import { getCatchEncounter, type RaidBoss } from '../../../../domain/src';
+import { StyleSheet, View } from 'react-native';
+import { getCatchEncounter, listBoostingWeathers, type RaidBoss } from '../../../../domain/src';
 import { useCatalog, useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
-import { Badge, Card, Column, Row, Text } from '../../../components/ui';
+import { Badge, Card, Column, Icon, Row, Text } from '../../../components/ui';
 import { useOpenDetailParams } from '../../../navigation/OpenDetailContext';
-import { createStyles, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useBossTexts } from '../hooks/useBossTexts';
+import { WEATHER_ICONS } from '../utils/weatherIcons';
 import { BossTypes } from './BossTypes';
+
+/** The catch CP, and below it the boosted CP with the weathers that give it. */
+function CatchCpLines({ boss }: { boss: RaidBoss }) {
+  const { t } = useTranslation('raids');
+  const { getWeatherName } = useGameNames();
+  const { formatCpRange } = useBossTexts();
+  const encounter = getCatchEncounter(useCatalog(), boss);
+  if (!encounter) {
+    return null;
+  }
+  const { species, cpRange, boostedCpRange } = encounter;
+  return (
+    <View>
+      <Text variant="secondary" color="secondary">
+        {t('cp', { value: formatCpRange(cpRange) })}
+      </Text>
+      {boostedCpRange && (
+        <Row wrap gap="xs">
+          <Text variant="secondary" color="secondary">
+            {t('cp', { value: formatCpRange(boostedCpRange) })}
+          </Text>
+          <Row gap="none">
+            {listBoostingWeathers(species.types).map(weather => (
+              <Icon
+                key={weather}
+                icon={WEATHER_ICONS[weather]}
+                size={14}
+                color="accent"
+                label={getWeatherName(weather)}
+              />
+            ))}
+          </Row>
+        </Row>
+      )}
+    </View>
+  );
+}
 
 interface BossCardProps {
   boss: RaidBoss;
@@ -17,53 +56,48 @@ interface BossCardProps {
 }
 
 export function BossCard({ boss, isWide, availability, onPress }: BossCardProps) {
-  const { t } = useTranslation(['raids', 'common']);
+  const { t } = useTranslation();
   const { getSpeciesName } = useGameNames();
-  const { formatCpRange } = useBossTexts();
-  const encounter = getCatchEncounter(useCatalog(), boss);
-  const styles = useStyles();
   const isOpen = useOpenDetailParams('BossDetail')?.bossId === boss.id;
   return (
-    <Card
-      onPress={onPress}
-      style={[styles.card, isWide && styles.wideCard, isOpen && styles.openCard]}
-    >
-      <CreatureTile
-        species={boss}
-        size={isWide ? 80 : 98}
-        isFullWidth={!isWide}
-        canBeShiny={boss.shiny}
-      />
-      <Column gap="xs" fill={isWide}>
-        <Row wrap gap="xs" justify="space-between">
-          <Text variant="item" style={styles.name}>
-            {getSpeciesName(boss)}
-          </Text>
-          <BossTypes boss={boss} />
-        </Row>
-        {encounter && (
-          <Text variant="secondary" color="secondary">
-            {t('cp', { value: formatCpRange(encounter.cpRange) })}
-          </Text>
+    <Card onPress={onPress} isHighlighted={isOpen} style={[styles.card, isWide && styles.wideCard]}>
+      <View>
+        <CreatureTile
+          species={boss}
+          size={isWide ? 88 : 104}
+          isFullWidth={!isWide}
+          canBeShiny={boss.shiny}
+        />
+        {!isWide && (
+          <View style={styles.typesOverlay}>
+            <BossTypes boss={boss} isVertical />
+          </View>
         )}
+      </View>
+      <Column gap="xs" fill={isWide}>
+        <Row align="flex-start">
+          <Row fill wrap gap="xs">
+            <Text variant="item" style={styles.name}>
+              {getSpeciesName(boss)}
+            </Text>
+            {boss.shadow && <Badge tone="shadow" label={t('status.shadow')} />}
+          </Row>
+          {isWide && <BossTypes boss={boss} />}
+        </Row>
+        <CatchCpLines boss={boss} />
         {availability !== undefined && (
           <Text variant="caption" color="secondary">
             {availability}
           </Text>
-        )}
-        {boss.shadow && (
-          <Row>
-            <Badge tone="shadow" label={t('common:status.shadow')} />
-          </Row>
         )}
       </Column>
     </Card>
   );
 }
 
-const useStyles = createStyles(({ tones }) => ({
+const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', padding: spacing.section },
   wideCard: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.m },
-  openCard: { borderColor: tones.accent.strong, backgroundColor: tones.accent.tint },
+  typesOverlay: { position: 'absolute', top: 6, left: 6 },
   name: { flexShrink: 1 },
-}));
+});

@@ -1,11 +1,12 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import type { ScrollView } from 'react-native';
 import type { BossGroups } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { StaleNotice, useLastUpdatedText, useRefreshControl } from '../../../components/content';
 import { CreatureTile } from '../../../components/creature';
-import { ListRow, RowGroup, ScreenScrollView, Section, Text } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { Footnote, ListRow, RowGroup, ScreenScrollView, Section } from '../../../components/ui';
 import { useBossTexts } from '../hooks/useBossTexts';
 import { BossTypes } from './BossTypes';
 import { TierSection } from './TierSection';
@@ -20,11 +21,13 @@ export function BossList({ current, upcoming, content, nowMs, onOpen }: BossList
   const { t } = useTranslation('raids');
   const { getBossName, getTierLabel, describeAvailability } = useBossTexts();
   const lastUpdatedText = useLastUpdatedText(content);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   const hasSamples = current.some(group => group.bosses.some(boss => boss.isSample));
   const notes = [!content.failure && lastUpdatedText, hasSamples && t('sampleNote')];
 
   return (
-    <ScreenScrollView refreshControl={useRefreshControl(content.refresh)}>
+    <ScreenScrollView ref={scrollRef} refreshControl={useRefreshControl(content.refresh)}>
       <StaleNotice content={content} />
       {current.map(group => (
         <TierSection key={group.tier} {...group} nowMs={nowMs} onOpen={onOpen} />
@@ -45,11 +48,7 @@ export function BossList({ current, upcoming, content, nowMs, onOpen }: BossList
           </RowGroup>
         </Section>
       )}
-      <Text variant="caption" color="secondary" align="center" style={styles.notes}>
-        {notes.filter(Boolean).join('\n')}
-      </Text>
+      <Footnote>{notes.filter(Boolean).join('\n')}</Footnote>
     </ScreenScrollView>
   );
 }
-
-const styles = StyleSheet.create({ notes: { padding: spacing.l, paddingTop: spacing.xs } });

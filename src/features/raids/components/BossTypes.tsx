@@ -1,15 +1,16 @@
 import type { SpeciesReference } from '../../../../domain/src';
 import { useCatalog } from '../../../catalog';
 import { TypeIcon } from '../../../components/creature';
-import { Row } from '../../../components/ui';
+import { Column, Row } from '../../../components/ui';
 
-export function BossTypes({ boss }: { boss: SpeciesReference }) {
+export function BossTypes({ boss, isVertical }: { boss: SpeciesReference; isVertical?: boolean }) {
   const types = useCatalog().findSpecies(boss)?.types ?? [];
+  const Stack = isVertical ? Column : Row;
   return (
-    <Row gap="xs">
+    <Stack gap="xs">
       {types.map(type => (
         <TypeIcon key={type} type={type} />
       ))}
-    </Row>
+    </Stack>
   );
 }

@@ -6,19 +6,23 @@ import type { RankedCounter } from '../../../../domain/src';
 import { useCatalog, useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
 import { Badge, Column, ListRow, ProgressBar, Row, Text } from '../../../components/ui';
-import { listEliteMoves } from '../utils/listEliteMoves';
+import { useFormat } from '../../../i18n';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { formatShare } from '../utils/formatShare';
+import { listEliteMoves } from '../utils/listEliteMoves';
 
 export const COUNTER_TILE_SIZE = 46;
 const RANK_WIDTH = 20;
+/** The no-break space keeps the dot from starting a line. */
+const MOVE_SEPARATOR = '\u00a0· ';
 
 interface CounterRowProps {
   counter: RankedCounter;
   rank?: number;
   /** The score as a share of the best counter. */
   share?: number;
-  /** Text before the moves, such as the CP of a saved creature. */
-  detail?: string;
+  /** The CP of a saved creature, shown below its `share`. */
+  cp?: number | null;
   isOwned?: boolean;
   isEstimate?: boolean;
   /** Adds an asterisk to elite moves. The list explains it in a footnote. */
@@ -49,15 +53,28 @@ export function RankedTile({
   );
 }
 
-function ShareBar({ share }: { share: number }) {
+function ShareBar({ share, cp }: { share: number; cp?: number | null }) {
   const { t } = useTranslation('raids');
+  const { formatNumber } = useFormat();
   const percent = formatShare(share);
   return (
-    <Column accessible aria-label={t('counters.share', { percent })} gap="xs" style={styles.share}>
-      <Text variant="label" align="right" isTabular>
-        {percent}
-      </Text>
-      <ProgressBar fraction={share} />
+    <Column gap="xs" style={styles.share}>
+      <Column accessible aria-label={t('counters.share', { percent })} gap="xs">
+        <Text variant="label" align="right" isTabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {percent}
+        </Text>
+        <ProgressBar fraction={share} />
+      </Column>
+      {typeof cp === 'number' && (
+        <Text
+          variant="caption"
+          color="secondary"
+          align="right"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {t('cp', { value: formatNumber(cp) })}
+        </Text>
+      )}
     </Column>
   );
 }
@@ -66,7 +83,7 @@ export function CounterRow({
   counter,
   rank,
   share,
-  detail,
+  cp,
   isOwned,
   isEstimate,
   marksEliteMoves,
@@ -79,8 +96,7 @@ export function CounterRow({
   const eliteMoves = marksEliteMoves ? listEliteMoves(catalog, counter) : [];
   const formatMove = (moveId: string) =>
     getMoveName(moveId) + (eliteMoves.includes(moveId) ? '*' : '');
-  const details = [
-    detail,
+  const moveTexts = [
     hiddenPowerType ? `${formatMove(fast)} (${getTypeName(hiddenPowerType)})` : formatMove(fast),
     !maxBattle && formatMove(charged),
     maxBattle?.role === 'attacker' &&
@@ -103,11 +119,11 @@ export function CounterRow({
           {isEstimate && <Badge label={t('counters.estimate')} />}
         </>
       }
-      subtitle={details.filter(Boolean).join(' · ')}
-      trailing={share === undefined ? undefined : <ShareBar share={share} />}
+      subtitle={moveTexts.filter(Boolean).join(MOVE_SEPARATOR)}
+      trailing={share === undefined ? undefined : <ShareBar share={share} cp={cp} />}
       onPress={onPress}
     />
   );
 }
 
-const styles = StyleSheet.create({ share: { minWidth: 48 } });
+const styles = StyleSheet.create({ share: { minWidth: 54 } });

@@ -19,7 +19,6 @@ import {
   SkeletonRows,
   Text,
 } from '../../../components/ui';
-import { useFormat } from '../../../i18n';
 import { useAppNavigation } from '../../../navigation/types';
 import { useCollectionStatus, useCreature, useCreatures } from '../../../store/collection';
 import { useCopySearch } from '../hooks/useCopySearch';
@@ -51,16 +50,14 @@ function ImportInvitation() {
 }
 
 function PickRow({ pick, rank }: { pick: OwnedPick; rank: number }) {
-  const { t } = useTranslation('raids');
   const navigation = useAppNavigation();
-  const { formatNumber } = useFormat();
   const cp = useCreature(pick.creatureId)?.cp;
   return (
     <CounterRow
       rank={rank}
       counter={pick}
       share={pick.shareOfBest}
-      detail={cp ? t('cp', { value: formatNumber(cp) }) : undefined}
+      cp={cp}
       isEstimate={pick.isEstimate}
       onPress={() => navigation.navigate('CreatureDetail', { creatureId: pick.creatureId })}
     />
@@ -97,11 +94,6 @@ function TeamDetails({ team, isMax }: { team: OwnedTeam; isMax: boolean }) {
   );
 }
 
-interface OwnedTeamSectionProps {
-  boss: BossDefinition;
-  conditions: CounterConditions;
-}
-
 function TeamPlaceholder() {
   const { t } = useTranslation('raids');
   const { status, retry } = useCollectionStatus();
@@ -112,6 +104,11 @@ function TeamPlaceholder() {
       <SkeletonRows rowCount={6} tileSize={COUNTER_TILE_SIZE} />
     </Skeleton>
   );
+}
+
+interface OwnedTeamSectionProps {
+  boss: BossDefinition;
+  conditions: CounterConditions;
 }
 
 export function OwnedTeamSection({ boss, conditions }: OwnedTeamSectionProps) {

@@ -6,11 +6,16 @@ import {
   limitCounters,
   type RaidBoss,
   rankCounters,
+  SECOND_MS,
 } from '../../../../domain/src';
-import { readData, useApi } from '../../../api';
+import { createTimeoutFetch, readData, useApi } from '../../../api';
 import { useCatalog } from '../../../catalog';
+import { useServices } from '../../../services';
 import { useIsSubscriber } from '../../../store/session';
 import { areDefaultConditions, type CounterConditions } from '../utils/counterConditions';
+
+/** Shorter than the default, since the device can compute the same list. */
+const REQUEST_TIMEOUT_MS = 2 * SECOND_MS;
 
 function rankOnDevice(catalog: Catalog, boss: RaidBoss, conditions: CounterConditions) {
   const counters = rankCounters(catalog, boss, conditions);
@@ -29,6 +34,7 @@ export function useCounterList(
   conditions: CounterConditions,
 ): CounterList & { isLoading: boolean } {
   const api = useApi();
+  const services = useServices();
   const catalog = useCatalog();
   const isSubscriber = useIsSubscriber();
   const isDefault = areDefaultConditions(conditions);
@@ -36,7 +42,8 @@ export function useCounterList(
     queryKey: ['counters', boss.id, boss.updatedAt, conditions, isSubscriber],
     queryFn() {
       const params = { path: { id: boss.id }, query: conditions };
-      return readData(api.GET('/bosses/{id}/counters', { params })).catch(() =>
+      const fetch = createTimeoutFetch(services, REQUEST_TIMEOUT_MS);
+      return readData(api.GET('/bosses/{id}/counters', { params, fetch })).catch(() =>
         rankOnDevice(catalog, boss, conditions),
       );
     },

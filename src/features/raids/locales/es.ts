@@ -31,6 +31,7 @@ export const es: Translation<typeof en> = {
   none: {
     title: 'Ahora no hay jefes de incursión',
     message: 'La próxima rotación aparecerá aquí en cuanto se anuncie.',
+    refresh: 'Volver a comprobar',
   },
   notFound: {
     header: 'Jefe de incursión',
@@ -66,7 +67,7 @@ export const es: Translation<typeof en> = {
       attacker: 'Atacantes',
       tank: 'Tanques',
     },
-    maxAttack: 'Movimiento Max de tipo {{type}}',
+    maxAttack: 'Max: {{type}}',
     eliteNote: '* Requiere una MT élite o un evento.',
     locked: 'Counter {{rank}}, bloqueado',
     unlock: 'Ver los {{total}} con Dexday Plus',

@@ -31,6 +31,7 @@ export const ptBr: Translation<typeof en> = {
   none: {
     title: 'Nenhum chefe de reide agora',
     message: 'A próxima rotação aparece aqui assim que for anunciada.',
+    refresh: 'Verificar de novo',
   },
   notFound: {
     header: 'Chefe de reide',
@@ -65,7 +66,7 @@ export const ptBr: Translation<typeof en> = {
       attacker: 'Atacantes',
       tank: 'Tanques',
     },
-    maxAttack: 'Movimento Max de {{type}}',
+    maxAttack: 'Max: {{type}}',
     eliteNote: '* Requer um MT de Elite ou um evento.',
     locked: 'Counter {{rank}}, bloqueado',
     unlock: 'Ver os {{total}} com o Dexday Plus',

@@ -1,17 +1,14 @@
-import Swords from 'lucide-react-native/icons/swords';
-import { useTranslation } from 'react-i18next';
-import { MissingRecordScreen } from '../../../components/content';
 import { useNow } from '../../../hooks/useNow';
 import { useShareText } from '../../../hooks/useShareText';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services';
+import { MissingBossScreen } from '../components/MissingBossScreen';
 import { useBosses } from '../hooks/useBosses';
 import { useBossTexts } from '../hooks/useBossTexts';
 import { BossDetailView } from './BossDetailScreen.view';
 
-export function BossDetailScreen({ route, navigation }: ScreenProps<'BossDetail'>) {
+export function BossDetailScreen({ route }: ScreenProps<'BossDetail'>) {
   const { bossId } = route.params;
-  const { t } = useTranslation('raids');
   const { apiUrl } = useServices().network;
   const { getBossName, getTierLabel } = useBossTexts();
   const shareText = useShareText();
@@ -20,17 +17,7 @@ export function BossDetailScreen({ route, navigation }: ScreenProps<'BossDetail'
   const boss = content.value?.find(({ id }) => id === bossId);
 
   if (!boss) {
-    return (
-      <MissingRecordScreen
-        key={bossId}
-        content={content}
-        headerTitle={t('notFound.header')}
-        icon={Swords}
-        title={t('notFound.title')}
-        message={t('notFound.message')}
-        action={{ label: t('notFound.back'), onPress: () => navigation.goBack() }}
-      />
-    );
+    return <MissingBossScreen key={bossId} />;
   }
 
   const sharedText = `${getBossName(boss)} · ${getTierLabel(boss.tier)}\n${apiUrl}/open/raids/${bossId}`;

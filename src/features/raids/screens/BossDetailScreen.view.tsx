@@ -2,13 +2,13 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Share from 'lucide-react-native/icons/share-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { canRankCounters, isBossActive, type ResolvedBoss } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { useCatalog } from '../../../catalog';
 import { StaleNotice, useRefreshControl } from '../../../components/content';
 import { CreatureArtwork, TypeChip, usePrimaryType } from '../../../components/creature';
 import {
+  Footnote,
   HeroPill,
   HeroScreen,
   IconButton,
@@ -16,15 +16,14 @@ import {
   Row,
   Section,
   Text,
+  useHeroArtworkSize,
 } from '../../../components/ui';
-import { spacing, useTheme } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { BossActions } from '../../rooms';
 import { BossBattle } from '../components/BossBattle';
 import { BossFacts, BossResistances } from '../components/BossFacts';
 import { useBossTexts } from '../hooks/useBossTexts';
 
-const MAX_ARTWORK_SIZE = 148;
-const ARTWORK_WIDTH_SHARE = 0.37;
 /** At a larger scale, a one-word name breaks beside the artwork. */
 const MAX_NAME_FONT_SCALE = 1.4;
 
@@ -38,12 +37,11 @@ interface BossDetailViewProps {
 export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailViewProps) {
   const { t } = useTranslation(['raids', 'common']);
   const catalog = useCatalog();
-  const { width, fontScale } = useWindowDimensions();
+  const artworkSize = useHeroArtworkSize();
   const { getBossName, getTierLabel, describeAvailability } = useBossTexts();
   const species = catalog.findSpecies(boss);
   const name = getBossName(boss);
   const tier = getTierLabel(boss.tier);
-  const artworkSize = Math.min(MAX_ARTWORK_SIZE, (width * ARTWORK_WIDTH_SHARE) / fontScale);
 
   return (
     <HeroScreen
@@ -55,12 +53,14 @@ export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailView
       renderHeaderActions={color => (
         <IconButton icon={Share} label={t('common:share')} color={color} onPress={onShare} />
       )}
+      pill={
+        <HeroPill
+          icon={boss.shiny ? Sparkles : undefined}
+          label={boss.shiny ? t('detail.canBeShiny', { tier }) : tier}
+        />
+      }
       heroContent={
         <>
-          <HeroPill
-            icon={boss.shiny ? Sparkles : undefined}
-            label={boss.shiny ? t('detail.canBeShiny', { tier }) : tier}
-          />
           <Text
             variant="title"
             role="heading"
@@ -91,15 +91,7 @@ export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailView
         </Section>
       )}
       {species && <BossResistances species={species} />}
-      {boss.isSample && (
-        <Text variant="caption" color="secondary" align="center" style={styles.note}>
-          {t('sampleNote')}
-        </Text>
-      )}
+      {boss.isSample && <Footnote>{t('sampleNote')}</Footnote>}
     </HeroScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.xl, paddingBottom: spacing.l },
-});

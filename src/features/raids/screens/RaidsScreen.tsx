@@ -61,7 +61,7 @@ export function RaidsScreen({ navigation }: ScreenProps<'Raids'>) {
           <EmptyState icon={Swords} title={t('none.title')} message={t('none.message')}>
             <Button
               variant="secondary"
-              label={t('common:retry')}
+              label={t('none.refresh')}
               isLoading={content.isFetching}
               onPress={content.refresh}
             />
