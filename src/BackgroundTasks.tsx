@@ -4,7 +4,7 @@ import { SyncTasks } from './features/sync';
 import { useBossesRefresh } from './features/raids';
 import { useExpiredSessionNotice, useTokenRevocation } from './features/account';
 import { useNotificationSetup, useReminderScheduling } from './features/reminders';
-import { useRaidTracking } from './features/rooms';
+import { useRaidTracking, useTrainerProfileOwnership } from './features/rooms';
 import { useWidgetUpdates } from './features/widgets';
 import { usePurchaseUpdates } from './features/subscription';
 
@@ -18,6 +18,7 @@ export function BackgroundTasks() {
   useRaidTracking();
   useReminderScheduling();
   useTokenRevocation();
+  useTrainerProfileOwnership();
   useWidgetUpdates();
   usePurchaseUpdates();
   return <SyncTasks />;

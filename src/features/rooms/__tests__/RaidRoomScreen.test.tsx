@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
 import {
-  advanceSeconds,
   buildTicket,
   HOST_CODE,
   MATCHED_TICKET,
   NOW_MS,
   openRoomScreen,
-  pressButton,
   renderRaid,
 } from './renderRaid';
 
@@ -48,7 +47,7 @@ test('explains a return to the queue and hides the code', async () => {
   const { api } = await renderRoomScreen(MATCHED_TICKET);
 
   api.ticket = buildTicket({ reason: 'host_left' });
-  await advanceSeconds(6);
+  await advanceTime(6000);
 
   expect(screen.getByText(/Your last host left/)).toBeOnTheScreen();
   expect(screen.queryByText('0000 1111 2222')).toBeNull();
@@ -68,7 +67,7 @@ test('a double tap on Ready sends one request', async () => {
 
   fireEvent.press(button);
   fireEvent.press(button);
-  await advanceSeconds(1);
+  await advanceTime(1000);
 
   expect(api.requests.filter(request => request.endsWith('/ready'))).toHaveLength(1);
 });
@@ -77,7 +76,7 @@ test("the host's code is never stored on the phone", async () => {
   const { storage } = await renderRoomScreen(MATCHED_TICKET);
 
   fireEvent.press(screen.getAllByRole('checkbox')[0]);
-  await advanceSeconds(6);
+  await advanceTime(6000);
 
   const storedValues = await storage.getMany(await storage.getAllKeys());
   expect(storedValues).toHaveProperty('raidProgress');

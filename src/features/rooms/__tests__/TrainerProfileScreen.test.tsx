@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceSeconds, NOW_MS, pressButton, renderRaid } from './renderRaid';
+import { advanceTime, pressButton } from '../../../__tests__/support/interactions';
+import { NOW_MS, renderRaid } from './renderRaid';
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.useRealTimers());
@@ -17,7 +18,7 @@ test('remembers a profile typed with spaces and full-width digits', async () => 
   const { storage } = await fillProfile(' TidePool９ ', '００００ 3333 4444');
 
   await pressButton('Save');
-  await advanceSeconds(1);
+  await advanceTime(1000);
 
   expect(JSON.parse(await storage.getItem('trainerProfile')).state.profile).toEqual({
     trainerName: 'TidePool9',

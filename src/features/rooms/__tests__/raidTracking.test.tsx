@@ -1,13 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
-import {
-  advanceSeconds,
-  buildRoom,
-  buildTicket,
-  MATCHED_TICKET,
-  NOW_MS,
-  renderRaid,
-} from './renderRaid';
+import { advanceTime } from '../../../__tests__/support/interactions';
+import { buildRoom, buildTicket, MATCHED_TICKET, NOW_MS, renderRaid } from './renderRaid';
 
 beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => {
@@ -19,7 +13,7 @@ const switchToGame = () => act(() => focusManager.setFocused(false));
 
 async function countPolls({ api }, seconds) {
   api.requests.length = 0;
-  await advanceSeconds(seconds);
+  await advanceTime(seconds * 1000);
   return api.requests.filter(request => request.startsWith('GET /queue')).length;
 }
 
@@ -47,7 +41,7 @@ test('announces a match behind the game on Android', async () => {
   switchToGame();
 
   api.ticket = MATCHED_TICKET;
-  await advanceSeconds(6);
+  await advanceTime(6000);
 
   expect(Object.values(device.getState().shownNotifications)).toMatchObject([
     { title: 'You’re in a room for Rayquaza', path: '/room' },
@@ -57,7 +51,7 @@ test('announces a match behind the game on Android', async () => {
 test('announces a match once', async () => {
   const { device } = await renderRaid(MATCHED_TICKET);
 
-  await advanceSeconds(16);
+  await advanceTime(16_000);
 
   expect(device.getState().pushCalls.filter(name => name === 'show')).toHaveLength(1);
 });
@@ -72,7 +66,7 @@ test('stops the background run when the ticket ends', async () => {
   const { api, device } = await renderRaid(buildTicket());
 
   api.ticket = buildTicket({ status: 'expired', reason: 'expired' });
-  await advanceSeconds(6);
+  await advanceTime(6000);
 
   expect(device.getState().backgroundStatus).toBeNull();
 });
@@ -89,7 +83,7 @@ test('cancels the reminder once the guest is ready', async () => {
   const { api, device } = await renderRaid(MATCHED_TICKET);
 
   api.room = buildRoom({ state: 'ready', ready: true, dueAt: null });
-  await advanceSeconds(6);
+  await advanceTime(6000);
 
   expect(device.getState().scheduledNotifications).toEqual({});
 });
@@ -98,7 +92,17 @@ test('finds the ticket again after the request at launch has failed', async () =
   const { api } = await renderRaid('malformed');
 
   api.ticket = buildTicket();
-  await advanceSeconds(31);
+  await advanceTime(31_000);
 
   expect(await countPolls({ api }, 5)).toBe(1);
+});
+
+test('a room that does not list the player is requested twice for each poll', async () => {
+  const { api } = await renderRaid(MATCHED_TICKET);
+  api.room = { ...buildRoom(), members: [] };
+  api.requests.length = 0;
+
+  await advanceTime(6000);
+
+  expect(api.requests.filter(request => request === 'GET /rooms/room')).toHaveLength(2);
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
 import { buildBoss } from '../../../../domain/src/raids/__tests__/fixtures';
+import { advanceTime } from '../../../__tests__/support/interactions';
 import { createFetch, renderApp } from '../../../__tests__/support/renderApp';
 
 export const NOW_MS = Date.parse('2027-01-16T12:00:00Z');
@@ -58,12 +59,6 @@ export function buildRoom(viewerFields = {}) {
   };
 }
 
-export const advanceSeconds = (seconds: number) =>
-  act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-
-export const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
 /** Renders the signed-in app on the Raids tab. A test changes `api` to change the server's replies. */
 export async function renderRaid(ticket, deviceState = {}) {
   const api = { ticket, room: buildRoom(), requests: [] };
@@ -81,11 +76,11 @@ export async function renderRaid(ticket, deviceState = {}) {
   };
   const app = await renderApp({ fetch, storage, deviceState: { token: 'token', ...deviceState } });
   fireEvent.press(screen.getByRole('tab', { name: 'Raids' }));
-  await advanceSeconds(0.1);
+  await advanceTime(100);
   return { ...app, api, storage };
 }
 
 export async function openRoomScreen({ device }) {
   act(() => device.setState({ tappedNotificationPath: '/room' }));
-  await advanceSeconds(0.1);
+  await advanceTime(100);
 }

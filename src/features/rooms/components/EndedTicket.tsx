@@ -7,6 +7,7 @@ import type { QueueTicket } from '../../../api/schema.generated';
 import { Button, EmptyState } from '../../../components/ui';
 import { useAppNavigation } from '../../../navigation/types';
 import { useServices } from '../../../services';
+import { useOpenBossList } from '../../raids';
 import { useRaidBoss } from '../hooks/useRaidBoss';
 import { useQuickJoin } from '../hooks/useRaidEntry';
 import { useRaidTexts } from '../hooks/useRaidTexts';
@@ -16,6 +17,7 @@ export function EndedTicket({ ticket }: { ticket: QueueTicket }) {
   const { id, bossId, isHost, reason } = ticket;
   const { t } = useTranslation('rooms');
   const navigation = useAppNavigation();
+  const openBossList = useOpenBossList();
   const quickJoin = useQuickJoin(bossId);
   const { boss } = useRaidBoss(bossId);
   const { title, body } = useRaidTexts().describeEnd(ticket);
@@ -38,7 +40,7 @@ export function EndedTicket({ ticket }: { ticket: QueueTicket }) {
           onPress={isHost ? hostAgain : () => quickJoin.run()}
         />
       )}
-      <Button variant="secondary" label={t('actions.back')} onPress={() => navigation.popToTop()} />
+      <Button variant="secondary" label={t('actions.back')} onPress={openBossList} />
     </EmptyState>
   );
 }

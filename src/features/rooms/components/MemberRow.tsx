@@ -48,7 +48,7 @@ export function MemberRow({ member, hostActions }: MemberRowProps) {
               {name}
             </Text>
             {member.isHost && <Badge tone="accent" icon={Crown} label={t('members.host')} />}
-            {member.isViewer && <Badge label={t('members.you')} />}
+            {member.isViewer && !member.isHost && <Badge label={t('members.you')} />}
           </Row>
           {hostActions && trainerCode && (
             <Text variant="caption" color="secondary" selectable>
@@ -88,7 +88,7 @@ export function MemberRow({ member, hostActions }: MemberRowProps) {
 }
 
 const useStyles = createStyles(({ radius }) => ({
-  row: { minHeight: 54, paddingVertical: spacing.xs },
+  row: { minHeight: 54, paddingVertical: spacing.s },
   avatar: {
     width: 36,
     height: 36,

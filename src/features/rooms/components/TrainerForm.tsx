@@ -65,6 +65,8 @@ export function TrainerForm({
       initialValues={
         stored ? { ...stored, trainerCode: formatTrainerCode(stored.trainerCode) } : {}
       }
+      // Each field subscribes to its own value, so a keystroke does not render the screen.
+      subscription={{ dirty: true }}
       onSubmit={values => void submission.run(values)}
       render={({ form, dirty }) => (
         <Screen

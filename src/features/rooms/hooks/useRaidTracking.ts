@@ -10,7 +10,6 @@ import { isTicketActive, type RaidState, toDeviceTimeMs } from '../utils/raidSta
 import { useRaidBoss } from './useRaidBoss';
 import { POLL_INTERVAL_MS, useRaidState } from './useRaidState';
 import { useRaidTexts } from './useRaidTexts';
-import { useTrainerProfileOwnership } from './useTrainerProfile';
 
 const ROOM_PATH = '/room';
 const ALERT_ID = 'raid-status';
@@ -100,7 +99,6 @@ function useReadyReminder(state: RaidState | undefined): void {
 export function useRaidTracking(): void {
   const { push } = useServices();
   const { describeStatus } = useRaidTexts();
-  useTrainerProfileOwnership();
   // A poll receives a match and starts the ready timeout, which is unfair without a notification.
   const canPollInBackground = useNotificationAccess().isGranted && push.canRunInBackground;
   const { data } = useRaidState({

@@ -1,29 +1,67 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getRoomCapacity, MIN_ROOM_CAPACITY, type TrainerProfile } from '../../../../domain/src';
+import { getRoomCapacity, type RaidBoss, type TrainerProfile } from '../../../../domain/src';
 import { Screen, Section, StackHeader } from '../../../components/ui';
-import type { ScreenProps } from '../../../navigation/types';
+import { type ScreenProps, useAppNavigation } from '../../../navigation/types';
 import { useIsSignedIn } from '../../../store/session';
 import { SignInPrompt } from '../../account';
+import { MissingBossScreen, useBosses } from '../../raids';
 import { BossSummary } from '../components/BossSummary';
 import { HostOptions, type RoomOptions } from '../components/HostOptions';
 import { TrainerForm } from '../components/TrainerForm';
-import { useRaidBoss } from '../hooks/useRaidBoss';
 import { useRaidEntry } from '../hooks/useRaidEntry';
 
-export function RaidEntryScreen({ route, navigation }: ScreenProps<'RaidEntry'>) {
+interface EntryFormProps {
+  boss: RaidBoss;
+  isHost: boolean;
+  title: string;
+}
+
+function EntryForm({ boss, isHost, title }: EntryFormProps) {
+  const { t } = useTranslation('rooms');
+  const navigation = useAppNavigation();
+  const { joinQueue, hostRoom } = useRaidEntry();
+  const maxCapacity = getRoomCapacity(boss.tier);
+  const [options, setOptions] = useState<RoomOptions>({
+    capacity: maxCapacity,
+    admitsAutomatically: true,
+  });
+
+  function enterRaid(profile: TrainerProfile): Promise<boolean> {
+    const request = { bossId: boss.id, ...profile };
+    return isHost ? hostRoom({ ...request, ...options }) : joinQueue(request);
+  }
+
+  return (
+    <TrainerForm
+      title={title}
+      submitLabel={isHost ? t('entry.open') : title}
+      footer={
+        isHost && <HostOptions value={options} maxCapacity={maxCapacity} onChange={setOptions} />
+      }
+      onSubmit={enterRaid}
+      // Replaces this screen, or returns to the room screen if the player came from it.
+      onDone={() => navigation.popTo('RaidRoom')}
+    >
+      <Section>
+        <BossSummary bossId={boss.id} detail={isHost ? t('entry.hostHint') : undefined} />
+      </Section>
+    </TrainerForm>
+  );
+}
+
+export function RaidEntryScreen({ route }: ScreenProps<'RaidEntry'>) {
   const { bossId, role } = route.params;
   const { t } = useTranslation('rooms');
   const isSignedIn = useIsSignedIn();
-  const { joinQueue, hostRoom } = useRaidEntry();
-  const { boss } = useRaidBoss(bossId);
-  const maxCapacity = boss ? getRoomCapacity(boss.tier) : MIN_ROOM_CAPACITY;
-  const [chosenOptions, setChosenOptions] = useState<RoomOptions>();
-  const options = chosenOptions ?? { capacity: maxCapacity, admitsAutomatically: true };
+  const boss = useBosses().value?.find(({ id }) => id === bossId);
   const isHost = role === 'host';
   const title = t(isHost ? 'actions.host' : 'actions.join');
 
+  if (!boss) {
+    return <MissingBossScreen key={bossId} />;
+  }
   if (!isSignedIn) {
     return (
       <Screen header={<StackHeader title={title} />}>
@@ -31,25 +69,5 @@ export function RaidEntryScreen({ route, navigation }: ScreenProps<'RaidEntry'>)
       </Screen>
     );
   }
-
-  const enterRaid = (profile: TrainerProfile) =>
-    isHost ? hostRoom({ bossId, ...profile, ...options }) : joinQueue({ bossId, ...profile });
-  return (
-    <TrainerForm
-      title={title}
-      submitLabel={isHost ? t('entry.open') : title}
-      footer={
-        isHost && (
-          <HostOptions value={options} maxCapacity={maxCapacity} onChange={setChosenOptions} />
-        )
-      }
-      onSubmit={enterRaid}
-      // Replaces this screen, or returns to the room screen if the player came from it.
-      onDone={() => navigation.popTo('RaidRoom')}
-    >
-      <Section>
-        <BossSummary bossId={bossId} detail={isHost ? t('entry.hostHint') : undefined} />
-      </Section>
-    </TrainerForm>
-  );
+  return <EntryForm key={bossId} boss={boss} isHost={isHost} title={title} />;
 }

@@ -13,9 +13,9 @@ import {
   StackHeader,
 } from '../../../components/ui';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import type { ScreenProps } from '../../../navigation/types';
 import { useIsSignedIn } from '../../../store/session';
 import { SignInPrompt } from '../../account';
+import { useOpenBossList } from '../../raids';
 import { EndedTicket } from '../components/EndedTicket';
 import { QueueView } from '../components/QueueView';
 import { RoomView } from '../components/RoomView';
@@ -36,9 +36,10 @@ function RoomSkeleton() {
 }
 
 /** One route shows the queue, the room or the end, since the server moves the player among them. */
-export function RaidRoomScreen({ navigation }: ScreenProps<'RaidRoom'>) {
+export function RaidRoomScreen() {
   const { t } = useTranslation('rooms');
   const isSignedIn = useIsSignedIn();
+  const openBossList = useOpenBossList();
   const isOnline = useIsOnline();
   const query = useRaidState({
     refetchInterval: ({ state }) => (state.status === 'error' ? POLL_INTERVAL_MS : false),
@@ -48,7 +49,14 @@ export function RaidRoomScreen({ navigation }: ScreenProps<'RaidRoom'>) {
 
   if (state?.membership) {
     const { membership } = state;
-    return <RoomView key={membership.room.id} {...{ state, membership, isDisconnected }} />;
+    return (
+      <RoomView
+        key={membership.room.id}
+        state={state}
+        membership={membership}
+        isDisconnected={isDisconnected}
+      />
+    );
   }
   if (state?.ticket.status === 'waiting') {
     return <QueueView state={state} isDisconnected={isDisconnected} />;
@@ -69,7 +77,7 @@ export function RaidRoomScreen({ navigation }: ScreenProps<'RaidRoom'>) {
       <RoomSkeleton />
     ) : (
       <EmptyState icon={Users} title={t('none.title')} message={t('none.message')}>
-        <Button label={t('actions.back')} onPress={() => navigation.popToTop()} />
+        <Button label={t('actions.back')} onPress={openBossList} />
       </EmptyState>
     );
   }

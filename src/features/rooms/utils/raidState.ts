@@ -1,6 +1,8 @@
-import { type Api, getApi, getErrorCode, readData } from '../../../api';
+import { type Api, ApiError, getApi, getErrorCode, readData } from '../../../api';
 import type { QueueTicket, Room, RoomMember } from '../../../api/schema.generated';
 import type { Services } from '../../../services';
+
+const MAX_ATTEMPT_COUNT = 2;
 
 export interface Membership {
   room: Room;
@@ -39,10 +41,11 @@ async function fetchTicket(api: Api, knownTicket?: QueueTicket): Promise<QueueTi
     : (await readData(api.GET('/queue/latest'))).ticket;
 }
 
-export async function fetchRaidState(
+/** Returns undefined if the ticket names a room that does not list the player. */
+async function fetchTicketAndRoom(
   services: Services,
   knownTicket?: QueueTicket,
-): Promise<RaidState | null> {
+): Promise<RaidState | null | undefined> {
   const api = getApi(services);
   const ticket = await fetchTicket(api, knownTicket);
   if (!ticket) {
@@ -54,10 +57,21 @@ export async function fetchRaidState(
   }
   const room = await readData(api.GET('/rooms/{id}', { params: { path: { id: ticket.roomId } } }));
   const viewer = room.members.find(({ isViewer }) => isViewer);
-  // Without a viewer, the membership ended between the two requests, and the ticket says why.
-  return viewer
-    ? { ticket, membership: { room, viewer }, clockOffsetMs }
-    : fetchRaidState(services, ticket);
+  return viewer && { ticket, membership: { room, viewer }, clockOffsetMs };
+}
+
+export async function fetchRaidState(
+  services: Services,
+  knownTicket?: QueueTicket,
+): Promise<RaidState | null> {
+  // A membership can end between the two requests, and the next ticket then says why.
+  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
+    const state = await fetchTicketAndRoom(services, knownTicket);
+    if (state !== undefined) {
+      return state;
+    }
+  }
+  throw new ApiError('conflict', "The room of the ticket's roomId has no member with isViewer.");
 }
 
 /** Converts a time of the server to the phone's clock, which can be wrong. */
