@@ -34,6 +34,10 @@ defineCapture('events without a saved copy', async ({ page, phone, server, captu
   await server.call('query', 'DELETE FROM events');
   await page.getByRole('button', { name: t('retry') }).click();
   await capture('events-none');
+
+  await page.getByRole('button', { name: t('events:brief.title'), exact: true }).click();
+  await page.getByText(t('events:brief.empty.title')).waitFor();
+  await capture('events-brief-empty');
 });
 
 defineCapture('event detail', async ({ page, phone, capture, t }) => {
@@ -62,4 +66,9 @@ defineCapture('brief and planner', async ({ page, phone, capture, t }) => {
   await phone.launch('/weekend');
   await page.getByText(t('events:planner.allWeekend')).waitFor();
   await capture('events-planner');
+
+  await page.getByRole('tablist').getByRole('tab', { name: /15/ }).click();
+  await page.getByRole('button', { name: t('events:planner.show', { count: 6 }) }).click();
+  await page.getByText(t('events:planner.freeDay.title')).scrollIntoViewIfNeeded();
+  await capture('events-planner-free-day');
 });

@@ -10,6 +10,10 @@ defineCapture('raids list', async ({ page, phone, capture, t }) => {
   await capture('raids-list-3-star');
   await scrollToHeading(page, t('raids:tiers.max_3'));
   await capture('raids-upcoming');
+
+  await page.getByRole('button', { name: /Dialga|ディアルガ/ }).click();
+  await page.getByText(t('raids:team.empty.title')).waitFor();
+  await capture('boss-upcoming');
 });
 
 defineCapture('raids list states', async ({ page, phone, server, capture, t }) => {

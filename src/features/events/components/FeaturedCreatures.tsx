@@ -8,7 +8,7 @@ import { useFormat } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { OwnedCopiesText } from '../../raids';
 
-const CARD_WIDTH = 148;
+const CARD_WIDTH = 136;
 
 /** A wide card fills its row, with the artwork beside the text. */
 function FeaturedCard({ entry, isWide }: { entry: FeaturedEntry; isWide?: boolean }) {

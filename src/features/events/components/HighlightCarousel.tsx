@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import type { ResolvedEvent } from '../../../../domain/src';
-import { Column, HeroBackground, Row, Text, Touchable } from '../../../components/ui';
+import { Column, HeroBackground, HeroTitle, Row, Text, Touchable } from '../../../components/ui';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import { createStyles, spacing } from '../../../theme';
@@ -42,9 +42,9 @@ function HighlightCard({
       <CountdownPill resolved={resolved} nowMs={nowMs} />
       <Row align="flex-end">
         <Column fill gap="xs">
-          <Text variant="figure" color="onHero" numberOfLines={3}>
+          <HeroTitle variant="figure" numberOfLines={3}>
             {localize(event.name)}
-          </Text>
+          </HeroTitle>
           <Text variant="secondary" color="onHero">
             {describeSchedule(resolved, nowMs)}
           </Text>

@@ -12,6 +12,7 @@ import {
   ActionButtons,
   Footnote,
   HeroScreen,
+  HeroTitle,
   Icon,
   IconTile,
   ListRow,
@@ -74,9 +75,7 @@ export function EventDetailView({
       pill={<CountdownPill resolved={resolved} nowMs={nowMs} />}
       heroContent={
         <>
-          <Text variant={isLongName ? 'section' : 'title'} role="heading" color="onHero">
-            {name}
-          </Text>
+          <HeroTitle variant={isLongName ? 'section' : 'title'}>{name}</HeroTitle>
           <Text variant="secondary" color="onHero">
             {kindLabels.join(' · ')}
           </Text>

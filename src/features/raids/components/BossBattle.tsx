@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { RaidBoss } from '../../../../domain/src';
 import { type CounterConditions, DEFAULT_CONDITIONS } from '../utils/counterConditions';
 import { BossMoves } from './BossMoves';
+import { DeferredContent } from './DeferredContent';
 import { OwnedTeamSection } from './OwnedTeamSection';
 import { TopCounters } from './TopCounters';
 
@@ -13,8 +14,10 @@ export function BossBattle({ boss }: { boss: RaidBoss }) {
   return (
     <>
       <OwnedTeamSection boss={boss} conditions={conditions} />
-      <TopCounters boss={boss} conditions={conditions} onChangeConditions={changeConditions} />
-      <BossMoves boss={boss} />
+      <DeferredContent>
+        <TopCounters boss={boss} conditions={conditions} onChangeConditions={changeConditions} />
+        <BossMoves boss={boss} />
+      </DeferredContent>
     </>
   );
 }

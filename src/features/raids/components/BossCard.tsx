@@ -30,7 +30,7 @@ function CatchCpLines({ boss }: { boss: RaidBoss }) {
           <Text variant="secondary" color="secondary">
             {t('cp', { value: formatCpRange(boostedCpRange) })}
           </Text>
-          <Row gap="none">
+          <Row style={styles.weathers}>
             {listBoostingWeathers(species.types).map(weather => (
               <Icon
                 key={weather}
@@ -47,42 +47,40 @@ function CatchCpLines({ boss }: { boss: RaidBoss }) {
   );
 }
 
+/** `half` shares its row with another card, and `horizontal` has the artwork beside the text. */
+export type BossCardLayout = 'half' | 'full' | 'horizontal';
+
 interface BossCardProps {
   boss: RaidBoss;
-  /** Fills its row, with the artwork beside the text. */
-  isWide: boolean;
+  layout: BossCardLayout;
   availability?: string;
   onPress(): void;
 }
 
-export function BossCard({ boss, isWide, availability, onPress }: BossCardProps) {
+export function BossCard({ boss, layout, availability, onPress }: BossCardProps) {
   const { t } = useTranslation();
   const { getSpeciesName } = useGameNames();
   const isOpen = useOpenDetailParams('BossDetail')?.bossId === boss.id;
+  const isHorizontal = layout === 'horizontal';
   return (
-    <Card onPress={onPress} isHighlighted={isOpen} style={[styles.card, isWide && styles.wideCard]}>
-      <View>
+    <Card onPress={onPress} isHighlighted={isOpen} style={[styles.card, styles[layout]]}>
+      <View style={isHorizontal && styles.sideTile}>
         <CreatureTile
           species={boss}
-          size={isWide ? 88 : 104}
-          isFullWidth={!isWide}
+          size={isHorizontal ? 92 : 104}
+          isFullWidth
           canBeShiny={boss.shiny}
         />
-        {!isWide && (
-          <View style={styles.typesOverlay}>
-            <BossTypes boss={boss} isVertical />
-          </View>
-        )}
+        <View style={styles.typesOverlay}>
+          <BossTypes boss={boss} isVertical />
+        </View>
       </View>
-      <Column gap="xs" fill={isWide}>
-        <Row align="flex-start">
-          <Row fill wrap gap="xs">
-            <Text variant="item" style={styles.name}>
-              {getSpeciesName(boss)}
-            </Text>
-            {boss.shadow && <Badge tone="shadow" label={t('status.shadow')} />}
-          </Row>
-          {isWide && <BossTypes boss={boss} />}
+      <Column gap="xs" fill={isHorizontal}>
+        <Row wrap gap="xs">
+          <Text variant="item" style={styles.name}>
+            {getSpeciesName(boss)}
+          </Text>
+          {boss.shadow && <Badge tone="shadow" label={t('status.shadow')} />}
         </Row>
         <CatchCpLines boss={boss} />
         {availability !== undefined && (
@@ -96,8 +94,12 @@ export function BossCard({ boss, isWide, availability, onPress }: BossCardProps)
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: '40%', padding: spacing.section },
-  wideCard: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  card: { flexGrow: 1, padding: spacing.section },
+  half: { flexBasis: '40%' },
+  full: { flexBasis: '100%' },
+  horizontal: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.m },
+  sideTile: { width: '45%' },
   typesOverlay: { position: 'absolute', top: 6, left: 6 },
+  weathers: { gap: 2 },
   name: { flexShrink: 1 },
 });

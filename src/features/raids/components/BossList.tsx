@@ -5,11 +5,13 @@ import type { ScrollView } from 'react-native';
 import type { BossGroups } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { StaleNotice, useLastUpdatedText, useRefreshControl } from '../../../components/content';
-import { CreatureTile } from '../../../components/creature';
-import { Footnote, ListRow, RowGroup, ScreenScrollView, Section } from '../../../components/ui';
-import { useBossTexts } from '../hooks/useBossTexts';
-import { BossTypes } from './BossTypes';
+import { Footnote, ScreenScrollView } from '../../../components/ui';
+import { DeferredContent } from './DeferredContent';
 import { TierSection } from './TierSection';
+import { UpcomingBosses } from './UpcomingBosses';
+
+/** Enough tiers to fill a phone's screen. */
+const INITIAL_TIER_COUNT = 3;
 
 interface BossListProps extends BossGroups {
   content: ContentState;
@@ -19,36 +21,24 @@ interface BossListProps extends BossGroups {
 
 export function BossList({ current, upcoming, content, nowMs, onOpen }: BossListProps) {
   const { t } = useTranslation('raids');
-  const { getBossName, getTierLabel, describeAvailability } = useBossTexts();
   const lastUpdatedText = useLastUpdatedText(content);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   const hasSamples = current.some(group => group.bosses.some(boss => boss.isSample));
   const notes = [!content.failure && lastUpdatedText, hasSamples && t('sampleNote')];
+  const tierSections = current.map(group => (
+    <TierSection key={group.tier} {...group} nowMs={nowMs} onOpen={onOpen} />
+  ));
 
   return (
     <ScreenScrollView ref={scrollRef} refreshControl={useRefreshControl(content.refresh)}>
       <StaleNotice content={content} />
-      {current.map(group => (
-        <TierSection key={group.tier} {...group} nowMs={nowMs} onOpen={onOpen} />
-      ))}
-      {upcoming.length > 0 && (
-        <Section title={t('upcoming')}>
-          <RowGroup>
-            {upcoming.map(boss => (
-              <ListRow
-                key={boss.id}
-                leading={<CreatureTile species={boss} size={52} canBeShiny={boss.shiny} />}
-                title={getBossName(boss)}
-                subtitle={`${getTierLabel(boss.tier)} · ${describeAvailability(boss, nowMs)}`}
-                trailing={<BossTypes boss={boss} />}
-                onPress={() => onOpen(boss.id)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
-      )}
-      <Footnote>{notes.filter(Boolean).join('\n')}</Footnote>
+      {tierSections.slice(0, INITIAL_TIER_COUNT)}
+      <DeferredContent>
+        {tierSections.slice(INITIAL_TIER_COUNT)}
+        {upcoming.length > 0 && <UpcomingBosses bosses={upcoming} nowMs={nowMs} onOpen={onOpen} />}
+        <Footnote>{notes.filter(Boolean).join('\n')}</Footnote>
+      </DeferredContent>
     </ScreenScrollView>
   );
 }

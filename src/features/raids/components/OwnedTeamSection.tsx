@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Swords from 'lucide-react-native/icons/swords';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -98,7 +99,13 @@ function TeamPlaceholder() {
   const { t } = useTranslation('raids');
   const { status, retry } = useCollectionStatus();
   return status === 'failed' ? (
-    <Notice tone="danger" icon={CircleAlert} message={t('team.loadFailed')} onPress={retry} />
+    <Notice
+      tone="danger"
+      icon={CircleAlert}
+      message={t('team.loadFailed')}
+      actionIcon={RotateCw}
+      onPress={retry}
+    />
   ) : (
     <Skeleton>
       <SkeletonRows rowCount={6} tileSize={COUNTER_TILE_SIZE} />

@@ -2,7 +2,7 @@ import type { TierGroup } from '../../../../domain/src';
 import { Row, Section } from '../../../components/ui';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useBossTexts } from '../hooks/useBossTexts';
-import { BossCard } from './BossCard';
+import { BossCard, type BossCardLayout } from './BossCard';
 
 interface TierSectionProps extends TierGroup {
   nowMs: number;
@@ -14,8 +14,15 @@ export function TierSection({ tier, bosses, nowMs, onOpen }: TierSectionProps) {
   const hasLargeText = useHasLargeText();
   const availabilities = bosses.map(boss => describeAvailability(boss, nowMs));
   const hasSharedEnd = new Set(availabilities).size === 1;
-  // Cards come in pairs, and an unpaired one fills its row.
-  const pairedCount = hasLargeText ? 0 : bosses.length - (bosses.length % 2);
+
+  function getLayout(index: number): BossCardLayout {
+    if (hasLargeText) {
+      return 'full';
+    }
+    const isUnpaired = index === bosses.length - 1 && index % 2 === 0;
+    return isUnpaired ? 'horizontal' : 'half';
+  }
+
   return (
     <Section title={getTierLabel(tier)} detail={hasSharedEnd ? availabilities[0] : undefined}>
       <Row wrap align="stretch" gap="section">
@@ -23,7 +30,7 @@ export function TierSection({ tier, bosses, nowMs, onOpen }: TierSectionProps) {
           <BossCard
             key={boss.id}
             boss={boss}
-            isWide={index >= pairedCount}
+            layout={getLayout(index)}
             availability={hasSharedEnd ? undefined : availabilities[index]}
             onPress={() => onOpen(boss.id)}
           />

@@ -67,7 +67,7 @@ export const es: Translation<typeof en> = {
       attacker: 'Atacantes',
       tank: 'Tanques',
     },
-    maxAttack: 'Max: {{type}}',
+    maxAttack: 'Max:\u00a0{{type}}',
     eliteNote: '* Requiere una MT élite o un evento.',
     locked: 'Counter {{rank}}, bloqueado',
     unlock: 'Ver los {{total}} con Dexday Plus',

@@ -66,7 +66,7 @@ export const ptBr: Translation<typeof en> = {
       attacker: 'Atacantes',
       tank: 'Tanques',
     },
-    maxAttack: 'Max: {{type}}',
+    maxAttack: 'Max:\u00a0{{type}}',
     eliteNote: '* Requer um MT de Elite ou um evento.',
     locked: 'Counter {{rank}}, bloqueado',
     unlock: 'Ver os {{total}} com o Dexday Plus',

@@ -11,6 +11,7 @@ import {
   Footnote,
   HeroPill,
   HeroScreen,
+  HeroTitle,
   IconButton,
   Notice,
   Row,
@@ -22,6 +23,7 @@ import { useTheme } from '../../../theme';
 import { BossActions } from '../../rooms';
 import { BossBattle } from '../components/BossBattle';
 import { BossFacts, BossResistances } from '../components/BossFacts';
+import { DeferredContent } from '../components/DeferredContent';
 import { useBossTexts } from '../hooks/useBossTexts';
 
 /** At a larger scale, a one-word name breaks beside the artwork. */
@@ -61,14 +63,7 @@ export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailView
       }
       heroContent={
         <>
-          <Text
-            variant="title"
-            role="heading"
-            color="onHero"
-            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
-          >
-            {name}
-          </Text>
+          <HeroTitle maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>{name}</HeroTitle>
           <Row wrap gap="xs">
             {species?.types.map(type => (
               <TypeChip key={type} type={type} />
@@ -90,8 +85,10 @@ export function BossDetailView({ boss, content, nowMs, onShare }: BossDetailView
           <Notice tone="neutral" icon={CircleQuestionMark} message={t('detail.unknownSpecies')} />
         </Section>
       )}
-      {species && <BossResistances species={species} />}
-      {boss.isSample && <Footnote>{t('sampleNote')}</Footnote>}
+      <DeferredContent>
+        {species && <BossResistances species={species} />}
+        {boss.isSample && <Footnote>{t('sampleNote')}</Footnote>}
+      </DeferredContent>
     </HeroScreen>
   );
 }
