@@ -21,6 +21,9 @@ const APP_PROJECT = {
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/jest.setup.js',
   ],
+  // Metro takes this entry too. In the CommonJS build a worklet captures all of `react-native`, and
+  // Reanimated then reads each of its lazy exports, some of which warn or throw.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts' },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
 };
