@@ -96,6 +96,7 @@ test('a half-typed time is refused rather than saved as unannounced', async ({ p
 });
 
 test('a fixed time is typed in one zone and previewed in three', async ({ page, server }) => {
+  await page.clock.setFixedTime('2027-01-16T12:00:00Z');
   const admin = await openAdmin(page, server, '/events/create');
 
   await admin.choose('Clock', 'Los Angeles');
@@ -104,6 +105,15 @@ test('a fixed time is typed in one zone and previewed in three', async ({ page, 
   await expect(page.getByRole('row', { name: 'Los Angeles Wed, Jan 20, 13:00' })).toBeVisible();
   await expect(page.getByRole('row', { name: 'Madrid Wed, Jan 20, 22:00' })).toBeVisible();
   await expect(page.getByRole('row', { name: 'Tokyo Thu, Jan 21, 06:00' })).toBeVisible();
+});
+
+test('a time in another year shows its year', async ({ page, server }) => {
+  await page.clock.setFixedTime('2027-01-16T12:00:00Z');
+  const admin = await openAdmin(page, server, '/events/create');
+
+  await admin.fill('Start', '2026-01-20T13:00');
+
+  await expect(page.getByRole('row', { name: 'Madrid Jan 20, 2026, 13:00' })).toBeVisible();
 });
 
 test('a concurrent edit is refused and its text stays in the form', async ({ page, server }) => {

@@ -11,7 +11,12 @@ function defineAdminCapture(title, run) {
   defineCapture(title, async context => {
     test.skip(!test.info().titlePath.some(name => name === 'light' || name === 'dark'));
     await context.page.setViewportSize(ADMIN_VIEWPORT);
-    await run(context);
+    async function capture(name) {
+      // A notification that is fading out would fail the contrast audit.
+      await context.page.addStyleTag({ content: '* { transition: none !important }' });
+      await context.capture(name);
+    }
+    await run({ ...context, capture });
   });
 }
 

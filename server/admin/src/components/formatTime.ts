@@ -2,10 +2,12 @@ import { createTimeFormatter, type EventSchedule } from '../../../../domain/src/
 
 export const EDITOR_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-/** Returns "Sat, Jan 16, 14:00". */
+/** Returns "Sat, Jan 16, 14:00" in the current year, and "Jan 16, 2025, 14:00" in another. */
 export function formatInstant(instantMs: number, timeZone = EDITOR_TIME_ZONE): string {
   const formatter = createTimeFormatter({ language: 'en', timeZone, uses24HourClock: true });
-  return `${formatter.formatDate(instantMs, 'day')}, ${formatter.formatTime(instantMs)}`;
+  const isThisYear = new Date(instantMs).getFullYear() === new Date().getFullYear();
+  const date = formatter.formatDate(instantMs, isThisYear ? 'day' : 'fullDate');
+  return `${date}, ${formatter.formatTime(instantMs)}`;
 }
 
 /** A local time shows as it was entered, and a fixed time in the editor's zone. */

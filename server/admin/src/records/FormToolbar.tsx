@@ -5,13 +5,16 @@ import { useFormContext, useFormState } from 'react-hook-form';
 import { Row } from '../components/Page.tsx';
 import type { ContentRecord } from './recordType.ts';
 
-const TOOLBAR_STYLE = {
+// The backdrop hides the fields that scroll through the gap below the card.
+const BACKDROP_STYLE = {
   position: 'sticky',
-  bottom: 12,
+  bottom: 0,
   zIndex: 2,
-  p: 1.5,
-  boxShadow: '0 6px 20px #10182838',
+  pb: 1.5,
+  borderRadius: '16px 16px 0 0',
+  bgcolor: 'background.default',
 };
+const CARD_STYLE = { p: 1.5, boxShadow: '0 6px 20px #10182838' };
 
 interface FormToolbarProps<Fields> {
   /** Completes the form's values before they are saved. */
@@ -53,20 +56,26 @@ export function FormToolbar<Fields extends ContentRecord>({
     </Button>
   );
   return (
-    <Card sx={TOOLBAR_STYLE}>
-      {hasConflict && (
-        <Alert severity="warning" action={openLatestButton} sx={{ mb: 1.5, alignItems: 'center' }}>
-          Someone else saved this record first. Your edits stay here for you to copy.
-        </Alert>
-      )}
-      <Row>
-        <Box sx={{ flex: 1, pl: 1, color: 'text.secondary', fontSize: 13 }}>
-          {isPublished ? 'Players see this record.' : 'Players don’t see drafts.'}
-          {isDirty && ' You have unsaved changes.'}
-        </Box>
-        {renderSaveButton(isPublished ? 'Unpublish' : 'Save draft', false)}
-        {renderSaveButton(isPublished ? 'Save changes' : 'Publish', true)}
-      </Row>
-    </Card>
+    <Box sx={BACKDROP_STYLE}>
+      <Card sx={CARD_STYLE}>
+        {hasConflict && (
+          <Alert
+            severity="warning"
+            action={openLatestButton}
+            sx={{ mb: 1.5, alignItems: 'center' }}
+          >
+            Someone else saved this record first. Your edits stay here for you to copy.
+          </Alert>
+        )}
+        <Row>
+          <Box sx={{ flex: 1, pl: 1, color: 'text.secondary', fontSize: 13 }}>
+            {isPublished ? 'Players see this record.' : 'Players don’t see drafts.'}
+            {isDirty && ' You have unsaved changes.'}
+          </Box>
+          {renderSaveButton(isPublished ? 'Unpublish' : 'Save draft', false)}
+          {renderSaveButton(isPublished ? 'Save changes' : 'Publish', true)}
+        </Row>
+      </Card>
+    </Box>
   );
 }
