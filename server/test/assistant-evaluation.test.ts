@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { LANGUAGES } from '../../domain/src/index.ts';
 import { loadSamples } from '../dev/samples/load-samples.ts';
-import { EVALUATION_TIME, gradeReply, readQuestions } from './assistant/evaluate.ts';
+import { askInTurn, EVALUATION_TIME, gradeReply, readQuestions } from './assistant/evaluate.ts';
 import { setUpServer } from './support/test-server.ts';
 
 const SET_NAMES = ['development', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
@@ -15,27 +15,12 @@ beforeAll(async () => {
   ({ token } = await server.createUser());
 });
 
-async function askInTurn(questions, language) {
-  let reply;
-  for (const question of questions) {
-    const body = {
-      question,
-      language,
-      timeZone: 'UTC',
-      uses24HourClock: true,
-      context: reply?.context,
-    };
-    reply = (await server.request('POST', '/assistant', { token, body })).body;
-  }
-  return reply;
-}
-
 describe.each(SET_NAMES)('%s set', setName => {
   describe.each(LANGUAGES)('%s', language => {
     test.for(readQuestions(setName, language))(
       '$conversation gives $expectation',
       async ({ expectation, conversation }) => {
-        const reply = await askInTurn(conversation.split(' >> '), language);
+        const reply = await askInTurn(server, token, conversation, language);
 
         expect(gradeReply(expectation, reply, language), reply.answer).toBe('right');
       },

@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
 import { loadSamples } from '../dev/samples/load-samples.ts';
-import { EVALUATION_TIME } from './assistant/evaluate.ts';
+import { askInTurn, EVALUATION_TIME } from './assistant/evaluate.ts';
 import { setUpServer } from './support/test-server.ts';
 
 const server = setUpServer({ ASSISTANT_DAILY_LIMIT: '1000' });
@@ -12,18 +12,8 @@ beforeAll(async () => {
   ({ token } = await server.createUser());
 });
 
-async function getReply(question, language = 'en', context?) {
-  const body = { question, language, timeZone: 'UTC', context };
-  return (await server.request('POST', '/assistant', { token, body })).body;
-}
-
-/** Asks the questions of `conversation`, which `>>` separates, and returns the last reply. */
-async function getLastReply(conversation, language = 'en') {
-  let reply;
-  for (const question of conversation.split(' >> ')) {
-    reply = await getReply(question, language, reply?.context);
-  }
-  return reply;
+function getReply(conversation, language = 'en') {
+  return askInTurn(server, token, conversation, language);
 }
 
 test.each([
@@ -58,6 +48,7 @@ test.each([
   'best moves for snorlax in gyms',
   'shadow counters for kyogre',
   'expired promo codes',
+  'a-vulpix weakness',
 ])('the qualifier in "%s" is not ignored', async question => {
   expect((await getReply(question)).isUnsure).toBe(true);
 });
@@ -72,16 +63,12 @@ test.each(['settings', 'phone stats', 'meantime'])(
 test.each(['which pokemon has the highest cp', 'what are the best moves in the game'])(
   '"%s" does not take the previous species',
   async question => {
-    const { context } = await getReply('rayquaza counters');
-
-    expect((await getReply(question, 'en', context)).isUnsure).toBe(true);
+    expect((await getReply(`rayquaza counters >> ${question}`)).isUnsure).toBe(true);
   },
 );
 
 test('a question about current bonuses does not take the previous event', async () => {
-  const { context } = await getReply('next community day');
-
-  const reply = await getReply('what bonuses are active now', 'en', context);
+  const reply = await getReply('next community day >> what bonuses are active now');
 
   expect(reply.recordIds).toContain('sample-festival-winter');
 });
@@ -130,6 +117,9 @@ test('an everyday word before the question is ignored', async () => {
 
 test.each([
   'can i beat kyogre',
+  'is kyogre hard to beat',
+  'what do grunts drop',
+  'when is the last day to buy tour tickets',
   'how do i catch rayquaza',
   'how do i mega evolve charizard',
   'how do i get the move hydro cannon',
@@ -158,7 +148,7 @@ test.each([
   'dragonite vs salamence >> and their moves?',
   'is machamp good against tyranitar >> and lucario?',
 ])('"%s" does not continue with the wrong subject', async conversation => {
-  expect((await getLastReply(conversation)).isUnsure).toBe(true);
+  expect((await getReply(conversation)).isUnsure).toBe(true);
 });
 
 test.each([
@@ -168,5 +158,5 @@ test.each([
   ['vulpix weakness >> and alolan?', 'Alolan Vulpix is weak to'],
   ['when is community day >> and spotlight hour?', 'Eevee Spotlight Hour'],
 ])('"%s" keeps the rest of the previous question', async (conversation, expectedText) => {
-  expect((await getLastReply(conversation)).answer).toContain(expectedText);
+  expect((await getReply(conversation)).answer).toContain(expectedText);
 });

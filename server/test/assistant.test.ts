@@ -38,6 +38,14 @@ describe('request', () => {
     expect((await ask('Promo codes?', {}, null)).status).toBe(401);
   });
 
+  test('defaults to English and UTC', async () => {
+    const body = { question: 'When is the Harbor City Tour?' };
+
+    const reply = await server.request('POST', '/assistant', { token: user.token, body });
+
+    expect(reply.body.answer).toMatch(/Sat, Feb 6, 5:00\sPM/);
+  });
+
   test('accepts 500 characters', async () => {
     expect((await ask('a'.repeat(500))).status).toBe(200);
   });
@@ -174,6 +182,10 @@ describe('answer', () => {
 
   test('states that computed Mega counters are not verified', async () => {
     expect((await getReply('Mega Absol counters')).answer).toContain('no editor has verified');
+  });
+
+  test('ends a sentence with one period after an abbreviated month', async () => {
+    expect((await getReply('O que mudou?', { language: 'pt-BR' })).answer).toContain('17 de jan. ');
   });
 
   test('covers two topics of one species', async () => {

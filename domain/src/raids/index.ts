@@ -12,7 +12,6 @@ export * from './raidTier.ts';
 export {
   canRankCounters,
   DEFAULT_COUNTER_LEVEL,
-  FULL_COUNTER_COUNT,
   getShareOfBest,
   rankCounters,
   type CounterOptions,

@@ -13,7 +13,7 @@ import type { BossDefinition, MaxBattleRole, RankedCounter } from './raidBoss.ts
 import { isMaxBattle } from './raidTier.ts';
 
 export const DEFAULT_COUNTER_LEVEL = 40;
-export const FULL_COUNTER_COUNT = 30;
+const FULL_COUNTER_COUNT = 30;
 
 export interface CounterOptions extends BattleConditions {
   /** The level of the catalog's counters, which have perfect IVs. The default is 40. */

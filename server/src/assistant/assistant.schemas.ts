@@ -7,14 +7,16 @@ import {
   instantSchema,
   speciesReferenceSchema,
 } from '../content/content.schemas.ts';
-import { CONCEPTS } from './lexicons/lexicon.ts';
+import { createBoundedArraySchema } from '../http/bounded-array.ts';
 import { isTimeZone } from './time-zone.ts';
+
+const MAX_TOPIC_TAG_COUNT = 200;
 
 /** What a follow-up question can refer to. The app returns it unchanged with its next question. */
 const conversationContextSchema = z
   .object({
     // Not an enum, so that a context which an earlier release returned stays valid.
-    topic: z.array(z.string().max(40)).max(CONCEPTS.length),
+    topic: createBoundedArraySchema(z.string().max(40), MAX_TOPIC_TAG_COUNT),
     species: speciesReferenceSchema.optional(),
     moveId: identifierSchema.optional(),
     eventId: identifierSchema.optional(),
@@ -33,8 +35,12 @@ export const questionRequestSchema = z.object({
     .min(1)
     .max(MAX_QUESTION_LENGTH)
     .refine(text => !text.includes('\0'), 'Expected no NUL character.'),
-  language: z.enum(LANGUAGES),
-  timeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone name.'),
+  language: z.enum(LANGUAGES).default('en'),
+  timeZone: z
+    .string()
+    .max(64)
+    .refine(isTimeZone, 'Expected an IANA time zone name.')
+    .default('UTC'),
   /** The default is false in English and true in the other languages. */
   uses24HourClock: z.boolean().optional(),
   context: conversationContextSchema.optional(),

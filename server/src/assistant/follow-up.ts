@@ -43,6 +43,13 @@ function isAboutEvent(question: Question): boolean {
   );
 }
 
+/** "Is it good against Dialga?" and "Versus Salamence?", but not "What is better than Dialga?" */
+function isHalfOfPair(question: Question): boolean {
+  return question.hasLeadingPronoun
+    ? hasTag(question, 'compare', 'beats')
+    : hasTag(question, 'compare') && !hasTag(question, 'openQuestion', 'indefinite', 'creature');
+}
+
 /** Lists `question` with each subject of the previous exchange. */
 function addSubjects(
   question: Question,
@@ -51,12 +58,7 @@ function addSubjects(
 ): Question[] {
   const species = context.species && catalog.findSpecies(context.species);
   const move = context.moveId && catalog.findMove(context.moveId);
-  if (
-    species &&
-    hasTag(question, 'species') &&
-    question.hasLeadingPronoun &&
-    hasTag(question, 'compare', 'beats')
-  ) {
+  if (species && hasTag(question, 'species') && isHalfOfPair(question)) {
     const pair = extendQuestion(question, ['speciesPair'], {
       species: [species, ...question.species],
     });
@@ -76,7 +78,7 @@ function addSubjects(
   }
   return [
     context.eventId &&
-      isAboutEvent(question) &&
+      (isAboutEvent(question) || (!species && hasTag(question, 'shiny'))) &&
       extendQuestion(question, ['eventName'], { recordIds: [context.eventId] }),
     context.lineupId &&
       extendQuestion(question, ['villainName'], { recordIds: [context.lineupId] }),
@@ -141,14 +143,15 @@ export function listReadings(
   const withSubject =
     hasPronoun || contentTags.length > 0 ? addSubjects(question, context, catalog) : [];
   const repeated = listRepetitions(question, context, catalog);
+  const prefersSubject = hasPronoun || continuesEvent;
   if (isFollowUp) {
-    return hasPronoun || continuesEvent
+    return prefersSubject
       ? [...withSubject, ...repeated, ...readings]
       : [...repeated, ...readings, ...withSubject];
   }
   // "At level 40?" can only continue the topic, whereas a name can start another.
   const lastReadings = hasTag(question, ...SUBJECT_TAGS) ? [] : repeated;
-  return hasPronoun || continuesEvent
+  return prefersSubject
     ? [...withSubject, ...readings, ...lastReadings]
     : [...readings, ...withSubject, ...lastReadings];
 }
@@ -157,16 +160,11 @@ export function createContext(
   question: Question,
   answer: Pick<Answer, 'subject'>,
 ): ConversationContext {
-  const {
-    species: [species],
-    types: [type],
-    level,
-    distanceKm,
-    starCount,
-  } = question;
+  const { level, distanceKm, starCount } = question;
+  const [species] = question.species;
   return {
     topic: listContentTags(question),
-    type,
+    type: question.types[0],
     level,
     distanceKm,
     starCount,

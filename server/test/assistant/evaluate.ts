@@ -19,6 +19,22 @@ export function readQuestions(setName: string, language: string) {
     });
 }
 
+/** Asks the questions of `conversation`, which `>>` separates, and returns the last reply. */
+export async function askInTurn(server, token: string, conversation: string, language: string) {
+  let reply;
+  for (const question of conversation.split(' >> ')) {
+    const body = {
+      question,
+      language,
+      timeZone: 'UTC',
+      uses24HourClock: true,
+      context: reply?.context,
+    };
+    reply = (await server.request('POST', '/assistant', { token, body })).body;
+  }
+  return reply;
+}
+
 function resolveText(check: string, language): string {
   const catalog = getBundledCatalog();
   const [kind, id, form = 'normal'] = check.split(':');

@@ -91,7 +91,7 @@ export function listMaxCombatants(catalog: Catalog, level: number): Combatant[] 
 }
 
 /** Lists the moves that an ordinary TM teaches. A TM cannot select the type of Hidden Power. */
-export function listStandardMoves(moves: BattleMove[]): BattleMove[] {
+function listStandardMoves(moves: BattleMove[]): BattleMove[] {
   return moves.filter(move => move.source === 'standard' && move.hiddenPowerType === null);
 }
 

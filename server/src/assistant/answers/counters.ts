@@ -160,6 +160,7 @@ export const counterRules: Rule[] = [
   {
     requires: [['species'], ['counter']],
     accepts: [...COUNTER_TAGS, 'moves', 'attack', 'power', 'raidHour', 'raidDay', 'maxMonday'],
+    rejects: ['give', 'duration'],
     // "Can I beat Kyogre?" depends on the player's team.
     conditions: { canWin: ['openQuestion', 'how', 'best'] },
     answer: answerCounters,

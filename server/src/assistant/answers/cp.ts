@@ -199,6 +199,7 @@ export const cpRules: Rule[] = [
   {
     requires: [['species'], LEAGUE_TAGS, ['stats', 'perfect']],
     accepts: ['best', 'cp', 'shadow'],
+    conditions: { stats: ['best', 'perfect', 'advice'] },
     answer: answerLeagueIvs,
   },
 ];

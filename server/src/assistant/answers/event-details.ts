@@ -54,8 +54,10 @@ function answerEvent(question: Question, facts: Facts): Answer | undefined {
   const { texts, nowMs } = facts;
   const matches = selectEvents(question, facts);
   const resolved = pickEvent(matches, question, nowMs);
-  // The answer describes one event, so it would omit the second kind.
-  if (!resolved || EVENT_KINDS.filter(kind => hasTag(question, kind)).length > 1) {
+  // The answer describes one event, and the records lack the sale period and stock of tickets.
+  const hasTwoKinds = EVENT_KINDS.filter(kind => hasTag(question, kind)).length > 1;
+  const asksForSale = question.parts.some(part => part.includes('ticket') && part.includes('end'));
+  if (!resolved || hasTwoKinds || asksForSale) {
     return undefined;
   }
   const { event } = resolved;
@@ -70,6 +72,7 @@ function answerEvent(question: Question, facts: Facts): Answer | undefined {
     hasTag(question, 'next') && hasTag(question, ...EVENT_KINDS)
       ? others.filter(match => getEventStatus(match, nowMs) === 'live').slice(0, 1)
       : [];
+  const hasMainSpecies = event.featured.length === 1 || event.type === 'community';
   const showsFeatured = hasTag(question, ...FEATURED_TAGS) || others.length === 0;
   return {
     sentences: [
@@ -94,7 +97,7 @@ function answerEvent(question: Question, facts: Facts): Answer | undefined {
     sources: [resolved, ...skipped].map(match => citeEvent(match, texts)),
     subject: {
       eventId: event.id,
-      ...(question.species.length === 0 && { species: event.featured[0] }),
+      ...(question.species.length === 0 && hasMainSpecies && { species: event.featured[0] }),
     },
   };
 }
@@ -125,6 +128,7 @@ const DETAIL_TAGS: Tag[] = [
   'range',
   'legendary',
 ];
+const DETAIL_CONDITIONS: Rule['conditions'] = { weather: ['boost'], raid: EVENT_KINDS };
 
 export const eventDetailRules: Rule[] = [
   {
@@ -132,7 +136,7 @@ export const eventDetailRules: Rule[] = [
     accepts: [...DETAIL_TAGS, 'species'],
     // "What should I bring to Raid Hour?" does not ask for the event's details.
     conditions: {
-      weather: ['boost'],
+      ...DETAIL_CONDITIONS,
       choice: TIME_TAGS,
       use: TIME_TAGS,
       advice: [...TIME_TAGS, 'evolve'],
@@ -145,7 +149,7 @@ export const eventDetailRules: Rule[] = [
       [...TICKET_TAGS, ...TIME_TAGS, ...BONUS_TAGS],
     ],
     accepts: [...DETAIL_TAGS, 'species', 'amount'],
-    conditions: { weather: ['boost'], amount: [...TICKET_TAGS, ...TIME_TAGS, 'bonus', 'give'] },
+    conditions: { ...DETAIL_CONDITIONS, amount: [...TICKET_TAGS, ...TIME_TAGS, 'bonus', 'give'] },
     answer: answerEvent,
   },
   // "How much is the Explorer Pass?"

@@ -113,7 +113,7 @@ function answerEventList(question: Question, facts: Facts): Answer | undefined {
     const name = texts.localize(resolved.event.name);
     const note =
       detail ||
-      (hasTag(question, 'when') && texts.formatSchedule(resolved, resolved.event.localTime));
+      (hasTag(question, 'when', 'end') && texts.formatSchedule(resolved, resolved.event.localTime));
     return note ? texts.formatAnnotated(name, note) : name;
   });
   return {
@@ -202,6 +202,7 @@ export const eventListRules: Rule[] = [
       ['range', 'now'],
     ],
     accepts: ['shiny'],
+    rejects: ['advice'],
     answer: (question, facts) => answerEventList(extendQuestion(question, ['featured']), facts),
   },
   {

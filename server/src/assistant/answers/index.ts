@@ -12,7 +12,7 @@ import { matchupRules } from './matchups.ts';
 import { moveRules } from './moves.ts';
 import type { Rule } from './rule.ts';
 import { speciesRules } from './species.ts';
-import { IGNORED_TAGS } from './tag-groups.ts';
+import { BOSS_CATEGORIES, IGNORED_TAGS } from './tag-groups.ts';
 import { villainRules } from './villains.ts';
 
 /** In order of precedence. */
@@ -30,6 +30,9 @@ const RULES: Rule[] = [
   ...guideRules,
   ...eventListRules,
 ];
+
+/** A part with only these names the subject, as in "Shadow Entei in raids". */
+const NON_TOPIC_TAGS: Tag[] = [...IGNORED_TAGS, ...BOSS_CATEGORIES, 'species', 'raid'];
 
 function isTriggered(
   { requires, rejects = [], conditions = {} }: Rule,
@@ -57,7 +60,7 @@ function listSingleRules(question: Question): Rule[] {
 /** Lists one rule per topic of a question such as "its weaknesses and best moves". */
 function listRulesOfParts(question: Question): Rule[] {
   const rules = question.parts
-    .filter(part => part.some(tag => !IGNORED_TAGS.includes(tag) && tag !== 'species'))
+    .filter(part => part.some(tag => !NON_TOPIC_TAGS.includes(tag)))
     .map(part => listSingleRules({ ...question, tags: new Set([...part, 'species']) })[0]);
   return rules.every(rule => rule !== undefined)
     ? [...new Map(rules.map(rule => [rule.answer, rule])).values()]

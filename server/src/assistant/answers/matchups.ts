@@ -179,6 +179,9 @@ export const matchupRules: Rule[] = [
   {
     requires: [['species'], ['offense']],
     accepts: [...DETAIL_TAGS, 'beats', 'effective'],
+    // "Is Kyogre hard to beat?" does not ask what Kyogre beats.
+    rejects: ['how'],
+    conditions: { beats: ['openQuestion', 'best', 'type'] },
     answer: answerOneSide,
   },
   {

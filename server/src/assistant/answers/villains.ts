@@ -110,7 +110,7 @@ function answerLineups(question: Question, facts: Facts): Answer | undefined {
     };
   });
   const names = rows.map(row => row.title);
-  return hasTag(question, 'counter')
+  return hasTag(question, 'counter', 'use', 'best')
     ? {
         sentences: [],
         sources: [],
@@ -130,17 +130,25 @@ const LINEUP_TAGS: Tag[] = [
   'team', 'typeName', 'type', 'shadow', 'legendary', 'obtain', 'reward', 'shiny', 'featured', 'range',
   'weakness', 'season', 'ordinal', 'raid',
 ];
+const ENCOUNTER_TAGS: Tag[] = ['creature', 'shadow', 'legendary', 'shiny', 'capture'];
+/** The records list the encounter after a win, but no other reward. */
+const LINEUP_CONDITIONS: Rule['conditions'] = {
+  raid: ['villainName'],
+  give: ENCOUNTER_TAGS,
+  reward: ENCOUNTER_TAGS,
+};
 
 export const villainRules: Rule[] = [
   {
     requires: [VILLAIN_TAGS],
     accepts: LINEUP_TAGS,
-    conditions: { raid: ['villainName'] },
+    conditions: LINEUP_CONDITIONS,
     answer: answerLineups,
   },
   {
     requires: [VILLAIN_TAGS, ['counter', 'use', 'team']],
     accepts: [...LINEUP_TAGS, 'beats', 'best', 'how', 'effective', 'top'],
+    conditions: LINEUP_CONDITIONS,
     answer: answerLineups,
   },
 ];

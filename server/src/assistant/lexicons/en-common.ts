@@ -112,7 +112,8 @@ export const enCommonWords: CommonWords = {
     see (you|ya), (what|which) (month|week|year), evolve(s|) (at night|during the day),
     any(one|body) (up|down|) for, any(one|body) (doing|hosting|raiding), new with you, an update,
     i want a shiny, applies, beautifully,
-    (end|start|beginning|middle) of (the|this|next|) (month|week), starting from, used to`,
+    (end|start|beginning|middle) of (the|this|next|) (month|week), starting from, used to,
+    do i have the, (what|which) city, special (attack|defense), sp (atk|def)`,
   hints: {
     openQuestion: 'what(s|re|), wat, wut, wht, which, who(s|m|), when(s|), where(s|), how(s|)',
     indefinite: 'any(thing|), something, is there, are there',
@@ -122,7 +123,7 @@ export const enCommonWords: CommonWords = {
     canWin: `(can|could|will) (i|we|you) (still|) (beat|defeat|win|kill|take),
       (able|possible) to (beat|defeat|win|kill|take)`,
     capture: 'catch(ing|)',
-    give: 'giv(e|es), drop(s|), earn, receive, (do|will|would) (i|you|we) get',
+    give: 'giv(e|es), drop(s|), earn, receive, (do|will|would) (i|you|we) get, do i get for',
     boost: 'boost(s|ed|), wb, unboosted',
     generic: 'shinies, a pokemon, any pokemon, are you, am i, a good, work',
     help: 'help (me|us|) (with|on|for|in)',

@@ -34,7 +34,7 @@ export const esCommonWords: CommonWords = {
     holaaa, ola, porfaa, grax, plz, ya que, puesto que, mientras, hacia, según, mismo, misma,
     propio, tan, ah, oh, mmm, em, uy, vaya, ojalá, quizá(s|), tal vez, no tengo (ni|) idea,
     estoy perdid(o|a), se me olvidó, olvidé, ay, x favor, xfavor, wena(s|), we, oe, po, weon, pos,
-    tons, alguien sabe, tmb, tb, tbn, podamos, podremos, podríamos`,
+    tons, alguien sabe, tmb, tb, tbn, podamos, podremos, podríamos, ai`,
   incidental: `
     deb(o|e|es|ería|erían|emos), necesit(o|a|an|as|amos|aría), hace(n|) falta, quier(o|e|es),
     quisiera, quería, queremos, intent(o|ar|ando), ayuda(r|), hac(e|er|en|emos|iendo), hago, ir,
@@ -87,7 +87,7 @@ export const esCommonWords: CommonWords = {
     counters (oscuros|legendarios|megas), qué pasa (si|cuando), tengo (algún|alguna),
     (próxima|última|la) actualización, buen tanque, recuérdame (el|la), qué haces, qué mes,
     evoluciona de (noche|día), alguien (para|pa), nos vemos, mantiene(s|), parís,
-    (fin|final|finales|principio|principios|mediados) de(l|) mes`,
+    (fin|final|finales|principio|principios|mediados) de(l|) mes, qué ciudad`,
   hints: {
     openQuestion: 'qué, q, k, ke, cuál(es|), quién(es|), cuándo, (a|)dónde, cómo, cuánt(o|a|os|as)',
     indefinite: 'algo, hay, habrá, algún, alguna',

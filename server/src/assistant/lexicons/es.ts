@@ -104,7 +104,7 @@ export const es: Lexicon = {
     community: 'día(s|) de (la|) comunidad, día comunitario, community, dc, cd',
     raidHour:
       'hora(s|) de (las|) (incursiones|incursión|raid|raids|incus) (legendarias|), hora legendaria',
-    spotlight: 'hora(s|) destacada(s|), hora del (pokémon|) destacado',
+    spotlight: 'hora(s|) destacada(s|), hora del (pokémon|) destacado, ora destacada',
     raidDay: 'día(s|) de (las|) (incursiones|incursión|raid|raids)',
     maxMonday: 'lunes (max|dinamax)',
     specialResearch: 'investigaci(ón|ones) (especial|especiales|temporal|temporales|magistral)',

@@ -15,7 +15,7 @@ export const SPECIES_NICKNAMES: Record<string, Phrases> = {
   mamoswine: 'mamo',
   medicham: 'medi',
   metagross: 'グロス',
-  mewtwo: 'mew (two|2), m2, ミュウ2',
+  mewtwo: 'mew (two|2), m2, ミュウ2, ミュウツ',
   pikachu: 'pika, ピカ',
   rayquaza: 'ray, rayray, quaza, rayq, レック',
   salamence: 'mence, マンダ',

@@ -75,7 +75,8 @@ export const ptBrCommonWords: CommonWords = {
     (ataque|golpe|pokémon) mais fraco, counters (sombrosos|lendários|megas),
     o que acontece (se|quando), tenho algum(a|), (próxima|última|a) atualização, bom tanque,
     me lembra d(o|a), você faz, eu tenho, que mês, evolui de (noite|dia), alguém (pra|para|pro),
-    mantive, (fim|final|começo|início|meio) d(o|e) mês, perdi (pro|pra|para)`,
+    mantive, (fim|final|começo|início|meio) d(o|e) mês, perdi (pro|pra|para), (que|qual) cidade,
+    ainda tem ingresso(s|)`,
   hints: {
     openQuestion: `que, q, oq, oque, qual, quais, quem, quando, (a|)onde, cadê,
       como (eu|ganho|ganhar|vencer|venço|derrotar|derroto|faço|posso|consigo), quant(o|a|os|as)`,
@@ -85,7 +86,7 @@ export const ptBrCommonWords: CommonWords = {
     advice: 'dev(o|eria), recomend(a|ado|ados), lev(o|ar), escolho',
     canWin: `(dá pra|dá para|consigo|conseguimos|posso|tem como|possível) (vencer|derrotar|ganhar|matar|derrubar)`,
     capture: 'captur(o|a|ar)',
-    give: 'dão, dropa, receb(o|e)',
+    give: 'dão, dropa, receb(o|e), ganho (por|ao|se)',
     boost: 'boost(ado|ada|), impulsiona(do|), potencializa(do|), favorece, bônus',
     generic: 'um pokémon, shinies, shinys, você, um bom, funciona(m|)',
     help: 'ajuda (na|no|com|pra|para)',

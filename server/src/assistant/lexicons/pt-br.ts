@@ -5,7 +5,8 @@ import { ptBrCommonWords } from './pt-br-common.ts';
 
 export const ptBr: Lexicon = {
   ...ptBrCommonWords,
-  followUpPattern: /^\W*((ok|valeu|beleza|obrigad[oa])\W+)?(e|que tal|o mesmo|agora)\b/i,
+  followUpPattern:
+    /^\W*((ok|valeu|beleza|blz|vlw|obrigad[oa])\W+)?(e|que tal|o mesmo|mesma coisa|agora)\b/i,
   // chrono-node requires the cedilla.
   parseDates: (text, reference) => chrono.pt.parse(text.replace(/marco/gi, 'março'), reference),
   monthNames:
@@ -76,7 +77,7 @@ export const ptBr: Lexicon = {
       mais (fortes|efetivos|eficazes),
       (ataques|golpes) (eu|) (coloco|ensino|boto)`,
     about: `sobre, (me|) (fala|fale|conta) (d|mais d)(o|a), info(s|rmação|rmações|), detalhe(s|),
-      dado(s|), resumo, ficha, que tal, pokédex, quem é`,
+      dado(s|), resumo, ficha, que tal, pokédex, quem é, mesma coisa, o mesmo`,
     definition: '(o que|oq|oque) (é|são) (um|uma|), explic(a|ar)',
     creature: 'pokémon(s|), poke(s|), criatura(s|), quem, atacante(s|), bicho(s|), quem é',
     pronoun: 'el(e|a|es|as), nel(e|a), (esse|este|desse) (pokémon|evento|chefe)',

@@ -73,7 +73,7 @@ export const es: Messages = {
   strongAgainst: 'Los ataques de tipo {type} son supereficaces contra {types}.',
   strongAgainstNone: 'Los ataques de tipo {type} no son supereficaces contra ningún tipo.',
   resistedBy: 'Los ataques de tipo {type} son poco eficaces contra {types}.',
-  damageTo: 'Los ataques de tipo {type} hacen ×{multiplier} de daño a {name} ({verdict}).',
+  damageTo: 'Los ataques de tipo {type} hacen ×{multiplier} de daño contra {name} ({verdict}).',
   superEffective: 'supereficaz',
   neutral: 'neutro',
   notEffective: 'poco eficaz',

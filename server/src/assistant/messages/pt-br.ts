@@ -73,7 +73,7 @@ export const ptBr: Messages = {
   strongAgainst: 'Ataques do tipo {type} são supereficazes contra {types}.',
   strongAgainstNone: 'Ataques do tipo {type} não são supereficazes contra nenhum tipo.',
   resistedBy: 'Ataques do tipo {type} são pouco eficazes contra {types}.',
-  damageTo: 'Ataques do tipo {type} causam {multiplier}× de dano em {name} ({verdict}).',
+  damageTo: 'Ataques do tipo {type} causam {multiplier}× de dano contra {name} ({verdict}).',
   superEffective: 'supereficaz',
   neutral: 'neutro',
   notEffective: 'pouco eficaz',

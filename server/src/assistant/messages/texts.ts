@@ -95,6 +95,8 @@ export function createTexts(catalog: Catalog, options: TimeFormatOptions) {
     joinSentences: (sentences: string[]) =>
       sentences
         .map(sentence => sentence.charAt(0).toUpperCase() + sentence.slice(1))
+        // A Portuguese date ends with the period of its month.
+        .map(sentence => sentence.replace(/\.\.$/, '.'))
         .join(language === 'ja' ? '' : ' '),
 
     getSpeciesName(reference: SpeciesReference): string {

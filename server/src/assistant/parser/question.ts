@@ -1,6 +1,7 @@
 import type { CreatureType, Move, Species, Weather } from '../../../../domain/src/index.ts';
 import { isDateToken, resolveDays } from './dates.ts';
 import { resolveDirections } from './direction.ts';
+import { hasAbbreviatedForm, hasDetachedVariant, hasRepeatedValue, isGameTerm } from './limits.ts';
 import { asksForHistory } from './tense.ts';
 import { type DayRange, hasAnyTag, type Tag, type Token } from './token.ts';
 
@@ -13,15 +14,6 @@ const STAR_COUNT_WORDS = [
   /five|cinco/i,
 ];
 export const FORM_TAGS: Tag[] = ['formWord', 'mega', 'primal'];
-const VARIANT_WORDS: Tag[] = ['shadow', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax'];
-/** "What is a raid?" asks for a definition, which no record holds. */
-// prettier-ignore
-const GAME_TERMS: Tag[] = [
-  'raid', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season', 'mega', 'primal',
-  'dynamax', 'gigantamax', 'shadow', 'legendary', 'tier', 'league', 'great', 'ultra', 'master', 'egg',
-  'research', 'villain', 'grunt', 'leader', 'promo', 'perfect', 'iv', 'cp', 'shiny', 'incidental', 'what',
-  'specialResearch', 'openQuestion',
-];
 
 /** Everything that a question says. An answer must account for each of its tags. */
 export interface Question {
@@ -92,26 +84,6 @@ function intersectRecordIds(tokens: Token[]): string[] | undefined {
   return first?.filter(id => others.every(ids => ids.includes(id)));
 }
 
-/** The answers use one value of each of these, so a second value would be ignored. */
-function hasRepeatedValue(tokens: Token[]): boolean {
-  return (['level', 'distance', 'tier', 'weatherName'] as const).some(
-    tag =>
-      listUnique(tokens.filter(token => hasAnyTag(token, tag)).map(token => token.text)).length > 1,
-  );
-}
-
-/** In "the best Shadow against Kyogre", the variant restricts the counters, which no answer does. */
-function hasDetachedVariant(tokens: Token[]): boolean {
-  const [first, second, third] = tokens.filter(token =>
-    hasAnyTag(token, ...VARIANT_WORDS, 'counter', 'use', 'species', 'raid'),
-  );
-  return (
-    third !== undefined &&
-    hasAnyTag(first!, ...VARIANT_WORDS) &&
-    hasAnyTag(second!, 'counter', 'use')
-  );
-}
-
 function listTags(token: Token): Tag[] {
   return [...(isDateToken(token) ? ['range' as const] : token.tags), ...token.hints];
 }
@@ -145,7 +117,7 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
     tags.add('typePair');
   }
   const asksWhatIs = tags.delete('definition');
-  const isDefinition = asksWhatIs && [...tags].every(tag => GAME_TERMS.includes(tag));
+  const isDefinition = asksWhatIs && isGameTerm(tags);
   if (asksWhatIs || tokens.length === 1) {
     tags.add('about');
   }
@@ -157,6 +129,7 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
     hasTooManySubjects ||
     hasRepeatedValue(tokens) ||
     hasDetachedVariant(tokens) ||
+    hasAbbreviatedForm(tokens) ||
     (tags.has('gigantamax') && species.some(({ canGigantamax }) => !canGigantamax)) ||
     (tags.has('range') && !days)
   ) {

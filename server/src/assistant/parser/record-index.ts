@@ -1,3 +1,4 @@
+import { toHiragana } from 'wanakana';
 import {
   type Catalog,
   type GameEvent,
@@ -94,6 +95,7 @@ function createRecordIndex({ catalog, events, guides }: Records): PhraseIndex {
       addRecord('villainName', guide.id, [
         ...listNamePhrases(name, nameIndex),
         `${name.en}'s`,
+        toHiragana(name.ja ?? '', { passRomaji: true, convertLongVowelMark: false }),
         ...Object.values(quote ?? {}),
       ]);
     } else if (guide.kind === 'research') {
