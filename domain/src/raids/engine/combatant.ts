@@ -61,11 +61,8 @@ export function createCatalogCombatant(
   });
 }
 
-/**
- * Lists every released form, and its shadow where that is released. Strong attackers come first,
- * so that `selectBest` has a high score to reject the others with.
- */
-export function listRaidCombatants(catalog: Catalog, level: number): Combatant[] {
+/** Strong attackers come first, so that `selectBest` has a high score to reject the others with. */
+function createRaidCombatants(catalog: Catalog, level: number): Combatant[] {
   const releasedSpecies = catalog.species.filter(({ isReleased }) => isReleased);
   const combatants: Combatant[] = [];
   for (const species of [
@@ -78,6 +75,18 @@ export function listRaidCombatants(catalog: Catalog, level: number): Combatant[]
     }
   }
   return combatants;
+}
+
+const latestListsByCatalog = new WeakMap<Catalog, { level: number; combatants: Combatant[] }>();
+
+/** Lists every released form, and its shadow where that is released. The latest list is reused. */
+export function listRaidCombatants(catalog: Catalog, level: number): readonly Combatant[] {
+  let list = latestListsByCatalog.get(catalog);
+  if (list?.level !== level) {
+    list = { level, combatants: createRaidCombatants(catalog, level) };
+    latestListsByCatalog.set(catalog, list);
+  }
+  return list.combatants;
 }
 
 /** Lists every released Dynamax and Gigantamax form. */

@@ -38,10 +38,11 @@ export function listIncomingDamage(
     0.5 * opponent.attack * getIncomingPower(opponent, move, defenderTypes);
   const chargedHits = opponent.moves.charged.map(getHitDamage);
 
-  return opponent.moves.fast.flatMap(fast => {
+  const incomingDamage: IncomingDamage[] = [];
+  for (const fast of opponent.moves.fast) {
     const fastHit = getHitDamage(fast);
-    return opponent.moves.charged.map((charged, index) => {
-      const fastSeconds = fast.seconds + BOSS_FAST_DELAY_SECONDS;
+    const fastSeconds = fast.seconds + BOSS_FAST_DELAY_SECONDS;
+    opponent.moves.charged.forEach((charged, index) => {
       const chargedSeconds = charged.seconds + BOSS_CHARGED_DELAY_SECONDS;
       const missingEnergy = Math.max(0, charged.energy - BOSS_ENERGY_PER_SECOND * chargedSeconds);
       const fastCount =
@@ -49,9 +50,11 @@ export function listIncomingDamage(
         (1 / BOSS_CHARGED_PROBABILITY - 1);
       const perChargedHit = chargedHits[index]!;
       const cycleDamage = fastCount * fastHit + perChargedHit;
-      return { perSecond: cycleDamage / (fastCount * fastSeconds + chargedSeconds), perChargedHit };
+      const perSecond = cycleDamage / (fastCount * fastSeconds + chargedSeconds);
+      incomingDamage.push({ perSecond, perChargedHit });
     });
-  });
+  }
+  return incomingDamage;
 }
 
 /** Returns the energy per second that `charged` spends. A full bar wastes half a fast move. */

@@ -1,5 +1,5 @@
 import type { Catalog } from '../../catalog/createCatalog.ts';
-import type { Species } from '../../catalog/types.ts';
+import { CREATURE_TYPES, type Species } from '../../catalog/types.ts';
 import { listUsableMoves, type Combatant } from './combatant.ts';
 import { getLearnset } from './learnset.ts';
 import {
@@ -28,12 +28,20 @@ function getMean(
   return sum / matchups.length;
 }
 
+/** A number is much faster to create and to look up than a joined string. */
+function getTypingKey({ types }: Species): number {
+  return types.reduce(
+    (key, type) => key * (CREATURE_TYPES.length + 1) + CREATURE_TYPES.indexOf(type) + 1,
+    0,
+  );
+}
+
 /** Scores a moveset by its mean effective DPS against `opponents`. */
 export function createRaidScorer(catalog: Catalog, opponents: Opponent[]): Scorer {
-  const threatsByTyping = new Map<string, Threat[]>();
+  const threatsByTyping = new Map<number, Threat[]>();
 
   const getMatchups = memoize((species: Species) => {
-    const typing = species.types.join();
+    const typing = getTypingKey(species);
     const threats =
       threatsByTyping.get(typing) ??
       opponents.map(opponent => createThreat(opponent, species.types));
