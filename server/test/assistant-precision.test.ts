@@ -49,6 +49,9 @@ test.each([
   'shadow counters for kyogre',
   'expired promo codes',
   'a-vulpix weakness',
+  'kyogre counters that are shadow',
+  'kyogre counters with surf',
+  'spotlight hour last month',
 ])('the qualifier in "%s" is not ignored', async question => {
   expect((await getReply(question)).isUnsure).toBe(true);
 });
@@ -119,6 +122,7 @@ test.each([
   'can i beat kyogre',
   'is kyogre hard to beat',
   'what do grunts drop',
+  'what does the kyogre raid drop',
   'when is the last day to buy tour tickets',
   'how do i catch rayquaza',
   'how do i mega evolve charizard',
@@ -134,6 +138,10 @@ test.each([
   'when are community day and spotlight hour',
 ])('"%s" is not answered with a neighbouring topic', async question => {
   expect((await getReply(question)).isUnsure).toBe(true);
+});
+
+test('"last" is a verb at the end of a question about a duration', async () => {
+  expect((await getReply('how long does community day last')).answer).toContain('14:00');
 });
 
 test('both topics of a question are answered although one rule accepts all of its words', async () => {

@@ -213,6 +213,16 @@ function answerEncounters(question: Question, facts: Facts): Answer | undefined 
   };
 }
 
+/** "Which task gives Spinda?" has one of these, and "What does the Kyogre raid give?" has none. */
+const SOURCE_TAGS: Tag[] = [
+  ...EGG_TAGS,
+  ...RESEARCH_TAGS,
+  ...VILLAIN_TAGS,
+  'event',
+  'where',
+  'shiny',
+];
+
 export const encounterRules: Rule[] = [
   {
     requires: [['species'], ['shiny']],
@@ -226,7 +236,10 @@ export const encounterRules: Rule[] = [
     ],
     accepts: [...CHANNEL_TAGS, 'range', 'team'],
     // "Where is a Rayquaza raid?" asks for a location.
-    conditions: { raid: ['obtain', 'shiny', 'featured', ...EGG_TAGS, ...RESEARCH_TAGS] },
+    conditions: {
+      raid: ['obtain', 'shiny', 'featured', ...EGG_TAGS, ...RESEARCH_TAGS],
+      give: SOURCE_TAGS,
+    },
     answer: answerEncounters,
   },
   {
@@ -234,6 +247,7 @@ export const encounterRules: Rule[] = [
     accepts: [...CHANNEL_TAGS, 'how', 'where', 'shiny', 'best', 'when', 'featured', 'range'],
     // "How do I catch it?" can ask for throws and berries.
     rejects: ['capture'],
+    conditions: { give: [...SOURCE_TAGS, 'how', 'when'] },
     answer: answerEncounters,
   },
 ];

@@ -213,7 +213,7 @@ export const matchupRules: Rule[] = [
     requires: [
       ['species'],
       ['typeName'],
-      ['beats', 'weakness', 'resistance', 'effective', 'compare', 'power', 'amount'],
+      ['beats', 'weakness', 'offense', 'resistance', 'effective', 'compare', 'power', 'amount'],
     ],
     accepts: PAIR_TAGS,
     // "The best Ice type against Rayquaza" is a species.
@@ -238,6 +238,8 @@ export const matchupRules: Rule[] = [
   {
     requires: [['move'], ['species', 'typeName'], MATCHUP_TAGS],
     accepts: DETAIL_TAGS,
+    // "Kyogre counters with Surf" asks for species.
+    conditions: { counter: ['beats', 'effective'] },
     answer: answerMoveMatchup,
   },
   {

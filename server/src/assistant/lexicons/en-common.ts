@@ -82,7 +82,7 @@ export const enCommonWords: CommonWords = {
     look(s|) out for, keep(ing|) an eye (on|out for), be aware of, know about, planning (on|to),
     thinking (of|about), head(s|) up, appreciate, gearing up, in mind, come up, sport(s|ing),
     up for grabs, on offer, to offer, gunning for, aim for, shoot(ing|) for, watch for, recognize,
-    number, numbers`,
+    number, numbers, optional, mandatory, necessary, included`,
   asides: `
     say(s|),
     (my|our|a|some|) (friend|friends|buddies|kid|kids|son|daughter|wife|husband|group|family),
@@ -91,7 +91,7 @@ export const enCommonWords: CommonWords = {
     downtown, outside, home, lunch, break, holiday, vacation, busy, guaranteed, likely, everyone,
     everybody, mean(t|), casual, saving, save, join, usually, normally, typically, away, early,
     beginner, meet(ing|up|), missed, pokeballs, poke balls, hyped up, bored, tired, coworker(s|),
-    niece, nephew, grandma, roommate, discord`,
+    niece, nephew, grandma, roommate, discord, my (week|weekend|day)`,
   unsupported: `
     not, no, never, without, except, worst, least, why, tall(er|est|), height, weigh(t|s|), heavy,
     faster, fastest, fast is, speed of, trad(e|es|ed|ing), look(s|) like, shiny (rate|odds|chance),
@@ -113,7 +113,8 @@ export const enCommonWords: CommonWords = {
     any(one|body) (up|down|) for, any(one|body) (doing|hosting|raiding), new with you, an update,
     i want a shiny, applies, beautifully,
     (end|start|beginning|middle) of (the|this|next|) (month|week), starting from, used to,
-    do i have the, (what|which) city, special (attack|defense), sp (atk|def)`,
+    do i have the, (what|which) city, special (attack|defense), sp (atk|def),
+    (counters|pokemon|mons) (that|) i (have|own), (basic|regular|standard) (counters|pokemon)`,
   hints: {
     openQuestion: 'what(s|re|), wat, wut, wht, which, who(s|m|), when(s|), where(s|), how(s|)',
     indefinite: 'any(thing|), something, is there, are there',

@@ -27,10 +27,10 @@ export const CONCEPTS = [
   // Events
   'event', 'bonus', 'stardust', 'experience', 'ticket', 'price', 'free', 'featured', 'change',
   'wild', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season', 'specialResearch',
-  // Raids and match-ups. `beats`, `losesTo`, `use`, `versus` and `agent` depend on word order.
+  // Raids and match-ups. `beats`, `losesTo`, `use`, `versus`, `last` and `agent` depend on word order.
   'raid', 'tier', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax', 'shadow', 'counter', 'top',
   'beats', 'losesTo', 'use', 'agent', 'weakness', 'resistance', 'offense', 'effective', 'team', 'type',
-  'gym', 'versus',
+  'gym', 'versus', 'last',
   // Creatures and moves
   'cp', 'perfect', 'maximum', 'level', 'weather', 'stats', 'attack', 'moves', 'fast', 'charged',
   'elite', 'power', 'learn', 'evolve', 'candy', 'iv', 'league', 'great', 'ultra', 'master', 'compare',

@@ -38,6 +38,12 @@ function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
         before.some(token => hasAnyTag(token, 'choice', 'best', 'team'));
       return asksForCounter ? ['beats', 'counter'] : ['compare'];
     }
+    case 'last':
+      // A verb in "How long does it last?", but not in "last month".
+      return before.some(token => hasAnyTag(token, 'duration')) &&
+        !after.some(({ tags }) => tags.length > 0)
+        ? []
+        : ['unknown'];
     case 'agent':
       return [];
     default:
@@ -48,7 +54,7 @@ function resolveTag(tag: Tag, before: Token[], after: Token[]): Tag[] {
 /** Tells "what beats Machamp" (`counter`) from "what does Machamp beat" (`offense`). */
 export function resolveDirections(tokens: Token[]): Token[] {
   return tokens.map((token, index) => {
-    if (!hasAnyTag(token, 'beats', 'losesTo', 'counter', 'use', 'versus', 'agent')) {
+    if (!hasAnyTag(token, 'beats', 'losesTo', 'counter', 'use', 'versus', 'last', 'agent')) {
       return token;
     }
     const [before, after] = [tokens.slice(0, index), tokens.slice(index + 1)];

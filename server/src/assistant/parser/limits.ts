@@ -1,3 +1,4 @@
+import { HINTS } from '../lexicons/lexicon.ts';
 import { hasAnyTag, type Tag, type Token } from './token.ts';
 
 const VARIANT_WORDS: Tag[] = ['shadow', 'legendary', 'mega', 'primal', 'dynamax', 'gigantamax'];
@@ -6,7 +7,7 @@ const GAME_TERMS: Tag[] = [
   'raid', 'community', 'raidHour', 'spotlight', 'raidDay', 'maxMonday', 'season', 'mega', 'primal',
   'dynamax', 'gigantamax', 'shadow', 'legendary', 'tier', 'league', 'great', 'ultra', 'master', 'egg',
   'research', 'villain', 'grunt', 'leader', 'promo', 'perfect', 'iv', 'cp', 'shiny', 'incidental', 'what',
-  'specialResearch', 'openQuestion',
+  'specialResearch', 'adventureSync', ...HINTS,
 ];
 
 /** Whether "What is…" asks for a definition, as in "What is a raid?". No record holds one. */
@@ -23,13 +24,16 @@ export function hasRepeatedValue(tokens: Token[]): boolean {
 
 /** In "the best Shadow against Kyogre", the variant restricts the counters, which no answer does. */
 export function hasDetachedVariant(tokens: Token[]): boolean {
-  const [first, second, third] = tokens.filter(token =>
-    hasAnyTag(token, ...VARIANT_WORDS, 'counter', 'use', 'species', 'raid'),
-  );
+  const words = tokens.filter(({ tags }) => tags.some(tag => tag !== 'incidental'));
+  const isDetached = (word: Token, index: number) =>
+    hasAnyTag(word, ...VARIANT_WORDS) &&
+    !words
+      .slice(Math.max(0, index - 1), index + 2)
+      .some(neighbor => hasAnyTag(neighbor, 'species', 'raid', 'tier'));
   return (
-    third !== undefined &&
-    hasAnyTag(first!, ...VARIANT_WORDS) &&
-    hasAnyTag(second!, 'counter', 'use')
+    words.some(word => hasAnyTag(word, 'counter', 'use')) &&
+    words.some(word => hasAnyTag(word, 'species')) &&
+    words.some(isDetached)
   );
 }
 
