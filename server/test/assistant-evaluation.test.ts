@@ -4,7 +4,16 @@ import { loadSamples } from '../dev/samples/load-samples.ts';
 import { askInTurn, EVALUATION_TIME, gradeReply, readQuestions } from './assistant/evaluate.ts';
 import { setUpServer } from './support/test-server.ts';
 
-const SET_NAMES = ['development', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh'];
+const SET_NAMES = [
+  'development',
+  'second',
+  'third',
+  'fourth',
+  'fifth',
+  'sixth',
+  'seventh',
+  'eighth',
+];
 
 const server = setUpServer({ ASSISTANT_DAILY_LIMIT: '10000' });
 let token;

@@ -168,3 +168,19 @@ test.each([
 ])('"%s" keeps the rest of the previous question', async (conversation, expectedText) => {
   expect((await getReply(conversation)).answer).toContain(expectedText);
 });
+
+test('two parts with the same answer get it once', async () => {
+  const { answer } = await getReply('treecko community day date and hours');
+
+  expect(answer.match(/Treecko Community Day/g)).toHaveLength(1);
+});
+
+test('the CP that follows league IVs is not read as a perfect CP', async () => {
+  const { answer } = await getReply('best azumarill ivs for great league and its cp');
+
+  expect(answer).not.toContain('perfect');
+});
+
+test('a bare number after a question about a level is a level', async () => {
+  expect((await getReply('perfect dragonite cp at level 50 >> and 40?')).answer).toContain('3792');
+});

@@ -56,6 +56,11 @@ function listUniqueSources(sources: Source[]): Source[] {
   return [...new Map(sources.map(source => [`${source.kind}/${source.id}`, source])).values()];
 }
 
+/** Two parts of a question, such as "date and hours", can have the same answer. */
+function listUniqueAnswers(answers: Answer[]): Answer[] {
+  return [...new Map(answers.map(answer => [answer.sentences.join(), answer])).values()];
+}
+
 function createReply(question: Question, answers: Answer[], { texts }: Facts): ReplyContent {
   const rows = answers.flatMap(answer => answer.rows ?? []).slice(0, MAX_ROW_COUNT);
   const sources = listUniqueSources(answers.flatMap(answer => answer.sources));
@@ -104,7 +109,7 @@ export async function composeReply(
       const { choices } = answers[0]!;
       return choices
         ? createUnsureReply(formatMessage('ambiguous'), choices, context)
-        : createReply(question, answers, facts);
+        : createReply(question, listUniqueAnswers(answers), facts);
     }
   }
   return createUnsureReply(

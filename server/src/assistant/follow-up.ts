@@ -109,13 +109,28 @@ function resolveForm(question: Question, context: ConversationContext, catalog: 
   return { ...question, tags, species: [species], hasForm: true };
 }
 
+/** Reads "and 10?" after a question about eggs as 10 km, and after one about a level as a level. */
+function resolveUnit(question: Question, context: ConversationContext): Question {
+  const { bareNumber } = question;
+  const unitTag = (['distance', 'level'] as const).find(tag => context.topic.includes(tag));
+  if (!unitTag || bareNumber === undefined) {
+    return question;
+  }
+  const tags = new Set([...question.tags].filter(tag => tag !== 'number')).add(unitTag);
+  return { ...question, tags, [unitTag === 'level' ? 'level' : 'distanceKm']: bareNumber };
+}
+
 /** Reads "and Dialga?" or "and tomorrow?" as the previous question with another parameter. */
 function listRepetitions(
   question: Question,
   context: ConversationContext,
   catalog: Catalog,
 ): Question[] {
-  const repeated = repeatTopic(resolveForm(question, context, catalog), context, catalog);
+  const repeated = repeatTopic(
+    resolveForm(resolveUnit(question, context), context, catalog),
+    context,
+    catalog,
+  );
   if (!repeated) {
     return [];
   }

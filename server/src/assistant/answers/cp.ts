@@ -193,7 +193,8 @@ export const cpRules: Rule[] = [
   },
   {
     requires: [['species'], ['iv']],
-    accepts: [...LEAGUE_TAGS, 'best', 'perfect', 'cp', 'stats', 'shadow'],
+    accepts: [...LEAGUE_TAGS, 'best', 'perfect', 'cp', 'stats', 'shadow', 'amount'],
+    conditions: { amount: LEAGUE_TAGS },
     answer: answerLeagueIvs,
   },
   {

@@ -12,7 +12,7 @@ import { matchupRules } from './matchups.ts';
 import { moveRules } from './moves.ts';
 import type { Rule } from './rule.ts';
 import { speciesRules } from './species.ts';
-import { BOSS_CATEGORIES, IGNORED_TAGS } from './tag-groups.ts';
+import { BOSS_CATEGORIES, IGNORED_TAGS, LEAGUE_TAGS } from './tag-groups.ts';
 import { villainRules } from './villains.ts';
 
 /** In order of precedence. */
@@ -59,8 +59,12 @@ function listSingleRules(question: Question): Rule[] {
 
 /** Lists one rule per topic of a question such as "its weaknesses and best moves". */
 function listRulesOfParts(question: Question): Rule[] {
+  // In "its Great League IVs and its CP", the CP is that of those IVs.
+  const nonTopicTags: Tag[] = hasTag(question, ...LEAGUE_TAGS)
+    ? [...NON_TOPIC_TAGS, 'cp', 'amount']
+    : NON_TOPIC_TAGS;
   const rules = question.parts
-    .filter(part => part.some(tag => !NON_TOPIC_TAGS.includes(tag)))
+    .filter(part => part.some(tag => !nonTopicTags.includes(tag)))
     .map(part => listSingleRules({ ...question, tags: new Set([...part, 'species']) })[0]);
   return rules.every(rule => rule !== undefined)
     ? [...new Map(rules.map(rule => [rule.answer, rule])).values()]

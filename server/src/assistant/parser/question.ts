@@ -39,6 +39,8 @@ export interface Question {
   level?: number;
   distanceKm?: number;
   starCount?: number;
+  /** A number without a unit. */
+  bareNumber?: number;
 }
 
 export function hasTag({ tags }: Question, ...candidates: Tag[]): boolean {
@@ -154,5 +156,6 @@ export function buildQuestion(allTokens: Token[], todayMs: number): Question {
     level: findValue(tokens, 'level'),
     distanceKm: findValue(tokens, 'distance'),
     starCount: findStarCount(tokens),
+    bareNumber: findValue(tokens, 'number'),
   };
 }
