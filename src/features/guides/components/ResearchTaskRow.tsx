@@ -6,6 +6,7 @@ import { calculateResearchCp, type Encounter, type ResearchGuide } from '../../.
 import { useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
 import { Badge, Column, IconTile, Row, Text } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { useCpRangeText } from '../hooks/useCpRangeText';
@@ -14,7 +15,7 @@ const TILE_SIZE = 48;
 
 function Reward({ tile, name, detail }: { tile: ReactNode; name: string; detail?: string }) {
   return (
-    <Row style={styles.reward}>
+    <Row style={useHasLargeText() ? styles.fullWidthReward : styles.reward}>
       {tile}
       <Column style={styles.shrink}>
         <Text variant="label">{name}</Text>
@@ -73,6 +74,7 @@ export function ResearchTaskRow({ guide: { payload, validTo } }: { guide: Resear
 
 const styles = StyleSheet.create({
   task: { paddingVertical: spacing.m },
-  reward: { minWidth: '48%', maxWidth: '100%' },
+  reward: { width: '48%' },
+  fullWidthReward: { width: '100%' },
   shrink: { flexShrink: 1 },
 });

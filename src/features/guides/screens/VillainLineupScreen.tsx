@@ -28,9 +28,9 @@ function VillainLineupView({ guide, content }: { guide: VillainGuide; content: C
         <CreatureArtwork species={featuredSlot.options[0]!} size={useHeroArtworkSize()} isOnHero />
       }
       refreshControl={useRefreshControl(content.refresh)}
-      pill={<HeroPill icon={icon} label={t(`rocket.ranks.${rank}`)} />}
       heroContent={
         <>
+          <HeroPill icon={icon} label={t(`rocket.ranks.${rank}`)} />
           <HeroTitle>{localize(name)}</HeroTitle>
           {quote && (
             <Text variant="secondary" color="onHero">
