@@ -3,10 +3,12 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dependencies } from '../../package.json';
 
 const FONT_LICENSE_DIRECTORY = 'src/assets/licenses';
+const HORIZONTAL_RULE = /^-{10,}\r?$/gm;
 
 /** Joins the lines of each paragraph, so that the text wraps to the width of a phone. */
 function readLicenseText(filePath: string): string {
   const paragraphs = readFileSync(filePath, 'utf8')
+    .replace(HORIZONTAL_RULE, '')
     .trim()
     .split(/\n\s*\n/);
   return paragraphs.map(paragraph => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');

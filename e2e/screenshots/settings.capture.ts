@@ -18,7 +18,7 @@ defineCapture('settings', async ({ page, phone, server, capture, t }) => {
 
   await phone.launch('/credits');
   await page.getByRole('button', { name: 'DotGothic16' }).click();
-  await capture('settings-licence');
+  await capture('settings-license');
 
   const { token } = await server.call('createUser', { isSubscriber: true });
   await phone.launch('/settings', { token });

@@ -21,7 +21,7 @@ const DATA_SOURCES = [
 
 export function CreditsScreen() {
   const { t } = useTranslation('settings');
-  // The licence stays set while the sheet slides out.
+  // The license stays set while the sheet slides out.
   const [shownLicense, setShownLicense] = useState(licenses[0]!);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
