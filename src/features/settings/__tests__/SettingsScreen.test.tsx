@@ -39,3 +39,13 @@ test('a stored theme and language that this build lacks fall back to the system 
   expect(await screen.findByText('System')).toBeOnTheScreen();
   expect(screen.getByText('Same as phone')).toBeOnTheScreen();
 });
+
+test('a locked theme opens the paywall', async () => {
+  await renderSettings();
+  await pressButton(/^Theme/);
+
+  fireEvent.press(await screen.findByRole('radio', { name: /Retro/ }));
+  await advanceTime(100);
+
+  expect(await screen.findByRole('heading', { name: 'Dexday Plus' })).toBeOnTheScreen();
+});
