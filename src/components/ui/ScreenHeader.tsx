@@ -22,7 +22,14 @@ interface HeaderProps {
 export function TabHeader({ title, actions, children }: PropsWithChildren<HeaderProps>) {
   const styles = useStyles();
   return (
-    <View style={[styles.header, styles.tabHeader, { paddingTop: useSafeAreaInsets().top }]}>
+    <View
+      style={[
+        styles.header,
+        styles.tabHeader,
+        Boolean(children) && styles.extendedHeader,
+        { paddingTop: useSafeAreaInsets().top },
+      ]}
+    >
       <View role="banner" style={[styles.bar, styles.tabBar]}>
         <Text
           variant="title"
@@ -90,7 +97,8 @@ const useStyles = createStyles(({ colors, borderWidth }) => ({
     borderColor: colors.border,
     backgroundColor: colors.section,
   },
-  tabHeader: { gap: spacing.xs, paddingHorizontal: spacing.l, paddingBottom: spacing.xs },
+  tabHeader: { gap: spacing.xs, paddingHorizontal: spacing.l },
+  extendedHeader: { paddingBottom: spacing.xs },
   bar: { minHeight: HEADER_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   tabBar: { marginRight: -spacing.section },
   stackBar: { paddingHorizontal: 6 },

@@ -24,7 +24,7 @@ export const ja: Translation<typeof en> = {
   quota: {
     title: '今日の質問',
     summary: '残り{{remaining}}回（1日{{limit}}回まで）',
-    reset: '{{day}} {{time}}にリセット',
+    reset: '{{day}}曜{{time}}にリセット',
     usedUp: '今日の{{limit}}回の質問を使い切りました',
   },
   offline: 'オフラインでもこれまでの回答は読めます。',
