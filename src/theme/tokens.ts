@@ -31,7 +31,7 @@ export const textVariants = {
 } as const;
 
 export type TextVariant = keyof typeof textVariants;
-export type FontWeight = (typeof textVariants)[TextVariant]['weight'];
+type FontWeight = (typeof textVariants)[TextVariant]['weight'];
 export type ToneName = 'accent' | 'success' | 'warning' | 'danger' | 'shadow' | 'neutral';
 
 /** `strong` is readable on `tint` and on the section colour. */

@@ -58,7 +58,7 @@ export interface VillainLineup {
   slots: VillainSlot[];
 }
 
-export interface PromoCode {
+interface PromoCode {
   code: string;
   reward: LocalizedText;
 }

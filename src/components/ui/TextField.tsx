@@ -4,7 +4,7 @@ import { createStyles, spacing, textVariants, useTheme } from '../../theme';
 import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
 
-export interface InputBoxProps extends TextInputProps {
+interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   leading?: ReactNode;
   trailing?: ReactNode;

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useDeviceLocale } from '../../../hooks/useDeviceLocale';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsStoreLoaded } from '../../../hooks/useIsStoreLoaded';
 import { useLanguage } from '../../../i18n';
 import { useServices } from '../../../services';
 import { clearAssistantHistory, type Exchange, getConversation } from '../utils/conversation';
@@ -17,7 +18,7 @@ export function useChat(accountId: string) {
   const quota = useQuota(accountId);
   const { history, chat } = getConversation(services, accountId);
   const exchanges = useStore(history, state => state.exchanges);
-  const isLoaded = useStore(chat, state => state.isLoaded);
+  const isLoaded = useIsStoreLoaded(history);
   const pendingId = useStore(chat, state => state.pendingId);
   const isReady = isLoaded && isOnline && pendingId === null;
 

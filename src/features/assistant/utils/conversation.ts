@@ -19,7 +19,6 @@ export interface Exchange {
 }
 
 interface ChatState {
-  isLoaded: boolean;
   draft: string;
   pendingId: string | null;
 }
@@ -31,8 +30,7 @@ function createConversation(services: Services, accountId: string) {
     { exchanges: [] },
   );
   // The draft and the pending request outlive the screen, but not the process.
-  const chat = createStore<ChatState>(() => ({ isLoaded: false, draft: '', pendingId: null }));
-  void history.loaded.then(() => chat.setState({ isLoaded: true }));
+  const chat = createStore<ChatState>(() => ({ draft: '', pendingId: null }));
   return { history, chat };
 }
 

@@ -9,6 +9,7 @@ afterEach(() => jest.useRealTimers());
 async function renderSettings(options) {
   const app = await renderApp(options);
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await advanceTime(0);
   return app;
 }
 
