@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -33,19 +34,24 @@ export function showToast(options: ToastOptions): void {
 
 function ToastMessage({ message, tone = 'neutral', action }: ToastOptions) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+
   function runAction() {
     Toast.hide();
     action?.onPress();
   }
 
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, hasLargeText && styles.wrappedToast]}>
       <Icon icon={ICONS[tone]} size={18} tintColor={useTheme().colors.onToast} />
       <Text variant="label" style={styles.message}>
         {message}
       </Text>
       {action && (
-        <Touchable onPress={runAction} style={styles.action}>
+        <Touchable
+          onPress={runAction}
+          style={[styles.action, hasLargeText && styles.fullWidthAction]}
+        >
           <Text variant="item" style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -97,7 +103,9 @@ const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
     backgroundColor: colors.toast,
     boxShadow: floatingShadow,
   },
+  wrappedToast: { flexWrap: 'wrap', rowGap: 0 },
   message: { flex: 1, minWidth: 0, paddingVertical: spacing.m, color: colors.onToast },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  fullWidthAction: { width: '100%', alignItems: 'flex-end', paddingBottom: spacing.s },
   actionLabel: { color: colors.onToast, textDecorationLine: 'underline' },
 }));

@@ -41,15 +41,24 @@ export function ToggleRow({ value, onChange, ...rowProps }: ToggleRowProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, radius }) => ({
-  track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
+const useStyles = createStyles(({ colors, radius, buttonBorderWidth }) => ({
+  track: {
+    width: 50,
+    padding: 3 - buttonBorderWidth,
+    borderRadius: radius.round,
+    borderWidth: buttonBorderWidth,
+    borderColor: colors.accentFill,
+    backgroundColor: colors.outline,
+  },
   activeTrack: { backgroundColor: colors.accentFill },
-  disabledTrack: { backgroundColor: colors.disabledFill },
-  disabledThumb: { backgroundColor: colors.outline },
+  disabledTrack: { borderStyle: 'dashed', backgroundColor: colors.disabledFill },
+  disabledThumb: { borderWidth: 0, backgroundColor: colors.outline },
   thumb: {
     width: 24,
     height: 24,
     borderRadius: radius.round,
+    borderWidth: buttonBorderWidth,
+    borderColor: colors.accentFill,
     backgroundColor: colors.onAccentFill,
   },
 }));
