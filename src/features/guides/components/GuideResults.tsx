@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 import type { Catalog, GuideKind, GuideOfKind } from '../../../../domain/src';
 import { useCatalog } from '../../../catalog';
 import {
@@ -21,6 +21,9 @@ import {
 } from '../../../components/ui';
 import { useGuidesOfKind } from '../hooks/useGuides';
 import { GUIDE_STYLES } from '../utils/guideStyles';
+
+/** In screen heights. The default of 21 would render a whole guide on every keystroke. */
+const WINDOW_SIZE = 3;
 
 interface GuideGroup<Row> {
   title: string;
@@ -74,7 +77,7 @@ function Results<Kind extends GuideKind, Row>({
   const content = useGuidesOfKind(kind);
   const refreshControl = useRefreshControl(content.refresh);
   const lastUpdatedText = useLastUpdatedText(content);
-  const listRef = useRef<FlashListRef<ListItem<Row>>>(null);
+  const listRef = useRef<FlatList<ListItem<Row>>>(null);
   const guides = content.value;
   // The typed `t` needs the union, not the type parameter.
   const textKey: GuideKind = kind;
@@ -125,13 +128,14 @@ function Results<Kind extends GuideKind, Row>({
     );
   }
 
+  // FlashList drops its layouts while it renders. A deferred render commits later, and a cell that
+  // reports its layout in between throws.
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       data={items}
       renderItem={renderItem}
-      getItemType={item => ('title' in item ? 'header' : 'row')}
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       tabIndex={0}
