@@ -1,4 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createMemoryStorage } from '../../../../dev/fakes/storage';
 import { MINUTE_MS } from '../../../../domain/src';
 import { ACCOUNT, buildErrorReply, createAccountApi } from '../../../__tests__/support/accountApi';
@@ -54,6 +55,16 @@ test.each([
   await submitEmail(ACCOUNT.email);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a failed request closes the keyboard, which would cover its explanation', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  api.handlers['/auth/request'] = () => buildErrorReply(502, 'mail_failed');
+  dismissKeyboard.mockClear();
+
+  await submitEmail(ACCOUNT.email);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 test('a server that is silent for 10 s shows "Needs connection"', async () => {

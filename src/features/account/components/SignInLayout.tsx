@@ -12,9 +12,10 @@ import {
   StackHeader,
   Text,
 } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing } from '../../../theme';
 
-/** In a shorter window the keyboard would cover a field that follows the icon. */
+/** In a shorter window, as with large text, the keyboard would cover a field that follows the icon. */
 const MIN_HEIGHT_FOR_ICON = 740;
 
 interface SignInLayoutProps {
@@ -33,6 +34,7 @@ export function SignInLayout({
 }: PropsWithChildren<SignInLayoutProps>) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const hasIcon = !useHasLargeText() && height >= MIN_HEIGHT_FOR_ICON;
   return (
     <Screen
       isPlain
@@ -40,7 +42,7 @@ export function SignInLayout({
       actions={<ActionButtons primary={action} />}
     >
       <ScreenScrollView contentContainerStyle={styles.content}>
-        {height >= MIN_HEIGHT_FOR_ICON && <IconTile icon={icon} size={52} />}
+        {hasIcon && <IconTile icon={icon} size={52} />}
         <Column gap="xs">
           <Text variant="title" role="heading">
             {title}

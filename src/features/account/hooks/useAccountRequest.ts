@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ApiError } from '../../../api';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
 import { useServices } from '../../../services';
@@ -15,6 +16,8 @@ export function useAccountRequest<Parameters extends unknown[]>(
       await request(...parameters);
     } catch (thrown) {
       setError(thrown);
+      // The error shows below the field, where the keyboard would cover it.
+      Keyboard.dismiss();
       if (!(thrown instanceof ApiError)) {
         crashReporter.reportError(thrown);
       }

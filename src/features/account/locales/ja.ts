@@ -6,7 +6,7 @@ export const ja: Translation<typeof en> = {
   prompt: 'ログインして続ける',
   benefits: 'コレクションの同期、レイドルームへの参加、アシスタントへの質問ができます。',
   signedIn: '{{email}} でログインしました',
-  signedInTitle: 'ログイン中',
+  signedInTitle: 'ログイン済み',
   expired: 'ログアウトされました。コレクションはこの端末に残っています。',
   email: {
     title: 'メールアドレスを入力',

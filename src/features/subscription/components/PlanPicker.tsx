@@ -1,5 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Row, Skeleton, SkeletonBlock, Text, Touchable } from '../../../components/ui';
+import {
+  Badge,
+  Column,
+  Row,
+  Skeleton,
+  SkeletonBlock,
+  Text,
+  Touchable,
+} from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { createStyles, spacing } from '../../../theme';
 import type { Plan } from '../hooks/usePlans';
 
@@ -22,15 +31,22 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps) {
   const { t } = useTranslation('subscription');
   const styles = useStyles();
   const percent = calculateYearlySavingPercent(plans);
+  // At half the width, a large price such as "R$ 109,90" would break within the number.
+  const isStacked = useHasLargeText();
+  const Group = isStacked ? Column : Row;
   return (
-    <Row role="radiogroup" aria-label={t('plans.title')} gap="section" align="stretch">
+    <Group role="radiogroup" aria-label={t('plans.title')} gap="section" align="stretch">
       {plans.map(plan => (
         <Touchable
           key={plan.id}
           role="radio"
           aria-checked={plan.id === selectedPlan.id}
           onPress={() => onSelect(plan)}
-          style={[styles.card, plan.id === selectedPlan.id && styles.selectedCard]}
+          style={[
+            styles.card,
+            !isStacked && styles.halfWidthCard,
+            plan.id === selectedPlan.id && styles.selectedCard,
+          ]}
         >
           <Row wrap gap="xs" justify="space-between">
             <Text variant="secondary" color="secondary">
@@ -43,7 +59,7 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps) {
           <Text variant="figure">{plan.displayPrice}</Text>
         </Touchable>
       ))}
-    </Row>
+    </Group>
   );
 }
 
@@ -60,7 +76,6 @@ export function PlanPickerSkeleton() {
 
 const useStyles = createStyles(({ colors, tones, radius, borderWidth }) => ({
   card: {
-    flex: 1,
     minHeight: CARD_HEIGHT,
     justifyContent: 'space-between',
     gap: 2,
@@ -69,6 +84,7 @@ const useStyles = createStyles(({ colors, tones, radius, borderWidth }) => ({
     borderWidth,
     borderColor: colors.border,
   },
+  halfWidthCard: { flex: 1 },
   // The padding gives up what the border gains, so that the text does not move.
   selectedCard: {
     padding: spacing.m - 1,

@@ -55,7 +55,7 @@ export const ja: Translation<typeof en> = {
     pending: '承認または支払いを待っています。ストアで確認され次第、Plusが有効になります。',
     cancelled: 'キャンセルしました。料金は発生していません。',
     failed: 'ストアで処理を完了できませんでした。もう一度お試しください。',
-    nothingToRestore: 'このストアアカウントには復元できる購入がありません。',
+    nothingToRestore: '復元できるサブスクリプションがありません。',
     expired: 'このサブスクリプションは終了しています。',
     inUse:
       'このサブスクリプションは別のDexdayアカウントのものです。そのアカウントでログインしてください。',
