@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ResolvedEvent } from '../../../../domain/src';
-import { Chip, ChipRow, RowGroup, Section } from '../../../components/ui';
+import { Chip, ChipRow, Section } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
-import { EventRow } from './EventRow';
+import { EventRows } from './EventRows';
 
 interface AllWeekendEventsProps {
   events: ResolvedEvent[];
@@ -23,11 +23,7 @@ export function AllWeekendEvents({ events, nowMs, onOpen }: AllWeekendEventsProp
       action={{ label, onPress: () => setIsExpanded(!isExpanded) }}
     >
       {isExpanded ? (
-        <RowGroup>
-          {events.map(resolved => (
-            <EventRow key={resolved.event.id} resolved={resolved} nowMs={nowMs} onOpen={onOpen} />
-          ))}
-        </RowGroup>
+        <EventRows events={events} nowMs={nowMs} onOpen={onOpen} />
       ) : (
         <ChipRow>
           {events.map(({ event }) => (

@@ -8,7 +8,7 @@ import {
 import { CreatureArtwork } from '../../../components/creature';
 import { Text, Touchable } from '../../../components/ui';
 import { useFormat } from '../../../i18n';
-import { createStyles, MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { useEventTone } from '../hooks/useEventTone';
 
 const HOUR_HEIGHT = 58;
@@ -49,11 +49,7 @@ function Block({ block, getOffset, onOpen }: BlockProps) {
       <View style={[styles.block, { backgroundColor: tint }]}>
         <View style={[styles.stripe, { backgroundColor: strong }]} />
         <View style={styles.blockTexts}>
-          <Text
-            variant="label"
-            numberOfLines={hourCount < MIN_HOURS_FOR_TWO_LINES ? 1 : 3}
-            maxFontSizeMultiplier={block.columnCount > 1 ? MAX_BAR_FONT_SCALE : undefined}
-          >
+          <Text variant="label" numberOfLines={hourCount < MIN_HOURS_FOR_TWO_LINES ? 1 : 3}>
             {localize(event.name)}
           </Text>
           <Text variant="caption" style={{ color: strong }}>

@@ -5,14 +5,18 @@ import { StyleSheet } from 'react-native';
 import { getDayOfMonth, type WeekendPlan } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
 import { StaleNotice, useRefreshControl } from '../../../components/content';
-import { Notice, RowGroup, ScreenScrollView, Section, UnderlineTabs } from '../../../components/ui';
+import { Notice, ScreenScrollView, Section, UnderlineTabs } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { AllWeekendEvents } from '../components/AllWeekendEvents';
-import { EventRow } from '../components/EventRow';
+import { EventRows } from '../components/EventRows';
 import { Timeline } from '../components/Timeline';
 import { WeekSwitcher } from '../components/WeekSwitcher';
 import type { SelectedWeek } from '../hooks/useSelectedWeek';
+
+/** In narrower columns the names break inside words, so such a day is shown as a list. */
+const MAX_TIMELINE_COLUMN_COUNT = 3;
 
 interface WeekendPlannerViewProps {
   content: ContentState;
@@ -36,6 +40,8 @@ export function WeekendPlannerView({
   const { t } = useTranslation('events');
   const { localize, formatWallClock, formatDayRange, formatTimeRange } = useFormat();
   const day = plan.days[dayIndex]!;
+  const maxColumnCount = useHasLargeText() ? 1 : MAX_TIMELINE_COLUMN_COUNT;
+  const fitsTimeline = day.blocks.every(block => block.columnCount <= maxColumnCount);
   const weekendLabel = formatDayRange(plan.days[0]!.dayStartMs, plan.days.length);
   const dayOptions = plan.days.map(({ dayStartMs }, index) => ({
     value: index,
@@ -68,29 +74,26 @@ export function WeekendPlannerView({
             detail={events.map(({ event }) => localize(event.name)).join(' · ')}
           />
         ))}
-        {day.blocks.length > 0 ? (
-          <Timeline day={day} nowMs={nowMs} onOpen={onOpenEvent} />
-        ) : (
+        {day.blocks.length === 0 ? (
           <Notice
             tone="neutral"
             icon={Coffee}
             message={t('planner.freeDay.title')}
             detail={t('planner.freeDay.message')}
           />
+        ) : fitsTimeline ? (
+          <Timeline day={day} nowMs={nowMs} onOpen={onOpenEvent} />
+        ) : (
+          <EventRows
+            events={day.blocks.map(block => block.resolved)}
+            nowMs={nowMs}
+            onOpen={onOpenEvent}
+          />
         )}
       </Section>
       {day.partialEvents.length > 0 && (
         <Section title={t('planner.alsoOn')}>
-          <RowGroup>
-            {day.partialEvents.map(resolved => (
-              <EventRow
-                key={resolved.event.id}
-                resolved={resolved}
-                nowMs={nowMs}
-                onOpen={onOpenEvent}
-              />
-            ))}
-          </RowGroup>
+          <EventRows events={day.partialEvents} nowMs={nowMs} onOpen={onOpenEvent} />
         </Section>
       )}
     </ScreenScrollView>

@@ -1,9 +1,12 @@
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import Share from 'lucide-react-native/icons/share-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { buildWeeklyBrief } from '../../../../domain/src';
 import { ContentPlaceholder, StaleNotice, useRefreshControl } from '../../../components/content';
 import {
+  EmptyState,
   IconButton,
   Row,
   Screen,
@@ -13,7 +16,6 @@ import {
   SkeletonRows,
   StackHeader,
   StatTile,
-  Text,
 } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import { useShareText } from '../../../hooks/useShareText';
@@ -64,7 +66,7 @@ export function WeeklyBriefScreen({ navigation }: ScreenProps<'WeeklyBrief'>) {
   return (
     <Screen header={<StackHeader title={t('brief.title')} actions={shareButton} />}>
       {content.value ? (
-        <ScreenScrollView refreshControl={refreshControl}>
+        <ScreenScrollView contentContainerStyle={styles.content} refreshControl={refreshControl}>
           <StaleNotice content={content} />
           <Section>
             <WeekSwitcher week={week} label={weekLabel} />
@@ -88,9 +90,11 @@ export function WeeklyBriefScreen({ navigation }: ScreenProps<'WeeklyBrief'>) {
             />
           ))}
           {brief.days.length === 0 && (
-            <Section title={t('brief.empty.title')}>
-              <Text color="secondary">{t('brief.empty.message')}</Text>
-            </Section>
+            <EmptyState
+              icon={Newspaper}
+              title={t('brief.empty.title')}
+              message={t('brief.empty.message')}
+            />
           )}
         </ScreenScrollView>
       ) : (
@@ -106,3 +110,5 @@ export function WeeklyBriefScreen({ navigation }: ScreenProps<'WeeklyBrief'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -6,8 +6,8 @@ import type { RankedCounter } from '../../../../domain/src';
 import { useCatalog, useGameNames } from '../../../catalog';
 import { CreatureTile } from '../../../components/creature';
 import { Badge, Column, ListRow, ProgressBar, Row, Text } from '../../../components/ui';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useFormat } from '../../../i18n';
-import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { formatShare } from '../utils/formatShare';
 import { listEliteMoves } from '../utils/listEliteMoves';
 
@@ -53,25 +53,28 @@ export function RankedTile({
   );
 }
 
-function ShareBar({ share, cp }: { share: number; cp?: number | null }) {
+interface ShareBarProps {
+  share: number;
+  cp?: number | null;
+  /** Takes a line of its own below the name, in place of a column at the end of the row. */
+  isFullWidth: boolean;
+}
+
+function ShareBar({ share, cp, isFullWidth }: ShareBarProps) {
   const { t } = useTranslation('raids');
   const { formatNumber } = useFormat();
   const percent = formatShare(share);
+  const align = isFullWidth ? 'left' : 'right';
   return (
-    <Column gap="xs" style={styles.share}>
+    <Column gap="xs" style={isFullWidth ? styles.fullWidthShare : styles.share}>
       <Column accessible aria-label={t('counters.share', { percent })} gap="xs">
-        <Text variant="label" align="right" isTabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text variant="label" align={align} isTabular>
           {percent}
         </Text>
         <ProgressBar fraction={share} />
       </Column>
       {typeof cp === 'number' && (
-        <Text
-          variant="caption"
-          color="secondary"
-          align="right"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <Text variant="caption" color="secondary" align={align}>
           {t('cp', { value: formatNumber(cp) })}
         </Text>
       )}
@@ -102,6 +105,9 @@ export function CounterRow({
     maxBattle?.role === 'attacker' &&
       t('counters.maxAttack', { type: getTypeName(maxBattle.moveType) }),
   ];
+  const hasLargeText = useHasLargeText();
+  const shareBar =
+    share === undefined ? undefined : <ShareBar share={share} cp={cp} isFullWidth={hasLargeText} />;
 
   return (
     <ListRow
@@ -117,13 +123,14 @@ export function CounterRow({
           {maxBattle?.gigantamax && <Badge tone="danger" label={t('common:status.gigantamax')} />}
           {isOwned && <Badge tone="success" icon={Check} label={t('counters.owned')} />}
           {isEstimate && <Badge label={t('counters.estimate')} />}
+          {hasLargeText && shareBar}
         </>
       }
       subtitle={moveTexts.filter(Boolean).join(MOVE_SEPARATOR)}
-      trailing={share === undefined ? undefined : <ShareBar share={share} cp={cp} />}
+      trailing={hasLargeText ? null : shareBar}
       onPress={onPress}
     />
   );
 }
 
-const styles = StyleSheet.create({ share: { minWidth: 54 } });
+const styles = StyleSheet.create({ share: { minWidth: 54 }, fullWidthShare: { width: '100%' } });

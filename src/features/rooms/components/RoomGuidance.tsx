@@ -13,6 +13,8 @@ import { StepIndicator } from './StepIndicator';
 
 const GUEST_STEPS = ['addHost', 'getReady', 'acceptInvite'] as const;
 const HOST_STEPS = ['gather', 'addGuests', 'invite'] as const;
+/** At a larger scale the 12 digits do not fit on one line. */
+const MAX_CODE_FONT_SCALE = 1.4;
 
 function PhaseHint({ phase }: { phase: RoomPhase }) {
   const { t } = useTranslation('rooms');
@@ -60,7 +62,9 @@ export function GuestGuidance({ membership }: { membership: Membership }) {
           copyLabel={t('room.copyCode')}
           onCopy={() => copyHostCode(hostCode)}
         >
-          <Text variant="title">{formatTrainerCode(hostCode)}</Text>
+          <Text variant="title" maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}>
+            {formatTrainerCode(hostCode)}
+          </Text>
         </CopyPanel>
       )}
       <PhaseHint phase={phase} />
