@@ -12,8 +12,8 @@ import { EventArtwork } from './EventArtwork';
 
 /** How much of the next card shows, as a hint that the row scrolls. */
 const NEXT_CARD_PEEK = 30;
-const ARTWORK_WIDTH_SHARE = 0.38;
-const MAX_ARTWORK_SIZE = 144;
+const ARTWORK_WIDTH_SHARE = 0.32;
+const MAX_ARTWORK_SIZE = 120;
 
 interface HighlightProps {
   nowMs: number;
@@ -40,17 +40,19 @@ function HighlightCard({
         ringInset={spacing.l + artworkSize / 2}
       />
       <CountdownPill resolved={resolved} nowMs={nowMs} />
-      <Row align="flex-end">
-        <Column fill gap="xs">
-          <HeroTitle variant="figure" numberOfLines={3}>
-            {localize(event.name)}
-          </HeroTitle>
-          <Text variant="secondary" color="onHero">
-            {describeSchedule(resolved, nowMs)}
-          </Text>
-        </Column>
-        {!hasLargeText && <EventArtwork event={event} size={artworkSize} />}
-      </Row>
+      <Column gap="xs">
+        <Row align="flex-end">
+          <Column fill>
+            <HeroTitle variant="figure" numberOfLines={3}>
+              {localize(event.name)}
+            </HeroTitle>
+          </Column>
+          {!hasLargeText && <EventArtwork event={event} size={artworkSize} />}
+        </Row>
+        <Text variant="secondary" color="onHero">
+          {describeSchedule(resolved, nowMs)}
+        </Text>
+      </Column>
     </Touchable>
   );
 }

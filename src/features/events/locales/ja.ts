@@ -74,12 +74,12 @@ export const ja: Translation<typeof en> = {
   },
   none: {
     title: '発表済みのイベントはありません',
-    message: '新しいイベントが発表されるとここに表示されます。',
+    message: '発表され次第ここに表示されます。',
     refresh: 'もう一度確認',
   },
   notFound: {
     title: 'イベントが見つかりません',
-    message: 'すでに終了したか、取り下げられた可能性があります。',
+    message: '終了したか、取り下げられたようです。',
     back: '戻る',
   },
   detail: {
@@ -102,7 +102,7 @@ export const ja: Translation<typeof en> = {
     add: 'カレンダーに追加',
     added: 'カレンダーに追加しました',
     updated: 'カレンダーの予定を更新しました',
-    denied: '追加するにはカレンダーへのアクセスが必要です。',
+    denied: 'カレンダーへのアクセスが必要です。',
     failed: 'カレンダーに保存できませんでした。もう一度お試しください。',
   },
   brief: {

@@ -24,7 +24,7 @@ export function UpcomingBosses({ bosses, nowMs, onOpen }: UpcomingBossesProps) {
             <ListRow
               leading={<CreatureTile species={boss} size={52} canBeShiny={boss.shiny} />}
               title={getBossName(boss)}
-              subtitle={`${getTierLabel(boss.tier)} · ${describeAvailability(boss, nowMs)}`}
+              subtitle={`${getTierLabel(boss.tier)}\n${describeAvailability(boss, nowMs)}`}
               trailing={<BossTypes boss={boss} />}
               onPress={() => onOpen(boss.id)}
             />

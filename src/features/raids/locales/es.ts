@@ -60,7 +60,7 @@ export const es: Translation<typeof en> = {
   counters: {
     title: 'Mejores counters',
     verified: 'Verificada por un editor',
-    owned: 'Lo tienes',
+    owned: 'Tuyo',
     estimate: 'Estimado',
     share: '{{percent}} del mejor counter',
     roles: {
@@ -107,7 +107,7 @@ export const es: Translation<typeof en> = {
     title: 'Para ti',
     saved_one: '{{count}} guardado',
     saved_other: '{{count}} guardados',
-    best: 'mejor {{percent}}',
+    best: 'mejor\u00a0{{percent}}',
     evolve: 'Evoluciona a tu {{name}} para que aprenda {{move}}',
     nameWithIv: '{{name}} ({{percent}})',
     improveType: '{{name}} sería tu mejor atacante de tipo {{type}}',

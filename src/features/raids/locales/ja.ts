@@ -19,8 +19,8 @@ export const ja: Translation<typeof en> = {
   },
   names: {
     shadow: 'シャドウ{{name}}',
-    dynamax: 'ダイマックス{{name}}',
-    gigantamax: 'キョダイマックス{{name}}',
+    dynamax: 'ダイマックス {{name}}',
+    gigantamax: 'キョダイマックス {{name}}',
   },
   until: '{{time}}まで',
   from: '{{time}}から',
@@ -66,7 +66,7 @@ export const ja: Translation<typeof en> = {
       attacker: 'アタッカー',
       tank: 'タンク',
     },
-    maxAttack: '{{type}}のマックスわざ',
+    maxAttack: 'マックス：{{type}}',
     eliteNote: '* すごいわざマシンまたはイベントが必要です。',
     locked: '{{rank}}番目の対策、ロック中',
     unlock: 'Dexday Plusで全{{total}}匹を見る',
@@ -108,6 +108,6 @@ export const ja: Translation<typeof en> = {
     evolve: '{{name}}を進化させて「{{move}}」を覚えさせよう',
     nameWithIv: '{{name}}（{{percent}}）',
     improveType: '{{name}}は{{type}}タイプの主力になります',
-    teamReady: '{{name}}に挑めるパーティがあります',
+    teamReady: '{{name}}に挑めます',
   },
 };

@@ -59,7 +59,7 @@ export const ptBr: Translation<typeof en> = {
   counters: {
     title: 'Melhores counters',
     verified: 'Verificada por um editor',
-    owned: 'Você tem',
+    owned: 'Seu',
     estimate: 'Estimativa',
     share: '{{percent}} do melhor counter',
     roles: {
@@ -107,7 +107,7 @@ export const ptBr: Translation<typeof en> = {
     title: 'Para você',
     saved_one: '{{count}} salvo',
     saved_other: '{{count}} salvos',
-    best: 'melhor {{percent}}',
+    best: 'melhor\u00a0{{percent}}',
     evolve: 'Evolua seu {{name}} para aprender {{move}}',
     nameWithIv: '{{name}} ({{percent}})',
     improveType: '{{name}} seria seu melhor atacante de tipo {{type}}',

@@ -61,13 +61,13 @@ export function buildRoom(viewerFields = {}) {
 
 /** Renders the signed-in app on the Raids tab. A test changes `api` to change the server's replies. */
 export async function renderRaid(ticket, deviceState = {}) {
-  const api = { ticket, room: buildRoom(), requests: [] };
+  const api = { ticket, room: buildRoom(), joinReply: buildTicket(), requests: [] };
   const storage = createMemoryStorage();
   const fetch = request => {
     api.requests.push(`${request.method} ${new URL(request.url).pathname}`);
     return createFetch({
       '/bosses': [buildBoss('rayquaza', '5')],
-      '/queue': buildTicket(),
+      '/queue': api.joinReply,
       '/queue/latest': { ticket: api.ticket },
       '/queue/ticket': api.ticket,
       '/rooms/room': api.room,

@@ -38,7 +38,7 @@ export function QueueBanner() {
         <Text variant="label" {...textProps}>
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={2} {...textProps}>
+        <Text variant="caption" numberOfLines={3} {...textProps}>
           {isError ? t('needsConnection.title') : body}
         </Text>
       </Column>

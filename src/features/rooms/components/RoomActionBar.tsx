@@ -15,7 +15,7 @@ interface RoomActionBarProps {
 }
 
 export function RoomActionBar({ membership, actions }: RoomActionBarProps) {
-  const { t } = useTranslation(['rooms', 'common']);
+  const { t } = useTranslation('rooms');
   const [question, setQuestion] = useState<Question>('leave');
   const [isConfirming, setIsConfirming] = useState(false);
   const phase = getRoomPhase(membership);
@@ -43,7 +43,7 @@ export function RoomActionBar({ membership, actions }: RoomActionBarProps) {
           primary: { label: t('room.ready'), icon: Check, onPress: actions.markReady },
         };
       case 'invited':
-        return { primary: { label: t('common:done'), onPress: actions.leaveRoom } };
+        return { primary: { label: t('room.joined'), onPress: actions.leaveRoom } };
       case 'inviting':
         return {
           primary: { label: t('confirm.finish.action'), onPress: () => askQuestion('finish') },

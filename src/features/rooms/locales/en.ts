@@ -85,6 +85,7 @@ export const en = {
     copyNames: 'Copy the guests’ names',
     namesCopied: 'Copied. Paste them in the game’s friend search.',
     ready: 'I’m ready',
+    joined: 'I’ve joined the raid',
     leave: 'Leave',
     start: 'Start raid',
     close: 'Close',

@@ -89,6 +89,7 @@ export const es: Translation<typeof en> = {
     copyNames: 'Copiar los nombres de los invitados',
     namesCopied: 'Copiados. Pégalos en la búsqueda de amistades.',
     ready: 'Todo listo',
+    joined: 'Ya entré en la incursión',
     leave: 'Salir',
     start: 'Empezar',
     close: 'Cerrar',

@@ -4,7 +4,7 @@ import type { en } from './en';
 export const ja: Translation<typeof en> = {
   unknownBoss: 'レイドボス',
   signedOut: 'リモートレイドのホストや参加にはログインが必要です。完了するとこの画面に戻ります。',
-  disconnected: '制限時間は進んでいます。接続が戻ると自動で更新されます。',
+  disconnected: '制限時間は進んでいます。接続が戻ると更新します。',
   none: {
     title: '順番待ちやルームはありません',
     message: 'ボスを選んで順番待ちに参加するか、ルームを作成しましょう。',
@@ -26,7 +26,7 @@ export const ja: Translation<typeof en> = {
     nameHint: 'ホストが見つけられるよう、ゲームと同じ名前を入力してください。',
     nameError: 'ゲーム内の名前を英数字{{max}}文字以内で入力してください。',
     code: 'トレーナーコード',
-    codeHint: '12桁の数字です。ゲームの「フレンド」→「フレンド追加」で確認できます。',
+    codeHint: '12桁。ゲームの「フレンド追加」で確認できます。',
     codeError: '12桁のトレーナーコードを入力してください。',
     privacy:
       'コードはあなたのホストまたはゲストにだけ表示されます。この端末に保存され、退出するとサーバーから削除されます。',
@@ -87,6 +87,7 @@ export const ja: Translation<typeof en> = {
     copyNames: 'ゲストの名前をコピー',
     namesCopied: 'コピーしました。ゲームのフレンド検索に貼り付けてください。',
     ready: '準備完了',
+    joined: '招待を受けました',
     leave: '退出',
     start: 'レイド開始',
     close: '閉じる',
@@ -110,7 +111,7 @@ export const ja: Translation<typeof en> = {
     },
     ready: {
       title: '{{boss}}の準備ができました',
-      hint: 'ゲームでお待ちください。開始するとホストから招待が届きます。',
+      hint: 'ゲームでお待ちください。開始すると招待が届きます。',
     },
     invited: {
       title: '{{boss}}のレイドが始まりました',
@@ -161,7 +162,7 @@ export const ja: Translation<typeof en> = {
     particles: 'マックス粒子を用意する',
     remotePass: 'リモートレイドパスを用意する',
     raidPass: 'レイドパスを用意する',
-    noPicks: 'コレクションに追加すると、手持ちのおすすめがここに表示されます。',
+    noPicks: 'コレクションに追加すると、おすすめが表示されます。',
   },
   confirm: {
     queue: {

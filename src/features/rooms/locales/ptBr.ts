@@ -88,6 +88,7 @@ export const ptBr: Translation<typeof en> = {
     copyNames: 'Copiar os nomes dos convidados',
     namesCopied: 'Copiados. Cole na busca de amigos do jogo.',
     ready: 'Tudo pronto',
+    joined: 'Já entrei na reide',
     leave: 'Sair',
     start: 'Começar',
     close: 'Fechar',
