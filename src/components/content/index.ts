@@ -1,4 +1,5 @@
 export * from './ContentPlaceholder';
+export * from './EmptyContent';
 export * from './LoadFailure';
 export * from './MissingRecordScreen';
 export * from './StaleNotice';

@@ -30,6 +30,7 @@ export const en = {
   clearSearch: 'Clear search',
   loading: 'Loading',
   sample: 'Sample',
+  checkAgain: 'Check again',
   canBeShiny: 'Can be shiny',
   status: {
     shiny: 'Shiny',

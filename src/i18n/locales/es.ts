@@ -33,6 +33,7 @@ export const es: Translation<typeof en> = {
   clearSearch: 'Borrar búsqueda',
   loading: 'Cargando',
   sample: 'Ejemplo',
+  checkAgain: 'Volver a comprobar',
   canBeShiny: 'Puede ser variocolor',
   status: {
     shiny: 'Variocolor',

@@ -33,6 +33,7 @@ export const ja: Translation<typeof en> = {
   clearSearch: '検索をクリア',
   loading: '読み込み中',
   sample: 'サンプル',
+  checkAgain: 'もう一度確認',
   canBeShiny: '色違いあり',
   status: {
     shiny: '色違い',

@@ -33,6 +33,7 @@ export const ptBr: Translation<typeof en> = {
   clearSearch: 'Limpar busca',
   loading: 'Carregando',
   sample: 'Exemplo',
+  checkAgain: 'Verificar de novo',
   canBeShiny: 'Pode ser brilhante',
   status: {
     shiny: 'Brilhante',

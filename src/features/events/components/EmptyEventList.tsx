@@ -2,7 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import type { ContentState } from '../../../api';
-import { StaleNotice } from '../../../components/content';
+import { EmptyContent, StaleNotice } from '../../../components/content';
 import { Button, EmptyState } from '../../../components/ui';
 import { useEventFiltersStore } from '../hooks/useEventFiltersStore';
 import { DEFAULT_FILTERS } from '../utils/eventFilters';
@@ -15,27 +15,26 @@ interface EmptyEventListProps {
 export function EmptyEventList({ content, isFiltered }: EmptyEventListProps) {
   const { t } = useTranslation('events');
   const filtersStore = useEventFiltersStore();
+  if (!isFiltered) {
+    return (
+      <EmptyContent
+        content={content}
+        icon={CalendarDays}
+        title={t('none.title')}
+        message={t('none.message')}
+      />
+    );
+  }
   return (
     <>
       <StaleNotice content={content} />
-      {isFiltered ? (
-        <EmptyState icon={SearchX} title={t('noMatch.title')} message={t('noMatch.message')}>
-          <Button
-            variant="secondary"
-            label={t('noMatch.clear')}
-            onPress={() => filtersStore.setState(DEFAULT_FILTERS)}
-          />
-        </EmptyState>
-      ) : (
-        <EmptyState icon={CalendarDays} title={t('none.title')} message={t('none.message')}>
-          <Button
-            variant="secondary"
-            label={t('none.refresh')}
-            isLoading={content.isFetching}
-            onPress={content.refresh}
-          />
-        </EmptyState>
-      )}
+      <EmptyState icon={SearchX} title={t('noMatch.title')} message={t('noMatch.message')}>
+        <Button
+          variant="secondary"
+          label={t('noMatch.clear')}
+          onPress={() => filtersStore.setState(DEFAULT_FILTERS)}
+        />
+      </EmptyState>
     </>
   );
 }

@@ -63,7 +63,6 @@ export const en = {
   none: {
     title: 'No events announced',
     message: 'New events appear here as soon as they’re announced.',
-    refresh: 'Check again',
   },
   notFound: {
     title: 'We can’t find that event',

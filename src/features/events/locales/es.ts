@@ -75,7 +75,6 @@ export const es: Translation<typeof en> = {
   none: {
     title: 'No hay eventos anunciados',
     message: 'Los nuevos eventos aparecen aquí en cuanto se anuncian.',
-    refresh: 'Volver a comprobar',
   },
   notFound: {
     title: 'No encontramos ese evento',

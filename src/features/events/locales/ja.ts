@@ -75,7 +75,6 @@ export const ja: Translation<typeof en> = {
   none: {
     title: '発表済みのイベントはありません',
     message: '発表され次第ここに表示されます。',
-    refresh: 'もう一度確認',
   },
   notFound: {
     title: 'イベントが見つかりません',

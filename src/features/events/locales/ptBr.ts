@@ -75,7 +75,6 @@ export const ptBr: Translation<typeof en> = {
   none: {
     title: 'Nenhum evento anunciado',
     message: 'Novos eventos aparecem aqui assim que são anunciados.',
-    refresh: 'Verificar de novo',
   },
   notFound: {
     title: 'Não encontramos esse evento',

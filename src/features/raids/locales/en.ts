@@ -28,7 +28,6 @@ export const en = {
   none: {
     title: 'No raid bosses right now',
     message: 'The next rotation shows here as soon as it’s announced.',
-    refresh: 'Check again',
   },
   notFound: {
     header: 'Raid boss',

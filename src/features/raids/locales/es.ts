@@ -31,7 +31,6 @@ export const es: Translation<typeof en> = {
   none: {
     title: 'Ahora no hay jefes de incursión',
     message: 'La próxima rotación aparecerá aquí en cuanto se anuncie.',
-    refresh: 'Volver a comprobar',
   },
   notFound: {
     header: 'Jefe de incursión',

@@ -31,7 +31,6 @@ export const ja: Translation<typeof en> = {
   none: {
     title: '現在レイドボスはいません',
     message: '次のボスは発表され次第ここに表示されます。',
-    refresh: 'もう一度確認',
   },
   notFound: {
     header: 'レイドボス',

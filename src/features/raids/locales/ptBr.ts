@@ -31,7 +31,6 @@ export const ptBr: Translation<typeof en> = {
   none: {
     title: 'Nenhum chefe de reide agora',
     message: 'A próxima rotação aparece aqui assim que for anunciada.',
-    refresh: 'Verificar de novo',
   },
   notFound: {
     header: 'Chefe de reide',

@@ -1,17 +1,8 @@
 import Swords from 'lucide-react-native/icons/swords';
 import { useTranslation } from 'react-i18next';
 import { groupBosses } from '../../../../domain/src';
-import { ContentPlaceholder, StaleNotice } from '../../../components/content';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Row,
-  Screen,
-  Section,
-  SkeletonBlock,
-  TabHeader,
-} from '../../../components/ui';
+import { ContentPlaceholder, EmptyContent } from '../../../components/content';
+import { Column, Row, Screen, Section, SkeletonBlock, TabHeader } from '../../../components/ui';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../navigation/types';
 import { QueueBanner } from '../../rooms';
@@ -56,17 +47,12 @@ export function RaidsScreen({ navigation }: ScreenProps<'Raids'>) {
           <TierSkeleton />
         </ContentPlaceholder>
       ) : groups.current.length + groups.upcoming.length === 0 ? (
-        <>
-          <StaleNotice content={content} />
-          <EmptyState icon={Swords} title={t('none.title')} message={t('none.message')}>
-            <Button
-              variant="secondary"
-              label={t('none.refresh')}
-              isLoading={content.isFetching}
-              onPress={content.refresh}
-            />
-          </EmptyState>
-        </>
+        <EmptyContent
+          content={content}
+          icon={Swords}
+          title={t('none.title')}
+          message={t('none.message')}
+        />
       ) : (
         <BossList
           {...groups}
