@@ -41,7 +41,7 @@ function HighlightCard({
       />
       <CountdownPill resolved={resolved} nowMs={nowMs} />
       <Column gap="xs">
-        <Row align="flex-end">
+        <Row align="flex-end" gap="xl">
           <Column fill>
             <HeroTitle variant="figure" numberOfLines={3}>
               {localize(event.name)}
