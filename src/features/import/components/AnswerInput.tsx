@@ -96,16 +96,18 @@ export function AnswerInput({ field, appraisal, values, errorTexts, onChange }: 
     case 'caughtDate':
       return (
         <>
-          <Row wrap>
-            {appraisal.dateCandidates.map(caughtDate => (
-              <Chip
-                key={caughtDate}
-                label={formatIsoDate(caughtDate)}
-                isSelected={values.caughtDate === caughtDate}
-                onPress={() => onChange({ caughtDate })}
-              />
-            ))}
-          </Row>
+          {appraisal.dateCandidates.length > 0 && (
+            <Row wrap>
+              {appraisal.dateCandidates.map(caughtDate => (
+                <Chip
+                  key={caughtDate}
+                  label={formatIsoDate(caughtDate)}
+                  isSelected={values.caughtDate === caughtDate}
+                  onPress={() => onChange({ caughtDate })}
+                />
+              ))}
+            </Row>
+          )}
           <CaughtDateField
             value={values.caughtDate}
             error={errorTexts.caughtDate}

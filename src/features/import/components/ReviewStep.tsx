@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { Form, type FormRenderProps } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { AppraisalField, Creature } from '../../../../domain/src';
 import {
   ActionButtons,
@@ -32,6 +33,8 @@ import { ReadValues } from './ReadValues';
 import { ScreenshotCrop } from './ScreenshotCrop';
 
 const STAT_QUESTIONS: AppraisalField[] = ['cp', 'hp', 'ivs'];
+/** In a shorter window, at the normal text size, the read values would push the input out of view. */
+const MIN_FULL_LAYOUT_HEIGHT = 780;
 
 interface ReviewStepProps {
   batch: ImportBatchState;
@@ -52,6 +55,8 @@ function ReviewForm({
   const { t } = useTranslation('import');
   const services = useServices();
   const { formatIsoDate } = useFormat();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const errorTexts = useFieldErrorTexts(errors);
   const { draft, scan, appraisal } = resolved;
   const updatedDate = useImportPlan(batch, creatures).entries.find(entry => entry.draft === draft)
@@ -78,7 +83,7 @@ function ReviewForm({
       <ProgressBar fraction={position.number / position.total} />
       <ScreenScrollView>
         <Section>
-          {completeCount > 0 && (
+          {completeCount > 0 && !isShortWindow && (
             <Notice
               tone="success"
               icon={CircleCheck}
@@ -86,7 +91,7 @@ function ReviewForm({
             />
           )}
           <ReadValues
-            isCompact={field !== 'cp' && field !== 'hp'}
+            isCompact={isShortWindow || (field !== 'cp' && field !== 'hp')}
             appraisal={appraisal}
             matchText={
               updatedDate ? t('summary.updates', { date: formatIsoDate(updatedDate) }) : undefined

@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import type { ImageRegion, ImageSize } from '../../../../domain/src';
 import { createStyles } from '../../../theme';
 
-const MAX_HEIGHT = 200;
+/** Leaves room for the answer below the crop. */
+const MAX_WINDOW_HEIGHT_SHARE = 0.22;
 
 interface ScreenshotCropProps {
   uri: string;
@@ -15,13 +16,14 @@ interface ScreenshotCropProps {
 /** Shows `region` by clipping the image, so no crop is written. Hides if the file is gone. */
 export function ScreenshotCrop({ uri, imageSize, region, label }: ScreenshotCropProps) {
   const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE;
   const [availableWidth, setAvailableWidth] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) {
     return null;
   }
 
-  const scale = Math.min(availableWidth / region.width, MAX_HEIGHT / region.height);
+  const scale = Math.min(availableWidth / region.width, maxHeight / region.height);
   const imageStyle = {
     left: -region.left * scale,
     top: -region.top * scale,

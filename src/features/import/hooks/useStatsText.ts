@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { type Creature, getKnownIvs, type Ivs } from '../../../../domain/src';
 
+/** The no-break spaces keep the three values on one line. */
 export function formatIvs({ ivAtk, ivDef, ivSta }: Ivs): string {
-  return `${ivAtk} / ${ivDef} / ${ivSta}`;
+  return [ivAtk, ivDef, ivSta].join('\u00a0/\u00a0');
 }
 
 /** Returns a function that writes "CP 2,104 · 14 / 13 / 15". */

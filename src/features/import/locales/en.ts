@@ -80,7 +80,7 @@ export const en = {
     keepBothHint: 'Saves the screenshot as a new creature',
     batchTitle: '{{count}} look like creatures you saved',
     batchHint:
-      'Choose below, or once for all. One with several matches is always updated by your own choice.',
+      'Choose for all at once, or one by one below. “Update all” skips any with several matches.',
     updateAll: 'Update all',
     keepAll: 'Keep both for all',
     remaining_one: '{{count}} choice left',

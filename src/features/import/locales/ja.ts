@@ -91,7 +91,7 @@ export const ja: Translation<typeof en> = {
   summary: {
     title: '内容の確認',
     ready: '保存する個体',
-    hint: 'わざ・色違い・シャドウは読み取れません。タップして設定できます。',
+    hint: 'わざ・色違い・シャドウはタップして設定してください。',
     new: '新規',
     update: '更新',
     updates: '{{date}}に捕まえた個体を更新します',
