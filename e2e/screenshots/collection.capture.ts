@@ -38,11 +38,11 @@ const CREATURES = [
 
 const pressButton = (page, name, exact = true) =>
   page.getByRole('button', { name, exact }).last().click();
-const scrollToText = (page, text) =>
+const scrollToText = (page, text, exact = true) =>
   page
-    .getByText(text, { exact: true })
+    .getByText(text, { exact })
     .last()
-    .evaluate(element => element.scrollIntoView());
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
 
 defineCapture('collection list', async ({ page, phone, capture, t }) => {
   await phone.launch('/collection');
@@ -104,7 +104,9 @@ defineCapture('creature detail', async ({ page, phone, capture, t }) => {
 
   await seedCollection(phone, CREATURES);
   await capture('creature-normal');
-  await scrollToText(page, t('collection:form.status'));
+  await scrollToText(page, t('collection:leagues.short.master'), false);
+  await capture('creature-leagues');
+  await scrollToText(page, t('status.gigantamax'));
   await capture('creature-status');
   await page.getByRole('tab', { name: t('collection:mega.tabs.mega_x') }).click();
   await capture('creature-mega');
@@ -129,7 +131,10 @@ defineCapture('creature detail', async ({ page, phone, capture, t }) => {
 defineCapture('creature form', async ({ page, phone, capture, t }) => {
   await phone.launch('/creature-form');
   await pressButton(page, t('collection:form.chooseSpecies'), false);
-  await page.getByRole('searchbox', { name: t('collection:form.searchSpecies') }).fill('meow');
+  const search = page.getByRole('searchbox', { name: t('collection:form.searchSpecies') });
+  await search.fill('zzz');
+  await capture('creature-form-no-species');
+  await search.fill('meow');
   await capture('creature-form-species');
   await pressButton(page, '#0052', false);
 
@@ -190,6 +195,6 @@ defineCapture('csv import', async ({ page, phone, capture, t }) => {
     Blob.prototype.text = () => new Promise(() => {});
   });
   await chooseFiles(phone, t('csv:start.choose'), createCsvFile(text));
-  await page.getByRole('progressbar').waitFor();
+  await page.getByRole('progressbar', { name: t('csv:reading') }).waitFor();
   await capture('csv-reading');
 });

@@ -13,6 +13,7 @@ import {
   StackHeader,
 } from '../../../components/ui';
 import { useExclusiveAction } from '../../../hooks/useExclusiveAction';
+import { useAppNavigation } from '../../../navigation/types';
 import { useCollectionStatus } from '../../../store/collection';
 
 /** Shown until the collection has loaded: the skeleton in `children`, or the failure. */
@@ -39,14 +40,21 @@ export function CollectionPlaceholder({ children }: PropsWithChildren) {
 /** Replaces the screen of a creature that is still loading or is not in the collection. */
 export function MissingCreatureScreen() {
   const { t } = useTranslation(['collection', 'common']);
+  const navigation = useAppNavigation();
   const { status } = useCollectionStatus();
   return (
     <Screen isPlain header={<StackHeader title={t('common:tabs.collection')} />}>
       {status === 'loaded' ? (
-        <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')} />
+        <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')}>
+          <Button
+            variant="secondary"
+            label={t('notFound.leave')}
+            onPress={() => navigation.goBack()}
+          />
+        </EmptyState>
       ) : (
         <CollectionPlaceholder>
-          <SkeletonRows rowCount={1} tileSize={136} />
+          <SkeletonRows rowCount={1} tileSize={132} />
           <SkeletonBlock height={96} radius="control" />
           <SkeletonBlock height={96} radius="control" />
         </CollectionPlaceholder>

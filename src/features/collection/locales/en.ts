@@ -5,9 +5,9 @@ export const en = {
   attack: 'Attack',
   defense: 'Defense',
   unknown: 'Unknown',
-  cpValue: 'CP {{cp, number}}',
-  hpValue: '{{hp}} HP',
-  levelValue: 'Level {{level, number}}',
+  cpValue: 'CP\u00a0{{cp, number}}',
+  hpValue: '{{hp}}\u00a0HP',
+  levelValue: 'Level\u00a0{{level, number}}',
   percent: '{{percent, number}}%',
   ivPercent: '{{percent, number}}% IV',
   buddy: 'Buddy',
@@ -77,6 +77,7 @@ export const en = {
   notFound: {
     title: 'This creature isn’t in your collection',
     message: 'It may have been deleted, here or on another device.',
+    leave: 'Go back',
   },
   form: {
     addTitle: 'Add a creature',

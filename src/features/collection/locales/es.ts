@@ -8,9 +8,9 @@ export const es: Translation<typeof en> = {
   attack: 'Ataque',
   defense: 'Defensa',
   unknown: 'Sin datos',
-  cpValue: 'PC {{cp, number}}',
-  hpValue: '{{hp}} PS',
-  levelValue: 'Nivel {{level, number}}',
+  cpValue: 'PC\u00a0{{cp, number}}',
+  hpValue: '{{hp}}\u00a0PS',
+  levelValue: 'Nivel\u00a0{{level, number}}',
   percent: '{{percent, number}}%',
   ivPercent: '{{percent, number}}% IV',
   buddy: 'Compañero',
@@ -80,6 +80,7 @@ export const es: Translation<typeof en> = {
   notFound: {
     title: 'Esta criatura no está en tu colección',
     message: 'Puede que se haya eliminado, aquí o en otro dispositivo.',
+    leave: 'Volver',
   },
   form: {
     addTitle: 'Añadir criatura',

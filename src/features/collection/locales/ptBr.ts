@@ -8,9 +8,9 @@ export const ptBr: Translation<typeof en> = {
   attack: 'Ataque',
   defense: 'Defesa',
   unknown: 'Sem dados',
-  cpValue: 'PC {{cp, number}}',
-  hpValue: '{{hp}} PS',
-  levelValue: 'Nível {{level, number}}',
+  cpValue: 'PC\u00a0{{cp, number}}',
+  hpValue: '{{hp}}\u00a0PS',
+  levelValue: 'Nível\u00a0{{level, number}}',
   percent: '{{percent, number}}%',
   ivPercent: '{{percent, number}}% IV',
   buddy: 'Companheiro',
@@ -80,6 +80,7 @@ export const ptBr: Translation<typeof en> = {
   notFound: {
     title: 'Esta criatura não está na sua coleção',
     message: 'Ela pode ter sido excluída, aqui ou em outro aparelho.',
+    leave: 'Voltar',
   },
   form: {
     addTitle: 'Adicionar criatura',

@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 import { filterCollection, indexCollection } from '../../../../domain/src';
 import { useCatalog } from '../../../catalog';
-import { Screen, SkeletonRows } from '../../../components/ui';
+import { Screen, SkeletonBlock, SkeletonRows } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
 import { useCreatures } from '../../../store/collection';
 import { CollectionPlaceholder } from '../components/CollectionPlaceholder';
@@ -61,6 +61,8 @@ export function CollectionScreen({ navigation }: ScreenProps<'Collection'>) {
     >
       {!creatures && (
         <CollectionPlaceholder>
+          <SkeletonBlock height={46} radius="control" />
+          <SkeletonBlock width="80%" height={32} radius="round" />
           <SkeletonRows rowCount={9} />
         </CollectionPlaceholder>
       )}

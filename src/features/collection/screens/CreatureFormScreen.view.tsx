@@ -1,8 +1,9 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
-import { type RefObject, useRef } from 'react';
+import { useRef } from 'react';
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { type CreatureErrors, STAT_FIELDS } from '../../../../domain/src';
 import {
   Button,
   Column,
@@ -21,21 +22,19 @@ import { useFormSelector } from '../hooks/useFormSelector';
 import { findChanges } from '../utils/formValues';
 
 interface SaveBarProps {
-  scrollRef: RefObject<ScrollView | null>;
   isSaved: boolean;
+  onInvalid(errors: CreatureErrors): void;
 }
 
-function SaveBar({ scrollRef, isSaved }: SaveBarProps) {
+function SaveBar({ isSaved, onInvalid }: SaveBarProps) {
   const { t } = useTranslation(['collection', 'common']);
   const form = useForm();
   const isBlocked = useFormSelector(state => state.submitFailed && state.hasValidationErrors);
 
   const saving = useExclusiveAction(async () => {
     const { errors, hasValidationErrors } = form.getState();
-    if (errors?.caughtDate || errors?.nickname) {
-      scrollRef.current?.scrollToEnd();
-    } else if (hasValidationErrors) {
-      scrollRef.current?.scrollTo({ y: 0 });
+    if (hasValidationErrors) {
+      onInvalid(errors as CreatureErrors);
     }
     await form.submit();
   });
@@ -71,11 +70,22 @@ export function CreatureFormView({ title, source, isSaved }: CreatureFormViewPro
   const { t } = useTranslation('collection');
   const editor = useFormEditor(source);
   const scrollRef = useRef<ScrollView>(null);
+  const statsOffsetRef = useRef(0);
+
+  function scrollToFirstError(errors: CreatureErrors) {
+    if (errors.speciesId) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else if (STAT_FIELDS.some(field => errors[field])) {
+      scrollRef.current?.scrollTo({ y: statsOffsetRef.current });
+    } else {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
 
   return (
     <Screen
       header={<StackHeader title={title} />}
-      actions={<SaveBar scrollRef={scrollRef} isSaved={isSaved} />}
+      actions={<SaveBar isSaved={isSaved} onInvalid={scrollToFirstError} />}
     >
       <ScreenScrollView ref={scrollRef}>
         {source.draft && (
@@ -83,7 +93,10 @@ export function CreatureFormView({ title, source, isSaved }: CreatureFormViewPro
             <Notice icon={RotateCcwClock} message={t('form.restored')} />
           </Section>
         )}
-        <CreatureFormFields editor={editor} />
+        <CreatureFormFields
+          editor={editor}
+          onStatsLayout={offset => (statsOffsetRef.current = offset)}
+        />
       </ScreenScrollView>
       <DiscardPrompt editor={editor} isSaved={isSaved} />
     </Screen>

@@ -16,7 +16,7 @@ export const ja: Translation<typeof en> = {
     },
     synced: {
       title: '同期済み',
-      message: 'コレクションはアカウントにバックアップされています。',
+      message: 'コレクションはバックアップ済みです。',
     },
     unreachable: {
       title: '接続が必要です',

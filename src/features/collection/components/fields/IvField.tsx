@@ -44,7 +44,7 @@ export function IvField({
   );
 
   return (
-    <Column gap="xs">
+    <Column style={error !== undefined && styles.invalidField}>
       <Row gap="m">
         <Column fill>
           <Text variant="label" color="secondary" aria-hidden style={styles.label}>
@@ -80,6 +80,7 @@ export function IvField({
 }
 
 const styles = StyleSheet.create({
+  invalidField: { paddingBottom: spacing.s },
   label: { marginBottom: -spacing.s },
   slider: {
     height: MIN_TOUCH_SIZE,

@@ -1,5 +1,6 @@
 import { useForm } from 'react-final-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { CREATURE_LIMITS, type Species } from '../../../../../domain/src';
 import { useCatalog } from '../../../../catalog';
 import { Section, TextField } from '../../../../components/ui';
@@ -89,15 +90,23 @@ function NicknameInput({ editor }: { editor: FormEditor }) {
   );
 }
 
+interface CreatureFormFieldsProps {
+  editor: FormEditor;
+  /** Receives the scroll offset at which the stats start. */
+  onStatsLayout(offset: number): void;
+}
+
 /** Each input subscribes to its own values, so a keystroke renders only what it changes. */
-export function CreatureFormFields({ editor }: { editor: FormEditor }) {
+export function CreatureFormFields({ editor, onStatsLayout }: CreatureFormFieldsProps) {
   const { t } = useTranslation('collection');
   return (
     <>
       <Section>
         <SpeciesInputs editor={editor} />
       </Section>
-      <StatsSection editor={editor} />
+      <View onLayout={({ nativeEvent }) => onStatsLayout(nativeEvent.layout.y)}>
+        <StatsSection editor={editor} />
+      </View>
       <StatusAndMoveSections editor={editor} />
       <Section title={t('form.details')}>
         <CaughtDateInput editor={editor} />
