@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Button, EmptyState, Screen, showToast, StackHeader } from '../../../components/ui';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services';
-import { useIsStoreLoaded } from '../../../storage/useIsStoreLoaded';
+import { useIsStoreLoaded } from '../../../hooks/useIsStoreLoaded';
 import { useAccount, useIsSignedIn } from '../../../store/session';
 import { CodeStep } from '../components/CodeStep';
 import { EmailStep } from '../components/EmailStep';

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import type { EventType } from '../../../../domain/src';
 import { memoizeByServices, useServices } from '../../../services';
 import { createPersistedStore } from '../../../storage/createPersistedStore';
-import { useIsStoreLoaded } from '../../../storage/useIsStoreLoaded';
+import { useIsStoreLoaded } from '../../../hooks/useIsStoreLoaded';
 import { useEvents } from '../../events';
 import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '../utils/reminderSettings';
 import { useNotificationAccess } from './useNotificationAccess';
