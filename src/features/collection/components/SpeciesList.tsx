@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getSpeciesReference, searchSpecies, type Species } from '../../../../domain/src';
@@ -45,7 +45,7 @@ interface SpeciesListProps {
 }
 
 /** Every form that matches `query` except Megas, which belong to their base creature. */
-export const SpeciesList = memo(({ query, onSelect }: SpeciesListProps) => {
+export function SpeciesList({ query, onSelect }: SpeciesListProps) {
   const { t } = useTranslation('collection');
   const catalog = useCatalog();
   const listRef = useRef<FlashListRef<Species>>(null);
@@ -79,6 +79,6 @@ export const SpeciesList = memo(({ query, onSelect }: SpeciesListProps) => {
       />
     </MeasuredContainer>
   );
-});
+}
 
 const styles = StyleSheet.create({ list: { paddingHorizontal: spacing.l } });

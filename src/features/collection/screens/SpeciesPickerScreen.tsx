@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getSpeciesReference, type Species } from '../../../../domain/src';
@@ -10,7 +10,6 @@ import { SpeciesList } from '../components/SpeciesList';
 function SpeciesSearch({ onSelect }: { onSelect(species: Species): void }) {
   const { t } = useTranslation('collection');
   const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query);
   return (
     <>
       <View style={styles.search}>
@@ -21,7 +20,7 @@ function SpeciesSearch({ onSelect }: { onSelect(species: Species): void }) {
           onChange={setQuery}
         />
       </View>
-      <SpeciesList query={appliedQuery} onSelect={onSelect} />
+      <SpeciesList query={query} onSelect={onSelect} />
     </>
   );
 }

@@ -1,10 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { memo, type ReactNode, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { CollectionEntry, CollectionFilter, Creature } from '../../../../../domain/src';
+import type { CollectionEntry, Creature } from '../../../../../domain/src';
 import { Button, Divider, EmptyState, Text, toggleValue } from '../../../../components/ui';
 import { spacing } from '../../../../theme';
 import { NO_FILTER, useListState, useListStore } from '../../hooks/useListState';
@@ -22,14 +22,11 @@ interface CreatureListProps {
   onOpenCreature(creatureId: string): void;
 }
 
-function FilteredList({
-  creatures,
-  filter,
-  floatingButton,
-  onOpenCreature,
-}: CreatureListProps & { filter: CollectionFilter }) {
+export function CreatureList({ creatures, floatingButton, onOpenCreature }: CreatureListProps) {
   const { t } = useTranslation('collection');
   const setListState = useListStore().setState;
+  // Not deferred: FlashList throws if a row is measured before a deferred render of less data commits.
+  const filter = useListState(state => state.filter);
   const sort = useListState(state => state.sort);
   const selectedIds = useListState(state => state.selectedIds);
   const entries = useVisibleEntries(creatures, sort, filter);
@@ -102,14 +99,6 @@ function FilteredList({
       {floatingButton}
     </>
   );
-}
-
-const MemoizedList = memo(FilteredList);
-
-/** The search field shows a keystroke first, and the rows follow in an interruptible render. */
-export function CreatureList(props: CreatureListProps) {
-  const filter = useDeferredValue(useListState(state => state.filter));
-  return <MemoizedList {...props} filter={filter} />;
 }
 
 function getEntryKey({ creature }: CollectionEntry): string {
