@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ResolvedEvent } from '../../../../domain/src';
 import type { ContentState } from '../../../api';
@@ -21,7 +21,7 @@ interface EventListProps {
   onOpenEvent(eventId: string): void;
 }
 
-const ResultList = memo(function ResultListContent({
+function ResultList({
   content,
   events,
   items,
@@ -79,7 +79,7 @@ const ResultList = memo(function ResultListContent({
       }
     />
   );
-});
+}
 
 export function EventList(props: EventListProps) {
   const results = useEventResults(props.events, props.nowMs);

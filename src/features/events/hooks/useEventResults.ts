@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { filterEvents, groupEvents, type ResolvedEvent } from '../../../../domain/src';
@@ -14,8 +14,9 @@ export interface EventResults {
 }
 
 /**
- * Applies the player's filters to `events`. The result keeps its identity while a keystroke leaves
- * the matches unchanged, and a new result is deferred so that the search field updates first.
+ * Applies the player's filters to `events`. A keystroke that leaves the matches unchanged causes no
+ * render. The result is not deferred: FlashList 2.3 changes its layouts during a render, and throws
+ * if a cell is measured before a deferred render commits.
  */
 export function useEventResults(events: ResolvedEvent[], nowMs: number): EventResults {
   const catalog = useCatalog();
@@ -31,9 +32,8 @@ export function useEventResults(events: ResolvedEvent[], nowMs: number): EventRe
   const isFiltered = useStore(store, hasActiveFilter);
   // Ended events show only to a player who asks for particular dates.
   const includesEnded = useStore(store, filters => filters.dates !== 'any');
-  const results = useMemo(() => {
+  return useMemo(() => {
     const items = buildEventListItems(groupEvents(matches, nowMs, timeZone), includesEnded);
     return { items, isFiltered };
   }, [matches, nowMs, timeZone, includesEnded, isFiltered]);
-  return useDeferredValue(results);
 }
