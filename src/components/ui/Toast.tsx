@@ -42,7 +42,10 @@ function ToastMessage({ message, tone = 'neutral', action }: ToastOptions) {
   }
 
   return (
-    <View role="alert" style={[styles.toast, hasLargeText && styles.wrappedToast]}>
+    <View
+      role="alert"
+      style={[styles.toast, hasLargeText && styles.wrappedToast, !action && styles.passiveToast]}
+    >
       <Icon icon={ICONS[tone]} size={18} tintColor={useTheme().colors.onToast} />
       <Text variant="label" style={styles.message}>
         {message}
@@ -103,6 +106,8 @@ const useStyles = createStyles(({ colors, radius, floatingShadow }) => ({
     backgroundColor: colors.toast,
     boxShadow: floatingShadow,
   },
+  // It slides in across the action bar, where it would intercept the player's next tap.
+  passiveToast: { pointerEvents: 'none' },
   wrappedToast: { flexWrap: 'wrap', rowGap: 0 },
   message: { flex: 1, minWidth: 0, paddingVertical: spacing.m, color: colors.onToast },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
