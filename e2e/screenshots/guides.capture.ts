@@ -39,6 +39,11 @@ defineCapture('guide states', async ({ page, phone, server, capture, t }) => {
     .first()
     .click();
   await capture('guides-offline-copied');
+
+  await page.route(guidesUrl, route => route.fulfill({ json: [] }));
+  await phone.launch('/codes', { isOnline: true });
+  await page.getByText(t('guides:emptyMessage')).waitFor();
+  await capture('guides-empty');
 });
 
 defineCapture('villain lineup', async ({ page, phone, server, capture, t }) => {

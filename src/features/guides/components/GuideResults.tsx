@@ -6,6 +6,7 @@ import type { Catalog, GuideKind, GuideOfKind } from '../../../../domain/src';
 import { useCatalog } from '../../../catalog';
 import {
   ContentPlaceholder,
+  EmptyContent,
   StaleNotice,
   useLastUpdatedText,
   useRefreshControl,
@@ -97,7 +98,8 @@ function Results<Kind extends GuideKind, Row>({
   }
   if (guides.length === 0) {
     return (
-      <EmptyState
+      <EmptyContent
+        content={content}
         icon={GUIDE_STYLES[kind].icon}
         title={t(`${textKey}.empty`)}
         message={t('emptyMessage')}
