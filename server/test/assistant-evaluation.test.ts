@@ -1,8 +1,7 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { LANGUAGES } from '../../domain/src/index.ts';
-import { loadSamples } from '../dev/samples/load-samples.ts';
-import { askInTurn, EVALUATION_TIME, gradeReply, readQuestions } from './assistant/evaluate.ts';
-import { setUpServer } from './support/test-server.ts';
+import { gradeReply, readQuestions } from './assistant/evaluate.ts';
+import { setUpAssistant } from './assistant/set-up-assistant.ts';
 
 const SET_NAMES = [
   'development',
@@ -15,21 +14,14 @@ const SET_NAMES = [
   'eighth',
 ];
 
-const server = setUpServer({ ASSISTANT_DAILY_LIMIT: '10000' });
-let token;
-
-beforeAll(async () => {
-  server.adapters.clock.setNow(EVALUATION_TIME);
-  await loadSamples(server.app);
-  ({ token } = await server.createUser());
-});
+const getReply = setUpAssistant();
 
 describe.each(SET_NAMES)('%s set', setName => {
   describe.each(LANGUAGES)('%s', language => {
     test.for(readQuestions(setName, language))(
       '$conversation gives $expectation',
       async ({ expectation, conversation }) => {
-        const reply = await askInTurn(server, token, conversation, language);
+        const reply = await getReply(conversation, language);
 
         expect(gradeReply(expectation, reply, language), reply.answer).toBe('right');
       },

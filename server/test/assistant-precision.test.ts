@@ -1,20 +1,7 @@
-import { beforeAll, expect, test } from 'vitest';
-import { loadSamples } from '../dev/samples/load-samples.ts';
-import { askInTurn, EVALUATION_TIME } from './assistant/evaluate.ts';
-import { setUpServer } from './support/test-server.ts';
+import { expect, test } from 'vitest';
+import { setUpAssistant } from './assistant/set-up-assistant.ts';
 
-const server = setUpServer({ ASSISTANT_DAILY_LIMIT: '1000' });
-let token;
-
-beforeAll(async () => {
-  server.adapters.clock.setNow(EVALUATION_TIME);
-  await loadSamples(server.app);
-  ({ token } = await server.createUser());
-});
-
-function getReply(conversation, language = 'en') {
-  return askInTurn(server, token, conversation, language);
-}
+const getReply = setUpAssistant();
 
 test.each([
   ['what were the raid bosses', 'en'],

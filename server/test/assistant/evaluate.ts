@@ -2,8 +2,6 @@ import { readFileSync } from 'node:fs';
 import { getBundledCatalog, getLocalizedText, getSpeciesName } from '../../../domain/src/index.ts';
 import { EXPECTATIONS } from './expectations.ts';
 
-export const EVALUATION_TIME = '2027-01-13T12:00:00Z';
-
 /** Reads lines of `expectation | question`. Earlier questions of a conversation end with `>>`. */
 export function readQuestions(setName: string, language: string) {
   const text = readFileSync(
@@ -17,22 +15,6 @@ export function readQuestions(setName: string, language: string) {
       const [expectation, conversation] = line.split(' | ');
       return { expectation, conversation };
     });
-}
-
-/** Asks the questions of `conversation`, which `>>` separates, and returns the last reply. */
-export async function askInTurn(server, token: string, conversation: string, language: string) {
-  let reply;
-  for (const question of conversation.split(' >> ')) {
-    const body = {
-      question,
-      language,
-      timeZone: 'UTC',
-      uses24HourClock: true,
-      context: reply?.context,
-    };
-    reply = (await server.request('POST', '/assistant', { token, body })).body;
-  }
-  return reply;
 }
 
 function resolveText(check: string, language): string {
