@@ -165,6 +165,7 @@ test('two parts with the same answer get it once', async () => {
 test('the CP that follows league IVs is not read as a perfect CP', async () => {
   const { answer } = await getReply('best azumarill ivs for great league and its cp');
 
+  expect(answer).toContain('0/15/15');
   expect(answer).not.toContain('perfect');
 });
 

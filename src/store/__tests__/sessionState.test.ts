@@ -15,6 +15,7 @@ test('an account is not shown while its write is pending', async () => {
   const services = await launchSignedIn(storage);
 
   void saveAccount(services, ACCOUNT);
+  await new Promise(resolve => setImmediate(resolve));
 
   expect(getAccountStore(services).getState().account).toBeNull();
 });
